@@ -1,0 +1,11 @@
+import type { DailyTotal } from './dailyTotal';
+import type { Goal } from './goal';
+
+/** The data behind one person's card and Board. */
+export interface Activity {
+  personId: string;
+  /** The totals from the current streak's break day onwards, in no particular order. */
+  dailyTotals: DailyTotal[];
+  /** The latest goal, unless it was abandoned. */
+  currentGoal: Goal | null;
+}

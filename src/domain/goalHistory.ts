@@ -1,0 +1,85 @@
+/** Views of one person's goals. Each function takes `goals` newest first. */
+import type { Goal } from './goal';
+import { type Timestamp, toLocalDateTime, toTimestamp } from './localDateTime';
+import { addLocalDays, type LocalDay } from './localDay';
+import type { Period } from './period';
+
+/** Consecutive achieved repeats of one goal, or a single goal. */
+export interface GoalGroup {
+  latestGoal: Goal;
+  earliestGoal: Goal;
+  goalIds: string[];
+}
+
+/** A day on which a goal began that was not a repeat of the goal before it. */
+export interface GoalChange {
+  localDay: LocalDay;
+  goal: Goal;
+}
+
+/** What happened in one period to the goals that share a title. */
+export interface GoalOutcome {
+  /** The last of these goals to start by the end of the period. */
+  latestGoal: Goal;
+  /** Whether `latestGoal` ended within the period. */
+  hasEnded: boolean;
+  achievedCount: number;
+}
+
+function isRepeat(goal: Goal, otherGoal: Goal | undefined): boolean {
+  return goal.title === otherGoal?.title && goal.targetStars === otherGoal.targetStars;
+}
+
+/** Returns the first instant of `period` and the first instant after it. */
+function getPeriodBounds(period: Period, timeZone: string): { start: Timestamp; end: Timestamp } {
+  return {
+    start: toTimestamp({ localDay: period.firstDay, localTime: '00:00' }, timeZone),
+    end: toTimestamp({ localDay: addLocalDays(period.lastDay, 1), localTime: '00:00' }, timeZone),
+  };
+}
+
+export function groupRepeatedGoals(goals: Goal[]): GoalGroup[] {
+  const groups: GoalGroup[] = [];
+  for (const goal of goals) {
+    const group = groups.at(-1);
+    const areBothAchieved = goal.status === 'achieved' && group?.latestGoal.status === 'achieved';
+    if (areBothAchieved && isRepeat(goal, group.latestGoal)) {
+      group.earliestGoal = goal;
+      group.goalIds.push(goal.id);
+    } else {
+      groups.push({ latestGoal: goal, earliestGoal: goal, goalIds: [goal.id] });
+    }
+  }
+  return groups;
+}
+
+/** Returns the last change of each day of `period`, oldest first. */
+export function findGoalChanges(goals: Goal[], period: Period, timeZone: string): GoalChange[] {
+  const { start, end } = getPeriodBounds(period, timeZone);
+  return goals
+    .filter((goal, index) => !isRepeat(goal, goals[index + 1]))
+    .filter((goal) => goal.startedAt >= start && goal.startedAt < end)
+    .map((goal) => ({ goal, localDay: toLocalDateTime(goal.startedAt, timeZone).localDay }))
+    .filter((change, index, changes) => change.localDay !== changes[index - 1]?.localDay)
+    .reverse();
+}
+
+/** Returns one outcome for each title that was active during `period`, latest first. */
+export function summarizeGoals(goals: Goal[], period: Period, timeZone: string): GoalOutcome[] {
+  const { start, end } = getPeriodBounds(period, timeZone);
+  const outcomesByTitle = new Map<string, GoalOutcome>();
+  for (const goal of goals) {
+    const endedAt = goal.endedAt ?? Infinity;
+    if (goal.startedAt >= end || endedAt < start) continue;
+
+    const hasEnded = endedAt < end;
+    const outcome = outcomesByTitle.get(goal.title) ?? {
+      latestGoal: goal,
+      hasEnded,
+      achievedCount: 0,
+    };
+    if (hasEnded && goal.status === 'achieved') outcome.achievedCount += 1;
+    outcomesByTitle.set(goal.title, outcome);
+  }
+  return [...outcomesByTitle.values()];
+}

@@ -1,0 +1,77 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import type { LocalDay } from './localDay';
+
+/** Milliseconds since the Unix epoch. */
+export type Timestamp = number;
+
+/** A 24-hour wall-clock time as HH:MM. */
+export type LocalTime = string;
+
+export interface LocalDateTime {
+  localDay: LocalDay;
+  localTime: LocalTime;
+}
+
+// Constructing an Intl.DateTimeFormat is slow, and every tap needs one.
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
+}
+
+/** Returns the Gregorian date and wall-clock time of `timestamp` in `timeZone`, in ASCII digits. */
+export function toLocalDateTime(timestamp: Timestamp, timeZone: string): LocalDateTime {
+  try {
+    const formatted = getNumericFormat(timeZone).format(timestamp);
+    const [month, day, year, hour, minute] = formatted.split(/\D+/);
+    return { localDay: `${year}-${month}-${day}`, localTime: `${hour}:${minute}` };
+  } catch {
+    // Hermes on iOS rejects some valid zone names (facebook/hermes#1607). Date uses the zone that
+    // was in effect at launch.
+    return {
+      localDay: lightFormat(timestamp, 'yyyy-MM-dd'),
+      localTime: lightFormat(timestamp, 'HH:mm'),
+    };
+  }
+}
+
+function parseAsUtc({ localDay, localTime }: LocalDateTime): Timestamp {
+  return Date.parse(`${localDay}T${localTime}:00Z`);
+}
+
+function getUtcOffsetMs(timestamp: Timestamp, timeZone: string): number {
+  return parseAsUtc(toLocalDateTime(timestamp, timeZone)) - timestamp;
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `dateTime`. A time that an offset
+ * transition repeats maps to its first occurrence; a skipped time maps to an instant next to the
+ * transition on the same `localDay`.
+ */
+export function toTimestamp(dateTime: LocalDateTime, timeZone: string): Timestamp {
+  const wallClock = parseAsUtc(dateTime);
+  const withOldOffset = wallClock - getUtcOffsetMs(wallClock - millisecondsInDay, timeZone);
+  const withNewOffset = wallClock - getUtcOffsetMs(wallClock + millisecondsInDay, timeZone);
+
+  const exactMatch = [withOldOffset, withNewOffset].find(
+    (candidate) => parseAsUtc(toLocalDateTime(candidate, timeZone)) === wallClock,
+  );
+  if (exactMatch !== undefined) return exactMatch;
+
+  const isOnSameDay = toLocalDateTime(withOldOffset, timeZone).localDay === dateTime.localDay;
+  return isOnSameDay ? withOldOffset : withNewOffset;
+}

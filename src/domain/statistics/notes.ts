@@ -1,0 +1,27 @@
+import type { EntryKind } from '../entry';
+import { toNoteKey } from '../note';
+
+export interface NoteCount {
+  kind: EntryKind;
+  note: string;
+  entryCount: number;
+}
+
+function compareByCountDescending(first: NoteCount, second: NoteCount): number {
+  return second.entryCount - first.entryCount;
+}
+
+/**
+ * Returns the notes of `kind`, most frequent first. Notes that differ only in case or spacing are
+ * merged under their most frequent spelling.
+ */
+export function rankNotes(noteCounts: NoteCount[], kind: EntryKind): NoteCount[] {
+  const spellings = noteCounts.filter((noteCount) => noteCount.kind === kind);
+  const mergedByKey = new Map<string, NoteCount>();
+  for (const spelling of spellings.sort(compareByCountDescending)) {
+    const key = toNoteKey(spelling.note);
+    const merged = mergedByKey.get(key) ?? { ...spelling, entryCount: 0 };
+    mergedByKey.set(key, { ...merged, entryCount: merged.entryCount + spelling.entryCount });
+  }
+  return [...mergedByKey.values()].sort(compareByCountDescending);
+}

@@ -1,0 +1,61 @@
+import type { DailyTotal, EntryCounts } from '../dailyTotal';
+import type { EntryKind } from '../entry';
+import { type Period, shiftPeriod } from '../period';
+import { type BusiestHours, fillHourlyTotals, findBusiestHours, type HourlyTotal } from './hours';
+import { type NoteCount, rankNotes } from './notes';
+import {
+  calculateDailyAverages,
+  calculateStarsPerSetback,
+  comparePeriods,
+  type Comparison,
+  filterByPeriod,
+  type PeriodTotals,
+  sumByWeekday,
+  sumDailyTotals,
+  type WeekdayTotals,
+} from './periodTotals';
+
+interface Aggregates {
+  /** Covers at least the period and the one before it. */
+  dailyTotals: DailyTotal[];
+  /** Covers exactly the period. */
+  hourlyTotals: HourlyTotal[];
+  /** Covers exactly the period. */
+  noteCounts: NoteCount[];
+}
+
+/** Every figure on Patterns and Summary. A null figure has too little data behind it. */
+export interface PeriodStatistics {
+  totals: PeriodTotals;
+  previousTotals: PeriodTotals;
+  dailyAverages: EntryCounts | null;
+  comparison: Comparison | null;
+  starsPerSetback: number | null;
+  hourlyTotals: HourlyTotal[];
+  weekdayTotals: WeekdayTotals[];
+  busiestHours: Record<EntryKind, BusiestHours | null>;
+  rankedNotes: Record<EntryKind, NoteCount[]>;
+}
+
+export function calculatePeriodStatistics(
+  { dailyTotals, hourlyTotals, noteCounts }: Aggregates,
+  period: Period,
+): PeriodStatistics {
+  const periodDailyTotals = filterByPeriod(dailyTotals, period);
+  const totals = sumDailyTotals(periodDailyTotals);
+  const previousTotals = sumDailyTotals(filterByPeriod(dailyTotals, shiftPeriod(period, -1)));
+  return {
+    totals,
+    previousTotals,
+    dailyAverages: calculateDailyAverages(totals),
+    comparison: comparePeriods(totals, previousTotals),
+    starsPerSetback: calculateStarsPerSetback(totals),
+    hourlyTotals: fillHourlyTotals(hourlyTotals),
+    weekdayTotals: sumByWeekday(periodDailyTotals),
+    busiestHours: {
+      star: findBusiestHours(hourlyTotals, 'star'),
+      setback: findBusiestHours(hourlyTotals, 'setback'),
+    },
+    rankedNotes: { star: rankNotes(noteCounts, 'star'), setback: rankNotes(noteCounts, 'setback') },
+  };
+}

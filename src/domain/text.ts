@@ -1,0 +1,63 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+import type { FieldError } from './validation';
+
+export interface TextRule {
+  /** The limit in graphemes. */
+  maxLength: number;
+  isRequired?: boolean;
+  isMultiline?: boolean;
+}
+
+const MAX_CODE_UNITS_PER_GRAPHEME = 32;
+const LINE_BREAKS = /\r\n?|[\n\u2028\u2029]/;
+const CONTROL_CHARACTERS = /\p{Cc}/gu;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+const EMOJI_START = /^(\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]{2}|[#*0-9]\uFE0F?\u20E3)/u;
+
+/** Trims `text` and replaces control characters with spaces. `isMultiline` keeps line breaks. */
+export function normalizeText(text: string, { isMultiline }: TextRule): string {
+  const normalizedText = text
+    .split(LINE_BREAKS)
+    .map((line) => line.replace(CONTROL_CHARACTERS, ' '))
+    .join(isMultiline ? '\n' : ' ')
+    .trim();
+  return VISIBLE_CHARACTER.test(normalizedText) ? normalizedText : '';
+}
+
+/** Returns the normalised `text`, or null if it is empty. */
+export function normalizeOptionalText(text: string, rule: TextRule): string | null {
+  return normalizeText(text, rule) || null;
+}
+
+/**
+ * Returns the grapheme count of the normalised `text`. Returns Infinity, without segmenting, if
+ * `text` has more code units than `rule.maxLength` graphemes may have.
+ */
+export function measureText(text: string, rule: TextRule): number {
+  const trimmedText = text.trim();
+  if (trimmedText.length > rule.maxLength * MAX_CODE_UNITS_PER_GRAPHEME) return Infinity;
+  return countGraphemes(normalizeText(trimmedText, rule));
+}
+
+export function validateText(text: string, rule: TextRule): FieldError | undefined {
+  const length = measureText(text, rule);
+  if (length > rule.maxLength) return 'tooLong';
+  if (length === 0 && rule.isRequired) return 'required';
+  return undefined;
+}
+
+export const EMOJI_RULE: TextRule = { maxLength: 1 };
+
+/** Accepts empty `text` or exactly one emoji. */
+export function validateEmoji(text: string): FieldError | undefined {
+  const length = measureText(text, EMOJI_RULE);
+  if (length === 0) return undefined;
+  const isOneEmoji = length === 1 && EMOJI_START.test(normalizeText(text, EMOJI_RULE));
+  return isOneEmoji ? undefined : 'notOneEmoji';
+}
+
+export function getFirstGrapheme(text: string): string {
+  const [firstGrapheme = ''] = splitGraphemes(text);
+  return firstGrapheme;
+}
