@@ -1,0 +1,80 @@
+import { calculateGoalProgress, type Goal, type GoalFields, type StoredGoal } from '../domain/goal';
+import type { Database, SqlValue } from './database';
+
+interface GoalRow extends StoredGoal {
+  starCount: number;
+}
+
+const SELECT_GOALS_NEWEST_FIRST = `
+  SELECT *, (
+    SELECT count(*) FROM Entry
+    WHERE Entry.personId = Goal.personId AND kind = 'star'
+      AND occurredAt BETWEEN startedAt AND coalesce(endedAt, ${Number.MAX_SAFE_INTEGER})
+  ) AS starCount
+  FROM Goal WHERE personId = ? ORDER BY startedAt DESC`;
+
+function toGoal({ starCount, ...goal }: GoalRow): Goal {
+  return { ...goal, progress: calculateGoalProgress(goal, starCount) };
+}
+
+const FIELD_COLUMNS = 'title, description, rewardText, rewardEmoji, targetStars';
+
+function toFieldValues(fields: GoalFields): SqlValue[] {
+  return [
+    fields.title,
+    fields.description,
+    fields.rewardText,
+    fields.rewardEmoji,
+    fields.targetStars,
+  ];
+}
+
+/** Returns all of the person's goals, newest first. */
+export async function getGoals(database: Database, personId: string): Promise<Goal[]> {
+  const rows = await database.getAllAsync<GoalRow>(SELECT_GOALS_NEWEST_FIRST, [personId]);
+  return rows.map(toGoal);
+}
+
+/** Returns the person's latest goal if it is active or achieved. */
+export async function getCurrentGoal(database: Database, personId: string): Promise<Goal | null> {
+  const [row] = await database.getAllAsync<GoalRow>(`${SELECT_GOALS_NEWEST_FIRST} LIMIT 1`, [
+    personId,
+  ]);
+  return row === undefined || row.status === 'abandoned' ? null : toGoal(row);
+}
+
+export async function insertGoal(database: Database, goal: StoredGoal): Promise<void> {
+  await database.runAsync(
+    `INSERT INTO Goal (id, personId, status, startedAt, endedAt, ${FIELD_COLUMNS})
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [goal.id, goal.personId, goal.status, goal.startedAt, goal.endedAt, ...toFieldValues(goal)],
+  );
+}
+
+export async function updateGoalFields(
+  database: Database,
+  goalId: string,
+  fields: GoalFields,
+): Promise<void> {
+  await database.runAsync(`UPDATE Goal SET (${FIELD_COLUMNS}) = (?, ?, ?, ?, ?) WHERE id = ?`, [
+    ...toFieldValues(fields),
+    goalId,
+  ]);
+}
+
+export async function updateGoalStatus(
+  database: Database,
+  { id, status, endedAt }: StoredGoal,
+): Promise<void> {
+  await database.runAsync('UPDATE Goal SET status = ?, endedAt = ? WHERE id = ?', [
+    status,
+    endedAt,
+    id,
+  ]);
+}
+
+export async function deleteGoals(database: Database, goalIds: string[]): Promise<void> {
+  await database.runAsync('DELETE FROM Goal WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(goalIds),
+  ]);
+}
