@@ -1,0 +1,51 @@
+import { uuid } from 'expo';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getCalendars, getLocales } from 'expo-localization';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { AccessibilityInfo, Appearance, Platform } from 'react-native';
+
+import type { Cue } from '../domain/settings';
+import type { Clock, Services } from './services';
+
+const DATABASE_NAME = 'starnook.db';
+
+const CUE_ASSETS: Record<Cue, number> = {
+  star: require('../../assets/sounds/star.wav'),
+  setback: require('../../assets/sounds/setback.wav'),
+  celebration: require('../../assets/sounds/celebration.wav'),
+};
+
+// Hermes keeps the launch time zone in Date, so the zone comes from expo-localization.
+const deviceClock: Clock = {
+  getTimestamp: () => Date.now(),
+  getTimeZone: () => getCalendars()[0].timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getLocale: () => getLocales()[0].languageTag,
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+};
+
+function playHaptic(): Promise<void> {
+  // On Android, impactAsync needs the VIBRATE permission; performAndroidHapticsAsync needs none.
+  return Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
+
+export function createDeviceServices(): Services {
+  return {
+    platform: Platform.OS,
+    clock: deviceClock,
+    createId: () => uuid.v4(),
+    // Without useNewConnection, a retry would receive the cached connection that failed.
+    openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
+    deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
+    setAudioMode: setAudioModeAsync,
+    createAudioPlayer: (cue) =>
+      createAudioPlayer(CUE_ASSETS[cue], { keepAudioSessionActive: true }),
+    playHaptic,
+    setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
+    setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+    setAccessibilityFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+  };
+}

@@ -1,0 +1,47 @@
+import type { HostInstance } from 'react-native';
+
+import type { Database } from '../db/database';
+import type { Timestamp } from '../domain/localDateTime';
+import type { Cue, ThemeChoice } from '../domain/settings';
+
+/** Every method reads the device at call time; none of these values is constant. */
+export interface Clock {
+  getTimestamp(): Timestamp;
+  /** An IANA zone name, such as Europe/Berlin. */
+  getTimeZone(): string;
+  /** A BCP 47 language tag, such as en-GB. */
+  getLocale(): string;
+  uses24HourClock(): boolean;
+}
+
+/** The subset of expo-audio's `AudioPlayer` that the app uses. */
+export interface AudioPlayer {
+  /** From 0 to 1. */
+  volume: number;
+  play(): void;
+  pause(): void;
+  seekTo(seconds: number, toleranceBeforeMs: number, toleranceAfterMs: number): Promise<void>;
+}
+
+export interface AudioMode {
+  playsInSilentMode: boolean;
+  interruptionMode: 'mixWithOthers';
+}
+
+/** The app's native calls. An implementation contains no policy, so that tests run all of it. */
+export interface Services {
+  /** The value of `Platform.OS`. */
+  platform: string;
+  clock: Clock;
+  createId(): string;
+  /** Opens a new connection to the app's database, and creates the file if it is missing. */
+  openDatabase(): Promise<Database>;
+  deleteDatabase(): Promise<void>;
+  setAudioMode(mode: AudioMode): Promise<void>;
+  createAudioPlayer(cue: Cue): AudioPlayer;
+  playHaptic(): Promise<void>;
+  setColorScheme(theme: ThemeChoice): void;
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+  /** Moves the screen reader's focus to `element`. */
+  setAccessibilityFocus(element: HostInstance): void;
+}
