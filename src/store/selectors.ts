@@ -1,0 +1,46 @@
+/** Selectors that combine slices or apply domain rules. */
+import { createSelector } from '@reduxjs/toolkit';
+
+import { type EntryCounts, ZERO_COUNTS } from '../domain/dailyTotal';
+import type { Goal } from '../domain/goal';
+import type { Person } from '../domain/person';
+import { calculateCurrentStreak } from '../domain/streak';
+import { selectActivity } from './slices/activity';
+import { selectDevice, selectToday } from './slices/device';
+import { selectPeopleById } from './slices/people';
+import { selectSettings } from './slices/settings';
+import type { RootState } from './store';
+
+export function selectPerson(state: RootState, personId: string): Person | undefined {
+  return selectPeopleById(state)[personId];
+}
+
+/** Returns a new array on each call; pass `shallowEqual` when subscribing to it. */
+export function selectPeopleByIds(state: RootState, personIds: string[]): Person[] {
+  return personIds.flatMap((personId) => selectPerson(state, personId) ?? []);
+}
+
+export function selectTodayCounts(state: RootState, personId: string): EntryCounts {
+  const today = selectToday(state);
+  const dailyTotals = selectActivity(state, personId)?.dailyTotals;
+  return dailyTotals?.find((total) => total.localDay === today) ?? ZERO_COUNTS;
+}
+
+export function selectCurrentGoal(state: RootState, personId: string): Goal | null {
+  return selectActivity(state, personId)?.currentGoal ?? null;
+}
+
+export const selectCurrentStreak = createSelector(
+  [selectPerson, selectActivity, selectToday],
+  (person, activity, today): number => {
+    if (!person || !activity) return 0;
+    return calculateCurrentStreak(activity.dailyTotals, {
+      today,
+      streakWeekdays: person.streakWeekdays,
+    });
+  },
+);
+
+export function selectIsMotionReduced(state: RootState): boolean {
+  return selectSettings(state).reduceMotion || selectDevice(state).isSystemMotionReduced;
+}

@@ -1,0 +1,80 @@
+/** Reads and corrections of stored entries. Each thunk rejects on failure. */
+import {
+  deleteEntry,
+  getDayEntries,
+  getLatestNotes,
+  insertEntry,
+  updateEntryNote,
+} from '../../db/entries';
+import { evaluateGoal } from '../../db/timeline';
+import type { Entry } from '../../domain/entry';
+import { toTimestamp } from '../../domain/localDateTime';
+import type { LocalDay } from '../../domain/localDay';
+import { deduplicateNotes } from '../../domain/note';
+import { noteSaved } from '../events';
+import { entriesDiscarded } from '../slices/lastLog';
+import type { AsyncThunk } from '../store';
+import { syncClock } from './clock';
+import { celebrateAchievedGoals } from './feedback';
+import { writeActivity } from './writes';
+
+const MAX_RECENT_NOTE_COUNT = 8;
+const RECENT_NOTE_SCAN_LIMIT = 500;
+
+export type BackdatedEntry = Omit<Entry, 'id' | 'occurredAt'>;
+
+export function loadDayEntries(personId: string, localDay: LocalDay): AsyncThunk<Entry[]> {
+  return (_dispatch, _getState, { queue }) =>
+    queue.read((database) => getDayEntries(database, personId, localDay));
+}
+
+/** Returns the person's distinct notes, most recently used first. */
+export function loadRecentNotes(personId: string): AsyncThunk<string[]> {
+  return async (_dispatch, _getState, { queue }) => {
+    const notes = await queue.read((database) =>
+      getLatestNotes(database, personId, RECENT_NOTE_SCAN_LIMIT),
+    );
+    return deduplicateNotes(notes).slice(0, MAX_RECENT_NOTE_COUNT);
+  };
+}
+
+export function saveEntryNote(entryId: string, note: string | null): AsyncThunk {
+  return async (dispatch, _getState, { queue }) => {
+    await queue.write((database) => updateEntryNote(database, entryId, note));
+    dispatch(noteSaved({ entryId, note }));
+  };
+}
+
+/** Deletes `entries` in one transaction. An achieved goal stays achieved. */
+export function removeEntries(entries: Entry[]): AsyncThunk {
+  return async (dispatch) => {
+    const personIds = entries.map((entry) => entry.personId);
+    await dispatch(
+      writeActivity(personIds, async (database) => {
+        for (const entry of entries) await deleteEntry(database, entry.id);
+      }),
+    );
+    dispatch(entriesDiscarded(entries));
+  };
+}
+
+/** Inserts an entry at a past time in the clock's zone, without entry feedback or undo. */
+export function insertBackdatedEntry(entry: BackdatedEntry): AsyncThunk {
+  return async (dispatch, _getState, { services }) => {
+    const now = dispatch(syncClock()).timestamp;
+    const occurredAt = toTimestamp(entry, services.clock.getTimeZone());
+    if (occurredAt > now) {
+      throw new RangeError(
+        `localDay ${entry.localDay} with localTime ${entry.localTime} is in the future`,
+      );
+    }
+
+    const evaluation = await dispatch(
+      writeActivity([entry.personId], async (database) => {
+        await insertEntry(database, { ...entry, id: services.createId(), occurredAt });
+        return evaluateGoal(database, entry.personId, now);
+      }),
+    );
+    dispatch(celebrateAchievedGoals([evaluation]));
+  };
+}

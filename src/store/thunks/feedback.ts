@@ -1,0 +1,62 @@
+import type { GoalEvaluation } from '../../db/timeline';
+import type { EntryKind } from '../../domain/entry';
+import { CELEBRATION_DURATION_MS } from '../../domain/goal';
+import type { Timestamp } from '../../domain/localDateTime';
+import type { Person } from '../../domain/person';
+import { type Cue, getVolumeKey } from '../../domain/settings';
+import { runBestEffort } from '../../services/runBestEffort';
+import { selectIsMotionReduced, selectPeopleByIds } from '../selectors';
+import { celebrationDismissed, celebrationStarted, selectCelebration } from '../slices/celebration';
+import { selectSettings } from '../slices/settings';
+import type { Thunk } from '../store';
+
+/** Plays `cue` at `volume`, which defaults to the cue's stored volume. */
+export function playCue(cue: Cue, volume?: number): Thunk {
+  return (_dispatch, getState, { cuePlayer }) => {
+    cuePlayer.playCue(cue, volume ?? selectSettings(getState())[getVolumeKey(cue)]);
+  };
+}
+
+export function stopCues(): Thunk {
+  return (_dispatch, _getState, { cuePlayer }) => cuePlayer.stopCues();
+}
+
+function isEntrySilent(person: Person, kind: EntryKind): boolean {
+  return person.isFeedbackMuted || (kind === 'setback' && person.hideSetbacks);
+}
+
+/** Plays one cue and one haptic, unless `kind` is silent for all of `personIds`. */
+export function playEntryFeedback(personIds: string[], kind: EntryKind): Thunk {
+  return (dispatch, getState, { services }) => {
+    const people = selectPeopleByIds(getState(), personIds);
+    if (people.every((person) => isEntrySilent(person, kind))) return;
+
+    dispatch(playCue(kind));
+    if (!selectIsMotionReduced(getState())) void runBestEffort(() => services.playHaptic());
+  };
+}
+
+/** Starts one celebration for the goals that `evaluations` achieved, if there are any. */
+export function celebrateAchievedGoals(evaluations: GoalEvaluation[]): Thunk {
+  return (dispatch, getState, { services }) => {
+    const goals = evaluations.flatMap(({ currentGoal, isNewlyAchieved }) =>
+      currentGoal && isNewlyAchieved ? [currentGoal] : [],
+    );
+    if (goals.length === 0) return;
+
+    dispatch(celebrationStarted({ goals, startedAt: services.clock.getTimestamp() }));
+    const personIds = goals.map((goal) => goal.personId);
+    const people = selectPeopleByIds(getState(), personIds);
+    if (people.some((person) => !person.isFeedbackMuted)) dispatch(playCue('celebration'));
+  };
+}
+
+/** Dismisses the celebration if its animation has ended by `now`. */
+export function dismissFinishedCelebration(now: Timestamp): Thunk {
+  return (dispatch, getState) => {
+    const celebration = selectCelebration(getState());
+    if (celebration && now - celebration.startedAt >= CELEBRATION_DURATION_MS) {
+      dispatch(celebrationDismissed());
+    }
+  };
+}

@@ -1,0 +1,74 @@
+import { deleteGoals, getCurrentGoal, getGoals, updateGoalFields } from '../../db/goals';
+import { abandonActiveGoal, appendGoal, evaluateGoal } from '../../db/timeline';
+import type { Goal, GoalFields } from '../../domain/goal';
+import type { AsyncThunk } from '../store';
+import { celebrateAchievedGoals } from './feedback';
+import { withFailureReport, writeActivity } from './writes';
+
+type GoalReference = Pick<Goal, 'id' | 'personId'>;
+
+/** Returns all of the person's goals, newest first. */
+export function loadGoals(personId: string): AsyncThunk<Goal[]> {
+  return (_dispatch, _getState, { queue }) =>
+    queue.read((database) => getGoals(database, personId));
+}
+
+/** Starts a goal for each of `personIds` and abandons their active goals, in one transaction. */
+export function startGoal(personIds: string[], fields: GoalFields): AsyncThunk {
+  return (dispatch, _getState, { services }) => {
+    const now = services.clock.getTimestamp();
+    return dispatch(
+      writeActivity(personIds, async (database) => {
+        for (const personId of personIds) {
+          await appendGoal(database, { id: services.createId(), personId, fields }, now);
+        }
+      }),
+    );
+  };
+}
+
+/** Starts a copy of an achieved goal at 0. Does nothing if another goal has started since. */
+export function restartGoal({ id, personId }: GoalReference): AsyncThunk {
+  return withFailureReport('restartGoal', [personId], (dispatch, _getState, { services }) => {
+    const now = services.clock.getTimestamp();
+    return dispatch(
+      writeActivity([personId], async (database) => {
+        const goal = await getCurrentGoal(database, personId);
+        if (goal?.id !== id || goal.status !== 'achieved') return;
+        await appendGoal(database, { id: services.createId(), personId, fields: goal }, now);
+      }),
+    );
+  });
+}
+
+/** Edits an active goal and keeps its progress. A target at or below the progress achieves it. */
+export function editGoal({ id, personId }: GoalReference, fields: GoalFields): AsyncThunk {
+  return async (dispatch, _getState, { services }) => {
+    const now = services.clock.getTimestamp();
+    const evaluation = await dispatch(
+      writeActivity([personId], async (database) => {
+        const goal = await getCurrentGoal(database, personId);
+        if (goal?.id !== id || goal.status !== 'active')
+          throw new Error(`Goal ${id} is not active`);
+        await updateGoalFields(database, id, fields);
+        return evaluateGoal(database, personId, now);
+      }),
+    );
+    dispatch(celebrateAchievedGoals([evaluation]));
+  };
+}
+
+/** Abandons the person's active goal without starting another. */
+export function endActiveGoal(personId: string): AsyncThunk {
+  return (dispatch, _getState, { services }) => {
+    const now = services.clock.getTimestamp();
+    return dispatch(
+      writeActivity([personId], (database) => abandonActiveGoal(database, personId, now)),
+    );
+  };
+}
+
+/** Deletes goals of one person. Their entries stay. */
+export function removeGoals(personId: string, goalIds: string[]): AsyncThunk {
+  return writeActivity([personId], (database) => deleteGoals(database, goalIds));
+}

@@ -1,0 +1,53 @@
+import { getActivities } from '../../db/activity';
+import type { Database } from '../../db/database';
+import { getPeople } from '../../db/people';
+import { recreateSchema, UnsupportedSchemaError } from '../../db/schema';
+import { getSettings } from '../../db/settings';
+import type { LocalDay } from '../../domain/localDay';
+import { dataLoaded, type InitialData } from '../events';
+import { startupFailed } from '../slices/startup';
+import type { AsyncThunk } from '../store';
+import { syncClock } from './clock';
+import { withFailureReport } from './writes';
+
+async function getInitialData(database: Database, today: LocalDay): Promise<InitialData> {
+  const settings = await getSettings(database);
+  const people = await getPeople(database);
+  return { settings, people, activities: await getActivities(database, people, today) };
+}
+
+/** Opens the database and fills the store. Dispatch it again to retry after a failure. */
+export function startApp(): AsyncThunk {
+  return async (dispatch, _getState, { queue, cuePlayer }) => {
+    const { localDay } = dispatch(syncClock());
+    cuePlayer.preloadCues();
+    try {
+      dispatch(dataLoaded(await queue.open((database) => getInitialData(database, localDay))));
+    } catch (error) {
+      dispatch(
+        startupFailed(error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : 'unreadable'),
+      );
+    }
+  };
+}
+
+/** Deletes all data and resets the settings. Rejects, with nothing deleted, on failure. */
+export function wipeAllData(): AsyncThunk {
+  return async (dispatch, _getState, { queue }) => {
+    const { localDay } = dispatch(syncClock());
+    const initialData = await queue.write(async (database) => {
+      await recreateSchema(database);
+      return getInitialData(database, localDay);
+    });
+    dispatch(dataLoaded(initialData));
+    await dispatch(withFailureReport('vacuum', [], () => queue.vacuum()));
+  };
+}
+
+/** Deletes a database file that `startApp` could not read, and starts with an empty one. */
+export function replaceUnreadableDatabase(): AsyncThunk {
+  return async (dispatch, _getState, { services }) => {
+    await services.deleteDatabase();
+    await dispatch(startApp());
+  };
+}

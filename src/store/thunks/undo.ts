@@ -1,0 +1,29 @@
+import { UNDO_TIMEOUT_MS } from '../../domain/entry';
+import { entriesDiscarded, selectUndoableLog, undoExpired } from '../slices/lastLog';
+import type { AsyncThunk, Thunk } from '../store';
+import { removeEntries } from './entries';
+import { withFailureReport } from './writes';
+
+/** Checks the deadline against the clock, because Android suspends timers in the background. */
+export function expireOverdueUndo(): Thunk {
+  return (dispatch, getState, { services }) => {
+    const log = selectUndoableLog(getState());
+    if (log && services.clock.getTimestamp() - log.loggedAt >= UNDO_TIMEOUT_MS) {
+      dispatch(undoExpired());
+    }
+  };
+}
+
+/** Deletes the entries of the latest tap, if its undo window is open. */
+export function undoLastLog(): AsyncThunk {
+  return async (dispatch, getState) => {
+    dispatch(expireOverdueUndo());
+    const log = selectUndoableLog(getState());
+    if (!log) return;
+
+    // Closed before the write is queued, so that a second tap has nothing to undo.
+    dispatch(entriesDiscarded(log.entries));
+    const personIds = log.entries.map((entry) => entry.personId);
+    await dispatch(withFailureReport('undo', personIds, removeEntries(log.entries)));
+  };
+}

@@ -1,0 +1,44 @@
+/** The steps that write thunks share. */
+import { getActivities } from '../../db/activity';
+import type { DatabaseTask } from '../../db/database';
+import { getPeopleByIds } from '../../db/people';
+import { activitiesLoaded } from '../events';
+import { selectPeopleByIds } from '../selectors';
+import { selectToday } from '../slices/device';
+import { writeFailed, type WriteOperation } from '../slices/writeFailures';
+import type { AsyncThunk } from '../store';
+
+/**
+ * Runs `task` and rereads the activity of `personIds` in one transaction, so the store receives
+ * exactly what was committed.
+ */
+export function writeActivity<Result>(
+  personIds: string[],
+  task: DatabaseTask<Result>,
+): AsyncThunk<Result> {
+  return async (dispatch, getState, { queue }) => {
+    const committed = await queue.write(async (database) => {
+      const result = await task(database);
+      const people = await getPeopleByIds(database, personIds);
+      return { result, activities: await getActivities(database, people, selectToday(getState())) };
+    });
+    dispatch(activitiesLoaded(committed.activities));
+    return committed.result;
+  };
+}
+
+/** Runs `write`. If it rejects, records the failure for the error banner instead of rejecting. */
+export function withFailureReport(
+  operation: WriteOperation,
+  personIds: string[],
+  write: AsyncThunk,
+): AsyncThunk {
+  return async (dispatch, getState) => {
+    const names = selectPeopleByIds(getState(), personIds).map((person) => person.name);
+    try {
+      await dispatch(write);
+    } catch {
+      dispatch(writeFailed({ operation, names }));
+    }
+  };
+}
