@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import type { HostInstance } from 'react-native';
+
+import type { Database } from '../../src/db/database';
+import type { Cue, ThemeChoice } from '../../src/domain/settings';
+import type { AudioMode, AudioPlayer, Services } from '../../src/services/services';
+import { FakeAudio } from './FakeAudio';
+import type { FakeClock } from './FakeClock';
+import { interceptDatabase, type SqlInterceptor } from './interceptDatabase';
+import { createInMemoryStorage, type DatabaseStorage } from './nodeDatabase';
+
+/** `Services` for Node: real SQLite, and fakes that record every other native call. */
+export class FakeServices implements Services {
+  platform = 'ios';
+  readonly audio = new FakeAudio();
+  readonly focusedElements: HostInstance[] = [];
+  hapticCount = 0;
+  colorScheme: ThemeChoice = 'system';
+  isKeepAwakeEnabled = false;
+  /** May be replaced at any time; open connections use the new value. */
+  interceptSql: SqlInterceptor = () => undefined;
+
+  constructor(
+    readonly clock: FakeClock,
+    private readonly storage: DatabaseStorage = createInMemoryStorage(),
+  ) {}
+
+  createId(): string {
+    return randomUUID();
+  }
+
+  async openDatabase(): Promise<Database> {
+    return interceptDatabase(await this.storage.openDatabase(), (sql) => this.interceptSql(sql));
+  }
+
+  deleteDatabase(): Promise<void> {
+    return this.storage.deleteDatabase();
+  }
+
+  setAudioMode(mode: AudioMode): Promise<void> {
+    return this.audio.setAudioMode(mode);
+  }
+
+  createAudioPlayer(cue: Cue): AudioPlayer {
+    return this.audio.createPlayer(cue);
+  }
+
+  async playHaptic(): Promise<void> {
+    this.hapticCount += 1;
+  }
+
+  setColorScheme(theme: ThemeChoice): void {
+    this.colorScheme = theme;
+  }
+
+  async setKeepAwake(isEnabled: boolean): Promise<void> {
+    this.isKeepAwakeEnabled = isEnabled;
+  }
+
+  setAccessibilityFocus(element: HostInstance): void {
+    this.focusedElements.push(element);
+  }
+}
