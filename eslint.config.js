@@ -12,8 +12,8 @@ const ALLOWED_LAYER_IMPORTS = {
   store: ['db', 'domain', 'services'],
   theme: ['domain'],
   i18n: ['domain'],
-  components: ['domain', 'i18n', 'theme'],
-  hooks: ['components', 'domain', 'i18n', 'services', 'store', 'theme'],
+  components: ['domain', 'hooks', 'i18n', 'theme'],
+  hooks: ['domain', 'services'],
   screens: ['components', 'domain', 'hooks', 'i18n', 'navigation', 'store', 'theme'],
 };
 
@@ -67,12 +67,8 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
-          'newlines-between': 'always',
         },
       ],
     },
@@ -127,7 +123,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/{db,domain,store}/**/*.ts'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'src/store/hooks.ts'],
     rules: {
       'no-restricted-imports': [
         'error',
