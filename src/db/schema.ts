@@ -1,4 +1,5 @@
 import { type Database, getRequiredRow, runTransaction } from './database';
+import { checkIntegrity } from './maintenance';
 import { MIGRATIONS } from './migrations';
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
@@ -31,12 +32,13 @@ async function applyMigrations(database: Database, fromVersion: number): Promise
   }
 }
 
-/** Configures a new connection and upgrades its schema to `SCHEMA_VERSION` in one transaction. */
+/** Configures a new connection, checks the file, and upgrades its schema in one transaction. */
 export async function initializeDatabase(database: Database): Promise<void> {
   await database.execAsync('PRAGMA secure_delete = ON');
 
   const schemaVersion = await getSchemaVersion(database);
   if (schemaVersion > SCHEMA_VERSION) throw new UnsupportedSchemaError(schemaVersion);
+  await checkIntegrity(database);
   if (schemaVersion < SCHEMA_VERSION) {
     await runTransaction(database, () => applyMigrations(database, schemaVersion));
   }
