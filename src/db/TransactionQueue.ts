@@ -1,4 +1,5 @@
 import { type Database, type DatabaseTask, runTransaction } from './database';
+import { vacuumDatabase } from './maintenance';
 import { initializeDatabase } from './schema';
 
 /**
@@ -39,7 +40,7 @@ export class TransactionQueue {
 
   /** Rebuilds the file from its live rows. SQLite cannot do this inside a transaction. */
   vacuum(): Promise<void> {
-    return this.enqueue(() => this.getConnection().execAsync('VACUUM'));
+    return this.enqueue(() => vacuumDatabase(this.getConnection()));
   }
 
   private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {

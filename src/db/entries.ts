@@ -1,6 +1,8 @@
 import type { Entry } from '../domain/entry';
 import type { LocalDay } from '../domain/localDay';
-import type { Database } from './database';
+import { type Database, getRequiredRow } from './database';
+
+type NoteRow = Pick<Entry, 'note'>;
 
 export async function insertEntry(database: Database, entry: Entry): Promise<void> {
   await database.runAsync(
@@ -18,21 +20,26 @@ export async function insertEntry(database: Database, entry: Entry): Promise<voi
   );
 }
 
-/** Throws if `entryId` does not exist, so that a note is never discarded silently. */
+/** Returns the replaced note. Throws if `entryId` does not exist, so `note` is never lost silently. */
 export async function updateEntryNote(
   database: Database,
   entryId: string,
   note: string | null,
-): Promise<void> {
-  const updatedRows = await database.getAllAsync(
-    'UPDATE Entry SET note = ? WHERE id = ? RETURNING id',
-    [note, entryId],
-  );
-  if (updatedRows.length === 0) throw new Error(`No Entry row has id ${entryId}`);
+): Promise<string | null> {
+  const row = await getRequiredRow<NoteRow>(database, 'SELECT note FROM Entry WHERE id = ?', [
+    entryId,
+  ]);
+  await database.runAsync('UPDATE Entry SET note = ? WHERE id = ?', [note, entryId]);
+  return row.note;
 }
 
-export async function deleteEntry(database: Database, entryId: string): Promise<void> {
-  await database.runAsync('DELETE FROM Entry WHERE id = ?', [entryId]);
+/** Returns the notes of the deleted entries that had one. */
+export async function deleteEntries(database: Database, entryIds: string[]): Promise<string[]> {
+  const rows = await database.getAllAsync<NoteRow>(
+    'DELETE FROM Entry WHERE id IN (SELECT value FROM json_each(?)) RETURNING note',
+    [JSON.stringify(entryIds)],
+  );
+  return rows.flatMap((row) => row.note ?? []);
 }
 
 /** Returns the entries of `localDay`, newest first. */

@@ -1,6 +1,6 @@
 /** Reads and corrections of stored entries. Each thunk rejects on failure. */
 import {
-  deleteEntry,
+  deleteEntries,
   getDayEntries,
   getLatestNotes,
   insertEntry,
@@ -16,7 +16,7 @@ import { entriesDiscarded } from '../slices/lastLog';
 import type { AsyncThunk } from '../store';
 import { syncClock } from './clock';
 import { celebrateAchievedGoals } from './feedback';
-import { writeActivity } from './writes';
+import { eraseDeletedText, writeActivity } from './writes';
 
 const MAX_RECENT_NOTE_COUNT = 8;
 const RECENT_NOTE_SCAN_LIMIT = 500;
@@ -40,8 +40,9 @@ export function loadRecentNotes(personId: string): AsyncThunk<string[]> {
 
 export function saveEntryNote(entryId: string, note: string | null): AsyncThunk {
   return async (dispatch, _getState, { queue }) => {
-    await queue.write((database) => updateEntryNote(database, entryId, note));
+    const previousNote = await queue.write((database) => updateEntryNote(database, entryId, note));
     dispatch(noteSaved({ entryId, note }));
+    if (previousNote !== null) await dispatch(eraseDeletedText());
   };
 }
 
@@ -49,12 +50,12 @@ export function saveEntryNote(entryId: string, note: string | null): AsyncThunk 
 export function removeEntries(entries: Entry[]): AsyncThunk {
   return async (dispatch) => {
     const personIds = entries.map((entry) => entry.personId);
-    await dispatch(
-      writeActivity(personIds, async (database) => {
-        for (const entry of entries) await deleteEntry(database, entry.id);
-      }),
+    const entryIds = entries.map((entry) => entry.id);
+    const deletedNotes = await dispatch(
+      writeActivity(personIds, (database) => deleteEntries(database, entryIds)),
     );
     dispatch(entriesDiscarded(entries));
+    if (deletedNotes.length > 0) await dispatch(eraseDeletedText());
   };
 }
 

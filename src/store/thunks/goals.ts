@@ -3,7 +3,7 @@ import { abandonActiveGoal, appendGoal, evaluateGoal } from '../../db/timeline';
 import type { Goal, GoalFields } from '../../domain/goal';
 import type { AsyncThunk } from '../store';
 import { celebrateAchievedGoals } from './feedback';
-import { withFailureReport, writeActivity } from './writes';
+import { eraseDeletedText, withFailureReport, writeActivity } from './writes';
 
 type GoalReference = Pick<Goal, 'id' | 'personId'>;
 
@@ -48,13 +48,15 @@ export function editGoal({ id, personId }: GoalReference, fields: GoalFields): A
     const evaluation = await dispatch(
       writeActivity([personId], async (database) => {
         const goal = await getCurrentGoal(database, personId);
-        if (goal?.id !== id || goal.status !== 'active')
+        if (goal?.id !== id || goal.status !== 'active') {
           throw new Error(`Goal ${id} is not active`);
+        }
         await updateGoalFields(database, id, fields);
         return evaluateGoal(database, personId, now);
       }),
     );
     dispatch(celebrateAchievedGoals([evaluation]));
+    await dispatch(eraseDeletedText());
   };
 }
 
@@ -70,5 +72,8 @@ export function endActiveGoal(personId: string): AsyncThunk {
 
 /** Deletes goals of one person. Their entries stay. */
 export function removeGoals(personId: string, goalIds: string[]): AsyncThunk {
-  return writeActivity([personId], (database) => deleteGoals(database, goalIds));
+  return async (dispatch) => {
+    await dispatch(writeActivity([personId], (database) => deleteGoals(database, goalIds)));
+    await dispatch(eraseDeletedText());
+  };
 }

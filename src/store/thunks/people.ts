@@ -11,9 +11,10 @@ import {
 } from '../../db/people';
 import type { PersonFields } from '../../domain/person';
 import { peopleSaved, personDeleted } from '../events';
+import { selectPerson } from '../selectors';
 import { selectToday } from '../slices/device';
 import type { AsyncThunk } from '../store';
-import { withFailureReport } from './writes';
+import { eraseDeletedText, withFailureReport } from './writes';
 
 /** Runs `task`, then rereads the person and their activity, which depends on `streakWeekdays`. */
 function writePerson(personId: string, task: DatabaseTask<void>): AsyncThunk {
@@ -38,7 +39,13 @@ export function addPerson(fields: PersonFields): AsyncThunk<string> {
 }
 
 export function editPerson(personId: string, fields: PersonFields): AsyncThunk {
-  return writePerson(personId, (database) => updatePersonFields(database, personId, fields));
+  return async (dispatch, getState) => {
+    const isRenamed = selectPerson(getState(), personId)?.name !== fields.name;
+    await dispatch(
+      writePerson(personId, (database) => updatePersonFields(database, personId, fields)),
+    );
+    if (isRenamed) await dispatch(eraseDeletedText());
+  };
 }
 
 export function archivePerson(personId: string): AsyncThunk {
@@ -74,5 +81,6 @@ export function removePerson(personId: string): AsyncThunk {
   return async (dispatch, _getState, { queue }) => {
     await queue.write((database) => deletePerson(database, personId));
     dispatch(personDeleted(personId));
+    await dispatch(eraseDeletedText());
   };
 }

@@ -8,7 +8,7 @@ import { dataLoaded, type InitialData } from '../events';
 import { startupFailed } from '../slices/startup';
 import type { AsyncThunk } from '../store';
 import { syncClock } from './clock';
-import { withFailureReport } from './writes';
+import { eraseDeletedText } from './writes';
 
 async function getInitialData(database: Database, today: LocalDay): Promise<InitialData> {
   const settings = await getSettings(database);
@@ -40,7 +40,7 @@ export function wipeAllData(): AsyncThunk {
       return getInitialData(database, localDay);
     });
     dispatch(dataLoaded(initialData));
-    await dispatch(withFailureReport('vacuum', [], () => queue.vacuum()));
+    await dispatch(eraseDeletedText());
   };
 }
 

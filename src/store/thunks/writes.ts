@@ -42,3 +42,8 @@ export function withFailureReport(
     }
   };
 }
+
+/** Removes stale copies of deleted text from the file. Follows each write that deletes user text. */
+export function eraseDeletedText(): AsyncThunk {
+  return withFailureReport('vacuum', [], (_dispatch, _getState, { queue }) => queue.vacuum());
+}
