@@ -1,0 +1,98 @@
+import { createContext, use } from 'react';
+
+import type { LocalTime } from '../domain/localDateTime';
+import { addLocalDays, type LocalDay, type Weekday } from '../domain/localDay';
+
+/** The examples are for en-GB. */
+export interface DateFormats {
+  /** "Tuesday 10 March" */
+  formatFullDate(localDay: LocalDay): string;
+  /** "Tue 10 Mar" */
+  formatMediumDate(localDay: LocalDay): string;
+  /** "10 Mar" */
+  formatShortDate(localDay: LocalDay): string;
+  /** "10 Mar" in any year. The other formats add the year if it is not the current one. */
+  formatDayAndMonth(localDay: LocalDay): string;
+  /** "4 Mar – 10 Mar 2026" */
+  formatDateRange(firstDay: LocalDay, lastDay: LocalDay): string;
+  formatWeekday(weekday: Weekday, width: 'narrow' | 'short' | 'long'): string;
+  /** "16:30" or "4:30 pm" */
+  formatTime(localTime: LocalTime): string;
+  /** "16:00" or "4 pm" */
+  formatHour(hour: number): string;
+}
+
+interface DateFormatOptions {
+  today: LocalDay;
+  locale: string;
+  uses24HourClock: boolean;
+}
+
+const ANY_SUNDAY: LocalDay = '2023-01-01';
+
+/** Stored dates and times are already local, so they are parsed and formatted as UTC. */
+export function createDateFormats({
+  today,
+  locale,
+  uses24HourClock,
+}: DateFormatOptions): DateFormats {
+  const hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const formatsByOptions = new Map<string, Intl.DateTimeFormat>();
+
+  function formatUtc(timestamp: number, options: Intl.DateTimeFormatOptions): string {
+    const key = JSON.stringify(options);
+    const format =
+      formatsByOptions.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    formatsByOptions.set(key, format);
+    return format.format(timestamp);
+  }
+
+  /** Includes the year unless it equals that of `referenceDay`. */
+  function formatDate(
+    localDay: LocalDay,
+    referenceDay: LocalDay | null,
+    options?: Intl.DateTimeFormatOptions,
+  ): string {
+    const yearOption =
+      localDay.slice(0, 4) === referenceDay?.slice(0, 4) ? {} : ({ year: 'numeric' } as const);
+    return formatUtc(Date.parse(localDay), {
+      day: 'numeric',
+      month: 'short',
+      ...yearOption,
+      ...options,
+    });
+  }
+
+  return {
+    formatFullDate: (localDay) => formatDate(localDay, today, { weekday: 'long', month: 'long' }),
+    formatMediumDate: (localDay) => formatDate(localDay, today, { weekday: 'short' }),
+    formatShortDate: (localDay) => formatDate(localDay, today),
+    formatDayAndMonth: (localDay) => formatDate(localDay, localDay),
+    formatDateRange: (firstDay, lastDay) =>
+      firstDay === lastDay
+        ? formatDate(lastDay, null)
+        : `${formatDate(firstDay, lastDay)} – ${formatDate(lastDay, null)}`,
+    formatWeekday: (weekday, width) =>
+      formatUtc(Date.parse(addLocalDays(ANY_SUNDAY, weekday)), { weekday: width }),
+    formatTime: (localTime) =>
+      formatUtc(Date.parse(`${ANY_SUNDAY}T${localTime}:00Z`), {
+        hour: 'numeric',
+        minute: '2-digit',
+        hourCycle,
+      }),
+    formatHour: (hour) =>
+      formatUtc(Date.UTC(2000, 0, 1, hour), {
+        hour: 'numeric',
+        ...(uses24HourClock && { minute: '2-digit' }),
+        hourCycle,
+      }),
+  };
+}
+
+export const DateFormatsContext = createContext<DateFormats | null>(null);
+
+export function useDateFormats(): DateFormats {
+  const dateFormats = use(DateFormatsContext);
+  if (!dateFormats) throw new Error('useDateFormats requires a DateFormatsContext provider');
+  return dateFormats;
+}

@@ -1,0 +1,45 @@
+export const history = {
+  title: '{{name}}’s history',
+  range: 'Range',
+  earlier: 'Earlier period',
+  later: 'Later period',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  noEntries: 'No entries',
+  counts: '{{stars}} · {{setbacks}}',
+  countsLabel: '{{stars}}, {{setbacks}}, net {{net}}',
+  dayLabel: '{{day}}: {{figures}}',
+  chart: {
+    label: 'Chart of stars and setbacks by day, {{dates}}: {{figures}}',
+    empty: 'No entries in this period',
+    hint: 'Tap a day to see its figures.',
+    cutBar: 'The bar with a gap is shortened: it has {{amount}}.',
+    goalChange: '{{date}}: “{{title}}” began, {{stars}}',
+    moreGoalChanges: 'Tap a dashed line to see its goal.',
+  },
+  currentStreak: 'Current streak',
+  bestStreak: 'Best streak',
+  streakRule: 'A streak is days in a row with more stars than setbacks.',
+  streakRuleWithSkips:
+    'A streak is days in a row with more stars than setbacks. It skips {{weekdays}} when there are no entries.',
+  entry: {
+    label: '{{kind}} at {{time}}',
+    hint: 'Edit the note or delete',
+    delete: 'Delete entry',
+    deleteTitle: 'Delete this entry?',
+    deleteMessage: '{{kind}} at {{time}} on {{date}}. This cannot be undone.',
+    loadFailed: 'These entries could not be loaded. Tap to try again.',
+  },
+} as const;
+
+export const missedEntry = {
+  title: 'Add missed entry',
+  openLabel: 'Add missed entry, {{day}}',
+  kind: 'Kind',
+  time: 'Time',
+  hour: { label: 'Hour', decrease: 'Earlier hour', increase: 'Later hour' },
+  minute: { label: 'Minute', decrease: 'Earlier minute', increase: 'Later minute' },
+  inFuture: 'That time has not happened yet. Choose an earlier one.',
+  note: 'Note (optional)',
+  save: 'Add entry',
+} as const;
