@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { SPACING } from '../theme/tokens';
+import { useBodyStyle } from './Screen';
+
+export function ScrollBody({
+  hasFooter = false,
+  children,
+}: PropsWithChildren<{ hasFooter?: boolean }>): ReactNode {
+  const bodyStyle = useBodyStyle({ hasFooter });
+  return (
+    // Focusable, so that a hardware keyboard can scroll a body that has no controls.
+    <ScrollView tabIndex={0} contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}>
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { measureText, type TextRule, validateText } from '../domain/text';
+import { Field } from './Field';
+import { TextInput, type TextInputProps } from './TextInput';
+
+interface TextFieldProps extends TextInputProps {
+  value: string;
+  rule: TextRule;
+  hint?: string;
+  /** Shown while a required `value` is empty. Pass it only after the user has tried to save. */
+  requiredMessage?: string;
+}
+
+/** Shows the length error as the user types, and never truncates `value`. */
+export function TextField({
+  rule,
+  hint,
+  requiredMessage,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { maxLength } = rule;
+  const length = measureText(inputProps.value, rule);
+  const counter = Number.isFinite(length)
+    ? t('form.counter', { length, maxLength })
+    : t('form.counterOverflow', { maxLength });
+  const error = validateText(inputProps.value, rule);
+  const errorMessage =
+    error === 'tooLong' ? t('form.tooLong', { maxLength }) : error && requiredMessage;
+
+  return (
+    <Field label={inputProps.label} counter={counter} hint={hint} errorMessage={errorMessage}>
+      <TextInput
+        accessibilityHint={errorMessage}
+        isInvalid={errorMessage !== undefined}
+        multiline={rule.isMultiline}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

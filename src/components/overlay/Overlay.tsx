@@ -1,0 +1,71 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../../hooks/useServices';
+import { layoutStyles } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { getLastPressedRef } from '../Pressable';
+import { OverlayShownContext } from './OverlayTitle';
+
+// A view behind a modal cannot take focus until the modal's closing transition has ended.
+const FOCUS_RETURN_DELAY_MS = 400;
+
+interface OverlayProps extends PropsWithChildren {
+  label: string;
+  /** Called for a tap on the scrim, Android Back and the VoiceOver escape gesture. */
+  onClose: () => void;
+}
+
+/**
+ * The native modal around a `Sheet` or `ConfirmDialog`, open while mounted. To go from one to the
+ * other, swap the children: iOS cannot present a modal while another is being dismissed.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  const services = useServices();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    const openerRef = getLastPressedRef();
+    return () => {
+      setTimeout(() => {
+        if (openerRef.current) services.setAccessibilityFocus(openerRef.current);
+      }, FOCUS_RETURN_DELAY_MS);
+    };
+  }, [services]);
+
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onShow={() => setIsShown(true)}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={layoutStyles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[layoutStyles.fill, { paddingTop: insets.top + SPACING.sm }]}
+        >
+          <View
+            testID="scrim"
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+          <OverlayShownContext value={isShown}>{children}</OverlayShownContext>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

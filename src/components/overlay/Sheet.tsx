@@ -1,0 +1,75 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { createStyles } from '../../theme/createStyles';
+import { layoutStyles } from '../../theme/layout';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { ScreenFooter, useBodyStyle } from '../Screen';
+import { Text } from '../Text';
+import { OverlayTitle } from './OverlayTitle';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  leading?: ReactNode;
+  /** Stays above the keyboard while the rest scrolls. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/** A panel at the bottom of an `Overlay`. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  footer,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasFooter = footer !== undefined;
+  const bodyStyle = useBodyStyle({ hasFooter });
+
+  return (
+    <View style={styles.sheet}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[bodyStyle, styles.body]}
+      >
+        <View style={styles.header}>
+          {leading}
+          <View style={layoutStyles.fill}>
+            <OverlayTitle title={title} />
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          </View>
+          <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
+        </View>
+        {children}
+      </ScrollView>
+      {hasFooter && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    ...layoutStyles.readableWidth,
+    flexShrink: 1,
+    marginTop: 'auto',
+    overflow: 'hidden',
+    borderTopWidth: BORDER_WIDTH.medium,
+    borderTopLeftRadius: RADIUS.large,
+    borderTopRightRadius: RADIUS.large,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  body: { gap: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+}));
