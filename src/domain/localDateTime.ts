@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { LocalDay } from './localDay';
@@ -59,8 +59,8 @@ function getUtcOffsetMs(timestamp: Timestamp, timeZone: string): number {
 
 /**
  * Returns the instant at which clocks in `timeZone` show `dateTime`. A time that an offset
- * transition repeats maps to its first occurrence; a skipped time maps to an instant next to the
- * transition on the same `localDay`.
+ * transition repeats maps to its first occurrence; a skipped time maps to the transition, or to
+ * the minute before it if the transition starts the next day.
  */
 export function toTimestamp(dateTime: LocalDateTime, timeZone: string): Timestamp {
   const wallClock = parseAsUtc(dateTime);
@@ -72,6 +72,10 @@ export function toTimestamp(dateTime: LocalDateTime, timeZone: string): Timestam
   );
   if (exactMatch !== undefined) return exactMatch;
 
-  const isOnSameDay = toLocalDateTime(withOldOffset, timeZone).localDay === dateTime.localDay;
-  return isOnSameDay ? withOldOffset : withNewOffset;
+  let transition = withNewOffset;
+  while (parseAsUtc(toLocalDateTime(transition, timeZone)) < wallClock) {
+    transition += millisecondsInMinute;
+  }
+  const isOnSameDay = toLocalDateTime(transition, timeZone).localDay === dateTime.localDay;
+  return isOnSameDay ? transition : transition - millisecondsInMinute;
 }
