@@ -9,6 +9,7 @@ import { initializeDatabase } from './schema';
 export class TransactionQueue {
   private database: Database | null = null;
   private lastTask: Promise<unknown> = Promise.resolve();
+  private hasFailedWrite = false;
 
   constructor(private readonly openDatabase: () => Promise<Database>) {}
 
@@ -30,17 +31,24 @@ export class TransactionQueue {
   }
 
   read<Result>(task: DatabaseTask<Result>): Promise<Result> {
-    return this.enqueue(() => task(this.getConnection()));
+    return this.enqueue(async () => task(await this.getConnection()));
   }
 
   /** Runs `task` in a transaction. Resolves after the commit. */
   write<Result>(task: DatabaseTask<Result>): Promise<Result> {
-    return this.enqueue(() => runTransaction(this.getConnection(), task));
+    return this.enqueue(async () => {
+      try {
+        return await runTransaction(await this.getConnection(), task);
+      } catch (error) {
+        this.hasFailedWrite = true;
+        throw error;
+      }
+    });
   }
 
   /** Rebuilds the file from its live rows. SQLite cannot do this inside a transaction. */
   vacuum(): Promise<void> {
-    return this.enqueue(() => vacuumDatabase(this.getConnection()));
+    return this.enqueue(async () => vacuumDatabase(await this.getConnection()));
   }
 
   private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -50,8 +58,15 @@ export class TransactionQueue {
     return result;
   }
 
-  private getConnection(): Database {
+  /** Returns the connection with no open transaction. */
+  private async getConnection(): Promise<Database> {
     if (this.database === null) throw new Error('The database connection is not open');
+    if (this.hasFailedWrite) {
+      // The write's own ROLLBACK may have failed too. If it did not, SAVEPOINT opens a transaction
+      // for this ROLLBACK to end.
+      await this.database.execAsync('SAVEPOINT recovery; ROLLBACK');
+      this.hasFailedWrite = false;
+    }
     return this.database;
   }
 
