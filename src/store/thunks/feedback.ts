@@ -51,11 +51,11 @@ export function celebrateAchievedGoals(evaluations: GoalEvaluation[]): Thunk {
   };
 }
 
-/** Dismisses the celebration if its animation has ended by `now`. */
+/** Dismisses the celebration if its animation has ended by `now`, or the clock was set back. */
 export function dismissFinishedCelebration(now: Timestamp): Thunk {
   return (dispatch, getState) => {
     const celebration = selectCelebration(getState());
-    if (celebration && now - celebration.startedAt >= CELEBRATION_DURATION_MS) {
+    if (celebration && Math.abs(now - celebration.startedAt) >= CELEBRATION_DURATION_MS) {
       dispatch(celebrationDismissed());
     }
   };

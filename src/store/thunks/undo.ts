@@ -4,11 +4,14 @@ import type { AsyncThunk, Thunk } from '../store';
 import { removeEntries } from './entries';
 import { withFailureReport } from './writes';
 
-/** Checks the deadline against the clock, because Android suspends timers in the background. */
+/**
+ * Checks the deadline against the clock, because Android suspends timers in the background. Uses
+ * the absolute difference, so that setting the clock back does not keep the window open.
+ */
 export function expireOverdueUndo(): Thunk {
   return (dispatch, getState, { services }) => {
     const log = selectUndoableLog(getState());
-    if (log && services.clock.getTimestamp() - log.loggedAt >= UNDO_TIMEOUT_MS) {
+    if (log && Math.abs(services.clock.getTimestamp() - log.loggedAt) >= UNDO_TIMEOUT_MS) {
       dispatch(undoExpired());
     }
   };

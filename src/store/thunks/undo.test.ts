@@ -1,0 +1,117 @@
+import { buildGoal, buildPerson } from '../../../dev/fixtures/builders';
+import { deferSql } from '../../../test/support/deferSql';
+import { recordCelebrations } from '../../../test/support/recordCelebrations';
+import { startStore } from '../../../test/support/startStore';
+import { logSetback, logStar } from '../../../test/support/storeActions';
+import { selectCurrentGoal, selectTodayCounts } from '../selectors';
+import { expiredLogCleared, selectLastLog, selectUndoableLog } from '../slices/lastLog';
+import { expireOverdueUndo, undoLastLog } from './undo';
+
+const people = [buildPerson(), buildPerson({ name: 'Leo' })];
+
+describe('undoLastLog', () => {
+  test.each([
+    [4999, 0],
+    [5000, 1],
+  ])('%i ms after a star leaves a count of %i', async (elapsedMs, expectedCount) => {
+    const { store, clock, getRows } = await startStore({ people });
+    await logStar(store);
+    clock.advanceTime(elapsedMs);
+
+    await store.dispatch(undoLastLog());
+
+    expect(await getRows('Entry')).toHaveLength(expectedCount);
+    expect(selectTodayCounts(store.getState(), 'mia').starCount).toBe(expectedCount);
+  });
+
+  test('has a new 5 s after each entry', async () => {
+    const { store, clock, getRows } = await startStore({ people });
+    await logStar(store);
+    clock.advanceTime(4000);
+    await logSetback(store);
+    clock.advanceTime(4000);
+
+    await store.dispatch(undoLastLog());
+
+    expect(await getRows('Entry')).toMatchObject([{ kind: 'star' }]);
+  });
+
+  test('deletes one entry on a double tap', async () => {
+    const { store, getRows } = await startStore({ people });
+    await logStar(store);
+    await logSetback(store);
+
+    await Promise.all([store.dispatch(undoLastLog()), store.dispatch(undoLastLog())]);
+
+    expect(await getRows('Entry')).toMatchObject([{ kind: 'star' }]);
+  });
+
+  test('follows a slow insert, and offers no second undo', async () => {
+    const { store, services, getRows } = await startStore({ people });
+    services.interceptSql = deferSql();
+    await logStar(store);
+
+    await Promise.all([logSetback(store), store.dispatch(undoLastLog())]);
+
+    expect(await getRows('Entry')).toMatchObject([{ kind: 'star' }]);
+    expect(selectUndoableLog(store.getState())).toBeNull();
+  });
+
+  test('deletes every entry of a group star', async () => {
+    const { store, getRows } = await startStore({ people });
+    await logStar(store, ['mia', 'leo']);
+
+    await store.dispatch(undoLastLog());
+
+    expect(await getRows('Entry')).toEqual([]);
+  });
+
+  test('of the winning star leaves the goal achieved and full', async () => {
+    const { store } = await startStore({ people, goals: [buildGoal({ targetStars: 1 })] });
+    await logStar(store);
+
+    await store.dispatch(undoLastLog());
+
+    expect(selectCurrentGoal(store.getState(), 'mia')).toMatchObject({
+      status: 'achieved',
+      progress: 1,
+    });
+  });
+
+  test('of the winning star does not let the celebration repeat', async () => {
+    const { store } = await startStore({ people, goals: [buildGoal({ targetStars: 1 })] });
+    const celebrations = recordCelebrations(store);
+    await logStar(store);
+
+    await store.dispatch(undoLastLog());
+    await logStar(store);
+
+    expect(celebrations).toHaveLength(1);
+  });
+});
+
+test.each([
+  ['6 s in the background', 6000],
+  ['the clock is set back by an hour', -3_600_000],
+])('expireOverdueUndo closes the undo window after %s', async (_description, elapsedMs) => {
+  const { store, clock } = await startStore({ people });
+  await logStar(store);
+  clock.advanceTime(elapsedMs);
+
+  store.dispatch(expireOverdueUndo());
+
+  expect(selectUndoableLog(store.getState())).toBeNull();
+});
+
+test('expiredLogCleared clears the last log only after its undo window', async () => {
+  const { store, clock } = await startStore({ people });
+  await logStar(store);
+
+  store.dispatch(expiredLogCleared());
+  expect(selectLastLog(store.getState())).not.toBeNull();
+
+  clock.advanceTime(5000);
+  store.dispatch(expireOverdueUndo());
+  store.dispatch(expiredLogCleared());
+  expect(selectLastLog(store.getState())).toBeNull();
+});
