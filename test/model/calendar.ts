@@ -1,0 +1,58 @@
+/** Date arithmetic for the model, independent of the app's. */
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every UTC offset is a multiple of this. */
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
+
+export const TIME_ZONES = [
+  'UTC',
+  'America/Havana',
+  'America/Los_Angeles',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
+
+// The Swedish locale formats as YYYY-MM-DD HH:MM.
+const FORMATS = Object.fromEntries(
+  TIME_ZONES.map((timeZone) => [
+    timeZone,
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+  ]),
+);
+
+export function formatLocalDateTime(timestamp: number, timeZone: string) {
+  const [localDay, localTime] = FORMATS[timeZone].format(timestamp).split(' ');
+  return { localDay, localTime };
+}
+
+/** Tries every UTC offset, earliest instant first. Throws if `timeZone` skips the time. */
+export function findFirstOccurrence(
+  { localDay, localTime }: { localDay: string; localTime: string },
+  timeZone: string,
+) {
+  const wallClock = Date.parse(`${localDay}T${localTime}Z`);
+  for (let offsetMs = 14 * HOUR_MS; offsetMs >= -12 * HOUR_MS; offsetMs -= OFFSET_STEP_MS) {
+    const timestamp = wallClock - offsetMs;
+    if (FORMATS[timeZone].format(timestamp) === `${localDay} ${localTime}`) return timestamp;
+  }
+  throw new RangeError(`${localDay} ${localTime} does not occur in ${timeZone}`);
+}
+
+export function findNextMidnight(now: number, timeZone: string) {
+  const today = formatLocalDateTime(now, timeZone).localDay;
+  let timestamp = now - (now % OFFSET_STEP_MS);
+  while (formatLocalDateTime(timestamp, timeZone).localDay === today) timestamp += OFFSET_STEP_MS;
+  return timestamp;
+}
+
+export function getNextDay(localDay: string) {
+  return new Date(Date.parse(localDay) + DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns 1 for Monday and 7 for Sunday. */
+export function getWeekday(localDay: string) {
+  return new Date(localDay).getUTCDay() || 7;
+}
