@@ -11,7 +11,11 @@ export function ScrollBody({
   const bodyStyle = useBodyStyle({ hasFooter });
   return (
     // Focusable, so that a hardware keyboard can scroll a body that has no controls.
-    <ScrollView tabIndex={0} contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}
+    >
       {children}
     </ScrollView>
   );

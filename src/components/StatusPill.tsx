@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GoalStatus } from '../domain/goal';
+import { formatStatus } from '../i18n/phrases';
 import { createStyles } from '../theme/createStyles';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -15,11 +16,10 @@ interface StatusPillProps {
 export function StatusPill({ status, repeatCount = 1 }: StatusPillProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = t(`goals.status.${status}`);
   return (
     <View style={[styles.pill, styles[status]]}>
       <Text variant="badge" color={status === 'active' ? 'onStar' : 'text'}>
-        {repeatCount > 1 ? t('goals.repeatedStatus', { status: title, count: repeatCount }) : title}
+        {formatStatus(t, status, repeatCount)}
       </Text>
     </View>
   );

@@ -26,7 +26,11 @@ export function createBackdatedEntryInput(
   return { personId, localDay, localTime, kind: 'star', note: '' };
 }
 
-export function validateBackdatedEntryInput(input: BackdatedEntryInput, now: Timestamp, timeZone: string): ValidationResult<BackdatedEntryInput, BackdatedEntry> {
+export function validateBackdatedEntryInput(
+  input: BackdatedEntryInput,
+  now: Timestamp,
+  timeZone: string,
+): ValidationResult<BackdatedEntryInput, BackdatedEntry> {
   const errors: FieldErrors<BackdatedEntryInput> = {
     localTime: toTimestamp(input, timeZone) > now ? 'outOfRange' : undefined,
     note: validateText(input.note, NOTE_RULE),

@@ -2,7 +2,7 @@
 import type { TFunction } from 'i18next';
 
 import { calculateNet, type EntryCounts } from '../domain/dailyTotal';
-import type { Goal } from '../domain/goal';
+import type { Goal, GoalStatus } from '../domain/goal';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -55,4 +55,10 @@ export function formatProgress(t: TFunction, { progress, targetStars }: Goal): s
 /** "Morning routine, 3 of 5 stars" */
 export function describeGoal(t: TFunction, { title, progress, targetStars }: Goal): string {
   return t('goals.progressLabel', { title, progress, count: targetStars });
+}
+
+/** "Achieved" or "Achieved ×4" */
+export function formatStatus(t: TFunction, status: GoalStatus, repeatCount: number): string {
+  const title = t(`goals.status.${status}`);
+  return repeatCount > 1 ? t('goals.repeatedStatus', { status: title, count: repeatCount }) : title;
 }

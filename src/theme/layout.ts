@@ -6,29 +6,37 @@ import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
 const LARGE_TEXT_MIN_SCALE = 1.3;
 const NARROW_MAX_WIDTH = 359;
-const WIDE_MIN_WIDTH = 600;
-const SHORT_MAX_HEIGHT = 740;
+const COMPACT_MAX_HEIGHT = 760;
+const EXPANDED_MIN_SIZE = 600;
+
+/** `compact` is a short phone or a phone in landscape; `expanded` is a tablet. */
+export type SizeClass = 'compact' | 'regular' | 'expanded';
 
 interface Layout {
   width: number;
+  sizeClass: SizeClass;
+  isLandscape: boolean;
+  isNarrow: boolean;
   /** Rows stack when this is true. */
   isLargeText: boolean;
-  isNarrow: boolean;
-  isWide: boolean;
-  isShort: boolean;
 }
 
 /** The system's text size as a multiple of the default. */
 export const FontScaleContext = createContext(1);
 
+function getSizeClass(width: number, height: number): SizeClass {
+  if (Math.min(width, height) >= EXPANDED_MIN_SIZE) return 'expanded';
+  return height <= COMPACT_MAX_HEIGHT ? 'compact' : 'regular';
+}
+
 export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
   return {
     width,
-    isLargeText: use(FontScaleContext) >= LARGE_TEXT_MIN_SCALE,
+    sizeClass: getSizeClass(width, height),
+    isLandscape: width > height,
     isNarrow: width <= NARROW_MAX_WIDTH,
-    isWide: width >= WIDE_MIN_WIDTH,
-    isShort: height <= SHORT_MAX_HEIGHT,
+    isLargeText: use(FontScaleContext) >= LARGE_TEXT_MIN_SCALE,
   };
 }
 

@@ -32,7 +32,7 @@ export function BarChart({
   onSelect,
 }: BarChartProps): ReactNode {
   const { t } = useTranslation();
-  const height = useLayout().isWide ? 260 : 184;
+  const height = useLayout().sizeClass === 'expanded' ? 260 : 184;
   const [{ width }, handleLayout] = useMeasuredSize();
   const layout = createChartLayout(bars, width, height);
   const tapGesture = useTapGesture({

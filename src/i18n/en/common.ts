@@ -16,6 +16,7 @@ export const common = {
   nameAndOthers_other: '{{names}} and {{count}} others',
   kind: { star: 'Star', setback: 'Setback' },
   kindPlural: { star: 'Stars', setback: 'Setbacks' },
+  number: '{{value, number}}',
   net: 'Net',
   netValue: 'Net {{net}}',
   count: {

@@ -12,10 +12,10 @@ export const history = {
   chart: {
     label: 'Chart of stars and setbacks by day, {{dates}}: {{figures}}',
     empty: 'No entries in this period',
-    hint: 'Tap a day to see its figures.',
+    emptyHint: 'Add a star on the board, or open a day below to add a missed entry.',
     cutBar: 'The bar with a gap is shortened: it has {{amount}}.',
     goalChange: '{{date}}: “{{title}}” began, {{stars}}',
-    moreGoalChanges: 'Tap a dashed line to see its goal.',
+    showAllGoalChanges: 'Show all {{count}} goal changes',
   },
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
@@ -28,7 +28,7 @@ export const history = {
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
     deleteMessage: '{{kind}} at {{time}} on {{date}}. This cannot be undone.',
-    loadFailed: 'These entries could not be loaded. Tap to try again.',
+    loadFailed: 'These entries could not be loaded.',
   },
 } as const;
 
@@ -38,7 +38,7 @@ export const missedEntry = {
   kind: 'Kind',
   time: 'Time',
   hour: { label: 'Hour', decrease: 'Earlier hour', increase: 'Later hour' },
-  minute: { label: 'Minute', decrease: 'Earlier minute', increase: 'Later minute' },
+  minute: { label: 'Minutes', decrease: 'Earlier minutes', increase: 'Later minutes' },
   inFuture: 'That time has not happened yet. Choose an earlier one.',
   note: 'Note (optional)',
   save: 'Add entry',

@@ -11,11 +11,10 @@ export const patterns = {
   noSetbacks: 'No setbacks',
   comparison: {
     title: 'Beside the period before',
-    detail: 'Average per recorded day',
-    previous: 'Before',
-    current: 'This period',
-    label:
-      '{{kind}} per recorded day: {{current}} in this period, {{previous}} in the period before',
+    average: { star: 'Stars a recorded day', setback: 'Setbacks a recorded day' },
+    current: 'These {{count}} days',
+    previous: 'The {{count}} days before',
+    recordedDays: 'Days recorded: {{current}} in this period, {{previous}} in the one before.',
   },
   hours: { title: 'Time of day', label: 'Chart of stars and setbacks by hour. {{figures}}' },
   weekdays: {

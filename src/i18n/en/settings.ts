@@ -15,7 +15,7 @@ export const settings = {
   palettes: { standard: 'Standard', soft: 'Soft', highContrast: 'High contrast' },
   font: 'Font',
   fonts: { standard: 'Standard', lexend: 'Lexend', atkinson: 'Atkinson Hyperlegible' },
-  fontSample: 'Aa',
+  fontSample: { heading: 'Aa', body: '10 stars' },
   optionLabel: '{{group}}: {{option}}',
   reduceMotion: 'Reduce motion',
   reduceMotionDetail: 'Fades replace bursts, with no vibration.',
@@ -47,4 +47,5 @@ export const wipe = {
     'This removes every person, entry and goal, and resets your settings. It cannot be undone.',
   keyword: 'DELETE',
   prompt: 'Type DELETE to confirm',
+  mismatch: 'Type only DELETE, in capitals.',
 } as const;

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface DeleteDialogProps {
+  title: string;
+  message: string;
+  onConfirm: () => Promise<void>;
+  onCancel: () => void;
+}
+
+export function DeleteDialog(props: DeleteDialogProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...props}
+      confirmTitle={t('common.delete')}
+      failureMessage={t('errors.notDeleted')}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
+import { ReducedMotionScope } from '../../components/motion/ReducedMotionScope';
+import { SpringIn } from '../../components/motion/SpringIn';
+import { StarShape } from '../../components/StarShape';
+import { Emoji, Text } from '../../components/Text';
+import { formatList } from '../../i18n/phrases';
+import { createStyles } from '../../theme/createStyles';
+import { layoutStyles } from '../../theme/layout';
+import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
+import { RestartActions } from './RestartActions';
+import { useCelebration } from './useCelebration';
+import { usePeople } from './usePerson';
+
+const PICTURE_SIZE = 52;
+
+function getCommonValue(values: (string | null)[]): string | null {
+  const [firstValue = null] = values;
+  return values.every((value) => value === firstValue) ? firstValue : null;
+}
+
+/** The celebration on screens other than the Board. It names everyone who achieved a goal. */
+export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { goals, dismissCelebration } = useCelebration();
+  const people = usePeople(goals.map((goal) => goal.personId));
+  if (goals.length === 0) return null;
+
+  const names = people.map((person) => person.name);
+  const rewardEmoji = getCommonValue(goals.map((goal) => goal.rewardEmoji));
+  const detail = getCommonValue(goals.map((goal) => goal.rewardText ?? goal.title));
+
+  return (
+    <ReducedMotionScope isReduced={people.every((person) => person.isFeedbackMuted)}>
+      <CelebrationSurface
+        key={goals.at(-1)?.id}
+        style={[styles.banner, hasFooter ? styles.aboveFooter : { paddingBottom: insets.bottom }]}
+      >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
+          <SpringIn>
+            {rewardEmoji ? (
+              <Emoji emoji={rewardEmoji} size={PICTURE_SIZE} />
+            ) : (
+              <StarShape size={PICTURE_SIZE} fill="surface" hasShadow />
+            )}
+          </SpringIn>
+          <View style={layoutStyles.fill}>
+            <Text role="heading" variant="heading" color="onStar">
+              {t('celebration.headline', { name: formatList(t, names) })}
+            </Text>
+            {detail !== null && (
+              <Text variant="control" color="onStar">
+                {detail}
+              </Text>
+            )}
+          </View>
+        </ScrollView>
+        <View style={styles.actions}>
+          <RestartActions
+            goals={goals}
+            size="small"
+            secondaryTitle={t('common.done')}
+            onSecondaryPress={dismissCelebration}
+          />
+        </View>
+      </CelebrationSurface>
+    </ReducedMotionScope>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: { maxHeight: '50%', borderTopWidth: BORDER_WIDTH.medium, borderColor: colors.onStar },
+  aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
+  message: {
+    ...layoutStyles.readableWidth,
+    ...layoutStyles.row,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  actions: {
+    ...layoutStyles.readableWidth,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+}));

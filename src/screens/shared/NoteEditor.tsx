@@ -1,0 +1,94 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ErrorMessage } from '../../components/ErrorMessage';
+import { Overlay } from '../../components/overlay/Overlay';
+import { Sheet } from '../../components/overlay/Sheet';
+import { TextField } from '../../components/TextField';
+import { NOTE_RULE } from '../../domain/note';
+import { normalizeOptionalText, validateText } from '../../domain/text';
+import { useSubmit } from '../../hooks/useSubmit';
+import { DiscardDialog } from './DiscardDialog';
+import { RecentNotes } from './RecentNotes';
+
+interface NoteEditorProps extends PropsWithChildren {
+  personId: string;
+  title: string;
+  subtitle: string;
+  storedNote: string | null;
+  /** A button at the end of the sheet. */
+  secondaryAction?: ReactNode;
+  /** Replaces the sheet while it is set. The typed text is kept. */
+  dialog?: ReactNode;
+  /** The editor closes when this resolves, and shows an error if it rejects. */
+  onSave: (note: string | null) => Promise<void> | void;
+  onClose: () => void;
+}
+
+/** A sheet for typing a note, or applying a recent one with one tap. `children` go at its top. */
+export function NoteEditor({
+  personId,
+  title,
+  subtitle,
+  storedNote,
+  secondaryAction,
+  dialog,
+  onSave,
+  onClose,
+  children,
+}: NoteEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { submit, hasFailed } = useSubmit();
+  const storedText = storedNote ?? '';
+  const text = draft ?? storedText;
+
+  function saveNote(noteText: string): void {
+    if (validateText(noteText, NOTE_RULE)) return;
+    void submit(async () => {
+      await onSave(normalizeOptionalText(noteText, NOTE_RULE));
+      onClose();
+    });
+  }
+
+  function requestClose(): void {
+    if (text === storedText) onClose();
+    else setIsConfirmingDiscard(!isConfirmingDiscard);
+  }
+
+  const footer = (
+    <>
+      {hasFailed && <ErrorMessage message={t('errors.notSaved')} />}
+      <Button title={t('note.save')} onPress={() => saveNote(text)} />
+    </>
+  );
+  const sheet = (
+    <Sheet title={title} subtitle={subtitle} footer={footer} onClose={requestClose}>
+      {children}
+      <TextField
+        label={t('note.text')}
+        rule={NOTE_RULE}
+        value={text}
+        onChangeText={setDraft}
+        multiline
+        submitBehavior="submit"
+        returnKeyType="done"
+        onSubmitEditing={() => saveNote(text)}
+      />
+      <RecentNotes personId={personId} onSelect={saveNote} />
+      {secondaryAction}
+    </Sheet>
+  );
+
+  return (
+    <Overlay label={title} onClose={requestClose}>
+      {isConfirmingDiscard ? (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      ) : (
+        dialog || sheet
+      )}
+    </Overlay>
+  );
+}
