@@ -1,0 +1,118 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmojiField } from '../../components/EmojiField';
+import { Notice } from '../../components/Notice';
+import { TextField } from '../../components/TextField';
+import {
+  createPersonInput,
+  NAME_RULE,
+  type PersonFields,
+  toPersonInput,
+  validatePersonInput,
+} from '../../domain/person';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectActivePeople } from '../../store/slices/people';
+import { addPerson, editPerson } from '../../store/thunks/people';
+import { layoutStyles } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { FormScreen } from '../shared/FormScreen';
+import { useForm } from '../shared/useForm';
+import { AvatarPreview } from './AvatarPreview';
+import { ColorField } from './ColorField';
+import { PersonOptions } from './PersonOptions';
+
+const AVATAR_PRESETS = ['🦊', '🐢', '🦖', '🐙', '🦄', '🚂', '🚀', '⚽', '🌈', '🎨'];
+
+export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const people = useAppSelector(selectActivePeople);
+  const person = people.find(({ id }) => id === route.params?.personId);
+  const [isSaved, setIsSaved] = useState(false);
+  const [addedMessage, setAddedMessage] = useState<string | null>(null);
+  const { firstInputRef, input, changeInput, ...form } = useForm({
+    initialInput: person ? toPersonInput(person) : createPersonInput(people),
+    validateInput: validatePersonInput,
+    firstField: 'name',
+  });
+  useAnnouncement(addedMessage);
+
+  async function saveAndClose(fields: PersonFields): Promise<void> {
+    if (person) await dispatch(editPerson(person.id, fields));
+    else await dispatch(addPerson(fields));
+    setIsSaved(true);
+  }
+
+  async function saveAndReset(fields: PersonFields): Promise<void> {
+    await dispatch(addPerson(fields));
+    setAddedMessage(t('personEdit.added', { name: fields.name }));
+    form.resetInput(createPersonInput([...people, fields]));
+    firstInputRef.current?.focus();
+  }
+
+  const actions = (
+    <>
+      {addedMessage !== null && !form.isDirty && (
+        <Notice icon={CheckCircleIcon} message={addedMessage} />
+      )}
+      <View style={styles.buttons}>
+        {!person && (
+          <Button
+            title={t('personEdit.saveAndAddAnother')}
+            variant="secondary"
+            size="small"
+            onPress={() => form.submitForm(saveAndReset)}
+            style={layoutStyles.shrink}
+          />
+        )}
+        <Button
+          title={t('common.save')}
+          onPress={() => form.submitForm(saveAndClose)}
+          style={styles.saveButton}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={t(person ? 'personEdit.editTitle' : 'people.add')}
+      isDirty={form.isDirty}
+      isSaved={isSaved}
+      errorMessage={form.errorMessage}
+      actions={actions}
+    >
+      <AvatarPreview input={input} errors={form.errors} />
+      <TextField
+        ref={firstInputRef}
+        label={t('personEdit.name')}
+        rule={NAME_RULE}
+        value={input.name}
+        onChangeText={(name) => changeInput({ name })}
+        requiredMessage={form.hasTriedToSave ? t('personEdit.nameRequired') : undefined}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <ColorField value={input.colorKey} onChange={(colorKey) => changeInput({ colorKey })} />
+      <EmojiField
+        label={t('personEdit.avatar')}
+        presets={AVATAR_PRESETS}
+        value={input.avatarEmoji}
+        onChange={(avatarEmoji) => changeInput({ avatarEmoji })}
+      />
+      <PersonOptions input={input} errors={form.errors} onChange={changeInput} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  saveButton: { flexGrow: 1, minWidth: '38%' },
+});

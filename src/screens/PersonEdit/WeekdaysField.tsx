@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '../../components/Field';
+import { Grid } from '../../components/Grid';
+import { OptionTile } from '../../components/OptionTile';
+import { Text } from '../../components/Text';
+import { type Weekday, WEEKDAYS } from '../../domain/localDay';
+import { useDateFormats } from '../../i18n/dateFormats';
+import { useLayout } from '../../theme/layout';
+
+interface WeekdaysFieldProps {
+  value: Weekday[];
+  isInvalid: boolean;
+  onChange: (weekdays: Weekday[]) => void;
+}
+
+export function WeekdaysField({ value, isInvalid, onChange }: WeekdaysFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeekday } = useDateFormats();
+  const { isNarrow, isLargeText } = useLayout();
+
+  function toggleWeekday(weekday: Weekday): void {
+    onChange(
+      value.includes(weekday)
+        ? value.filter((other) => other !== weekday)
+        : [...value, weekday].sort(),
+    );
+  }
+
+  return (
+    <Field
+      label={t('personEdit.options.streakWeekdays')}
+      hint={t('personEdit.options.streakWeekdaysDetail')}
+      errorMessage={isInvalid ? t('personEdit.options.streakWeekdaysRequired') : undefined}
+    >
+      <Grid
+        role="group"
+        aria-label={t('personEdit.options.streakWeekdays')}
+        columnCount={isNarrow || isLargeText ? 4 : 5}
+      >
+        {WEEKDAYS.map((weekday) => (
+          <OptionTile
+            key={weekday}
+            role="checkbox"
+            label={formatWeekday(weekday, 'long')}
+            isChecked={value.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+          >
+            <Text variant="control">{formatWeekday(weekday, 'short')}</Text>
+          </OptionTile>
+        ))}
+      </Grid>
+    </Field>
+  );
+}
