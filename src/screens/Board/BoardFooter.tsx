@@ -1,0 +1,98 @@
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ScreenFooter } from '../../components/Screen';
+import { TOAST_HEIGHT } from '../../components/Toast';
+import type { EntryCounts } from '../../domain/dailyTotal';
+import type { EntryKind } from '../../domain/entry';
+import type { Person } from '../../domain/person';
+import { useAppDispatch } from '../../store/hooks';
+import { logEntry } from '../../store/thunks/logEntry';
+import { layoutStyles, useLayout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { UndoToast } from '../shared/UndoToast';
+import { NoteChip } from './NoteChip';
+import { NoteSheet } from './NoteSheet';
+import { useLastEntry } from './useLastEntry';
+
+const STAR_BUTTON_HEIGHTS = { compact: 64, regular: 92, expanded: 120 };
+const SETBACK_BUTTON_HEIGHT = 64;
+
+interface BoardFooterProps {
+  person: Person;
+  counts: EntryCounts;
+  /** Called in the press handler, before the star is stored. */
+  onStar: () => void;
+}
+
+export function BoardFooter({ person, counts, onStar }: BoardFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { sizeClass } = useLayout();
+  const lastEntry = useLastEntry(person.id);
+  const [pendingNote, setPendingNote] = useState<string | null>(null);
+  const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
+  const { name } = person;
+
+  async function handleLog(kind: EntryKind): Promise<void> {
+    if (kind === 'star') onStar();
+    setPendingNote(null);
+    const isStored = await dispatch(logEntry({ personIds: [person.id], kind, note: pendingNote }));
+    if (!isStored) setPendingNote((laterNote) => laterNote ?? pendingNote);
+  }
+
+  return (
+    <ScreenFooter style={[styles.footer, sizeClass === 'compact' && styles.compactFooter]}>
+      <View style={styles.noteRow}>
+        <NoteChip
+          pendingNote={pendingNote}
+          isBesideToast={lastEntry?.isUndoable ?? false}
+          onPress={() => setIsNoteSheetOpen(true)}
+          onClear={() => setPendingNote(null)}
+        />
+        <View style={layoutStyles.fill}>
+          <UndoToast personId={person.id} />
+        </View>
+      </View>
+      <Button
+        title={t('board.addStar')}
+        label={t('board.addStarLabel', { name, count: counts.starCount })}
+        icon={StarIcon}
+        variant="star"
+        size="large"
+        onPress={() => void handleLog('star')}
+        style={{ minHeight: STAR_BUTTON_HEIGHTS[sizeClass] }}
+      />
+      <Button
+        title={t('board.logSetback')}
+        label={
+          person.hideSetbacks
+            ? t('board.logHiddenSetbackLabel', { name })
+            : t('board.logSetbackLabel', { name, count: counts.setbackCount })
+        }
+        variant="muted"
+        onPress={() => void handleLog('setback')}
+        style={{ minHeight: SETBACK_BUTTON_HEIGHT }}
+      />
+      {isNoteSheetOpen && (
+        <NoteSheet
+          person={person}
+          lastEntry={lastEntry}
+          pendingNote={pendingNote}
+          onPendingNoteChange={setPendingNote}
+          onClose={() => setIsNoteSheetOpen(false)}
+        />
+      )}
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { maxWidth: '100%' },
+  compactFooter: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  // The row grows upward for long text, so the buttons below it never move.
+  noteRow: { ...layoutStyles.row, minHeight: TOAST_HEIGHT },
+});

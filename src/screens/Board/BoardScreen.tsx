@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ReducedMotionScope } from '../../components/motion/ReducedMotionScope';
+import { useBurst } from '../../components/motion/useBurst';
+import { Screen } from '../../components/Screen';
+import type { Person } from '../../domain/person';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentGoal, selectTodayCounts } from '../../store/selectors';
+import { layoutStyles, useLayout } from '../../theme/layout';
+import { useCelebration } from '../shared/useCelebration';
+import { usePerson } from '../shared/usePerson';
+import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { BoardBody } from './BoardBody';
+import { BoardFooter } from './BoardFooter';
+import { BoardHeader } from './BoardHeader';
+import { CelebrationPanel } from './CelebrationPanel';
+
+function Board({ person }: { person: Person }): ReactNode {
+  const { sizeClass, isLandscape } = useLayout();
+  const counts = useAppSelector((state) => selectTodayCounts(state, person.id));
+  const currentGoal = useAppSelector((state) => selectCurrentGoal(state, person.id));
+  const { goals, dismissCelebration } = useCelebration();
+  const burst = useBurst();
+
+  const achievedGoal = goals.find((goal) => goal.personId === person.id);
+  const isFooterBeside = isLandscape && sizeClass === 'compact';
+
+  return (
+    <View style={[layoutStyles.fill, isFooterBeside && styles.columns]}>
+      <View style={layoutStyles.fill}>
+        <WriteFailureBanner />
+        {achievedGoal ? (
+          <CelebrationPanel
+            person={person}
+            goal={achievedGoal}
+            starCount={counts.starCount}
+            burst={burst}
+            onDismiss={dismissCelebration}
+          />
+        ) : (
+          <BoardBody person={person} counts={counts} goal={currentGoal} burst={burst} />
+        )}
+      </View>
+      <View style={isFooterBeside && styles.footerColumn}>
+        <BoardFooter person={person} counts={counts} onStar={burst.start} />
+      </View>
+    </View>
+  );
+}
+
+export function BoardScreen({ route }: ScreenProps<'Board'>): ReactNode {
+  const person = usePerson(route.params.personId);
+  useKeepAwake(useIsFocused());
+
+  return (
+    <Screen header={<BoardHeader person={person} />}>
+      <ReducedMotionScope isReduced={person.isFeedbackMuted}>
+        <Board person={person} />
+      </ReducedMotionScope>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  footerColumn: { width: '45%', justifyContent: 'flex-end' },
+});
