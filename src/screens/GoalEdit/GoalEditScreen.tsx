@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type GoalFields, isTargetReached, toGoalInput } from '../../domain/goal';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { editGoal } from '../../store/thunks/goals';
+import { type Confirmation, GoalForm } from './GoalForm';
+
+export function GoalEditScreen({ route }: ScreenProps<'GoalEdit'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { goal } = route.params;
+
+  function getConfirmation({ targetStars }: GoalFields): Confirmation | null {
+    if (!isTargetReached({ progress: goal.progress, targetStars })) return null;
+    return {
+      title: t('goalEdit.achieve.title'),
+      message: t('goalEdit.achieve.message', {
+        stars: t('common.count.star', { count: goal.progress }),
+        target: targetStars,
+      }),
+      confirmTitle: t('goalEdit.achieve.confirm'),
+    };
+  }
+
+  return (
+    <GoalForm
+      title={t('goals.edit')}
+      initialInput={toGoalInput(goal)}
+      getConfirmation={getConfirmation}
+      onSave={(fields) => dispatch(editGoal(goal, fields))}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '../../components/Field';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Stepper } from '../../components/Stepper';
+import { TextInput } from '../../components/TextInput';
+import { MAX_TARGET_STARS, MIN_TARGET_STARS, parseTargetStars } from '../../domain/goal';
+import { parseUnsignedInteger } from '../../domain/integer';
+import { SPACING } from '../../theme/tokens';
+
+const TARGET_PRESETS = [3, 5, 10, 20];
+
+interface TargetFieldProps {
+  value: string;
+  hasTriedToSave: boolean;
+  onChange: (value: string) => void;
+}
+
+export function TargetField({ value, hasTriedToSave, onChange }: TargetFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const targetStars = parseTargetStars(value);
+  // An empty value is a normal step in replacing the number, so it is an error only on save.
+  const isInvalid = targetStars === null && (value !== '' || hasTriedToSave);
+
+  function stepTarget(direction: number): void {
+    const steppedValue = (parseUnsignedInteger(value) ?? 0) + direction;
+    onChange(String(Math.max(MIN_TARGET_STARS, Math.min(MAX_TARGET_STARS, steppedValue))));
+  }
+
+  return (
+    <View style={styles.container}>
+      <Field
+        label={t('goalEdit.target')}
+        errorMessage={
+          isInvalid
+            ? t('goalEdit.targetOutOfRange', { min: MIN_TARGET_STARS, max: MAX_TARGET_STARS })
+            : undefined
+        }
+      >
+        <Stepper
+          decreaseLabel={t('goalEdit.decreaseTarget')}
+          increaseLabel={t('goalEdit.increaseTarget')}
+          onStep={stepTarget}
+        >
+          <TextInput
+            label={t('goalEdit.target')}
+            variant="heading"
+            value={value}
+            onChangeText={onChange}
+            isInvalid={isInvalid}
+            inputMode="numeric"
+            selectTextOnFocus
+            style={styles.input}
+          />
+        </Stepper>
+      </Field>
+      <SegmentedControl
+        label={t('goalEdit.targetPresets')}
+        segments={TARGET_PRESETS.map((count) => ({
+          value: count,
+          title: String(count),
+          label: t('common.count.star', { count }),
+        }))}
+        value={targetStars}
+        onChange={(count) => onChange(String(count))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  input: { textAlign: 'center' },
+});

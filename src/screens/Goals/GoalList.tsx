@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ListCell } from '../../components/ListCell';
+import { useBodyStyle } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import type { Goal } from '../../domain/goal';
+import { type GoalGroup, groupRepeatedGoals } from '../../domain/goalHistory';
+import { SPACING } from '../../theme/tokens';
+import { ActiveGoalCard } from './ActiveGoalCard';
+import { PastGoalActions } from './PastGoalActions';
+import { PastGoalRow } from './PastGoalRow';
+
+/** `goals` are newest first. */
+export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
+  const { t } = useTranslation();
+  const bodyStyle = useBodyStyle({ hasFooter: true });
+  const [openGroup, setOpenGroup] = useState<GoalGroup | null>(null);
+  const activeGoal = goals.find((goal) => goal.status === 'active');
+  const groups = groupRepeatedGoals(goals.filter((goal) => goal !== activeGoal));
+
+  return (
+    <>
+      <FlatList
+        data={groups}
+        keyExtractor={(group) => group.latestGoal.id}
+        contentContainerStyle={bodyStyle}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {activeGoal ? (
+              <ActiveGoalCard goal={activeGoal} />
+            ) : (
+              <Text color="textSecondary">{t('goals.noActiveGoal')}</Text>
+            )}
+            {groups.length > 0 && <Section title={t('goals.past')} />}
+          </View>
+        }
+        renderItem={({ item: group, index }) => (
+          <ListCell index={index} cellCount={groups.length}>
+            <PastGoalRow group={group} onPress={() => setOpenGroup(group)} />
+          </ListCell>
+        )}
+      />
+      {openGroup && <PastGoalActions group={openGroup} onClose={() => setOpenGroup(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.xxl, paddingBottom: SPACING.md } });

@@ -1,0 +1,52 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { MessageView } from '../../components/MessageView';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import type { ScreenProps } from '../../navigation/routes';
+import { loadGoals } from '../../store/thunks/goals';
+import { CelebrationBanner } from '../shared/CelebrationBanner';
+import { QueryBoundary } from '../shared/QueryBoundary';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { usePerson } from '../shared/usePerson';
+import { useQuery } from '../shared/useQuery';
+import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { GoalList } from './GoalList';
+
+export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactNode {
+  const { t } = useTranslation();
+  const { personId } = route.params;
+  const { name } = usePerson(personId);
+  const query = useQuery(useMemo(() => loadGoals(personId), [personId]));
+
+  const emptyState = (
+    <ScrollBody hasFooter>
+      <MessageView
+        icon={TargetIcon}
+        title={t('goals.empty.title')}
+        message={t('goals.empty.message')}
+      />
+    </ScrollBody>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('goals.title', { name })} />}>
+      <WriteFailureBanner />
+      <QueryBoundary query={query}>
+        {(goals) => (goals.length > 0 ? <GoalList goals={goals} /> : emptyState)}
+      </QueryBoundary>
+      <CelebrationBanner hasFooter />
+      <ScreenFooter>
+        <Button
+          title={t('goals.new')}
+          icon={PlusIcon}
+          onPress={() => navigation.navigate('GoalCreate', { personIds: [personId] })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
