@@ -1,0 +1,93 @@
+import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { createPeriod, PERIOD_DAY_COUNTS, shiftPeriod } from '../../domain/period';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/slices/device';
+import { loadHistory } from '../../store/thunks/history';
+import { CelebrationBanner } from '../shared/CelebrationBanner';
+import { QueryBoundary } from '../shared/QueryBoundary';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { usePerson } from '../shared/usePerson';
+import { useQuery } from '../shared/useQuery';
+import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { DailyChart } from './DailyChart';
+import { DayList } from './DayList';
+import { PatternsLink } from './PatternsLink';
+import { PeriodStepper } from './PeriodStepper';
+import { Streaks } from './Streaks';
+
+export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): ReactNode {
+  const { t } = useTranslation();
+  const { personId } = route.params;
+  const person = usePerson(personId);
+  const today = useAppSelector(selectToday);
+  const query = useQuery(useMemo(() => loadHistory(personId), [personId]));
+  const [dayCount, setDayCount] = useState<number>(PERIOD_DAY_COUNTS[0]);
+  // 0 is the period that ends today, and -1 the one before it.
+  const [periodOffset, setPeriodOffset] = useState(0);
+  const period = useMemo(
+    () => shiftPeriod(createPeriod(today, dayCount), periodOffset),
+    [today, dayCount, periodOffset],
+  );
+
+  function changeRange(newDayCount: number): void {
+    setDayCount(newDayCount);
+    setPeriodOffset(0);
+  }
+
+  const summaryButton = (
+    <Button
+      title={t('summary.title')}
+      icon={ArticleIcon}
+      variant="secondary"
+      size="small"
+      onPress={() => navigation.navigate('Summary', { personId, period })}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('history.title', { name: person.name })} action={summaryButton} />
+      }
+    >
+      <WriteFailureBanner />
+      <QueryBoundary query={query}>
+        {({ dailyTotals, goals }) => (
+          <DayList personId={personId} period={period} dailyTotals={dailyTotals}>
+            <SegmentedControl
+              label={t('history.range')}
+              segments={PERIOD_DAY_COUNTS.map((count) => ({
+                value: count,
+                title: t('common.count.day', { count }),
+              }))}
+              value={dayCount}
+              onChange={changeRange}
+            />
+            <DailyChart period={period} dailyTotals={dailyTotals} goals={goals}>
+              <PeriodStepper
+                period={period}
+                hasEarlier={dailyTotals.some((total) => total.localDay < period.firstDay)}
+                hasLater={periodOffset < 0}
+                onStep={(direction) => setPeriodOffset(periodOffset + direction)}
+              />
+            </DailyChart>
+            <Streaks
+              dailyTotals={dailyTotals}
+              today={today}
+              streakWeekdays={person.streakWeekdays}
+            />
+            <PatternsLink onPress={() => navigation.navigate('Patterns', { personId, period })} />
+          </DayList>
+        )}
+      </QueryBoundary>
+      <CelebrationBanner hasFooter={false} />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import {
+  type BackdatedEntry,
+  type BackdatedEntryInput,
+  createBackdatedEntryInput,
+  validateBackdatedEntryInput,
+} from '../../domain/backdatedEntry';
+import { NOTE_RULE } from '../../domain/note';
+import { useServices } from '../../hooks/useServices';
+import { useDateFormats } from '../../i18n/dateFormats';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { insertBackdatedEntry } from '../../store/thunks/entries';
+import { FormScreen } from '../shared/FormScreen';
+import { RecentNotes } from '../shared/RecentNotes';
+import { useForm } from '../shared/useForm';
+import { usePerson } from '../shared/usePerson';
+import { TimeField } from './TimeField';
+
+export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const { formatFullDate } = useDateFormats();
+  const { personId, localDay } = route.params;
+  const person = usePerson(personId);
+  const [isSaved, setIsSaved] = useState(false);
+  const { firstInputRef, input, changeInput, ...form } = useForm({
+    initialInput: createBackdatedEntryInput(
+      route.params,
+      clock.getTimestamp(),
+      clock.getTimeZone(),
+    ),
+    validateInput: (value: BackdatedEntryInput) =>
+      validateBackdatedEntryInput(value, clock.getTimestamp(), clock.getTimeZone()),
+    firstField: 'note',
+  });
+
+  async function saveAndClose(entry: BackdatedEntry): Promise<void> {
+    await dispatch(insertBackdatedEntry(entry));
+    setIsSaved(true);
+  }
+
+  return (
+    <FormScreen
+      title={t('missedEntry.title')}
+      isDirty={form.isDirty}
+      isSaved={isSaved}
+      errorMessage={form.errorMessage}
+      actions={
+        <Button title={t('missedEntry.save')} onPress={() => form.submitForm(saveAndClose)} />
+      }
+    >
+      <View>
+        <Text variant="overline" color="textSecondary">
+          {formatFullDate(localDay)}
+        </Text>
+        <Text variant="heading">{person.name}</Text>
+      </View>
+      <SegmentedControl
+        label={t('missedEntry.kind')}
+        segments={[
+          { value: 'star', title: t('common.kind.star'), icon: StarIcon },
+          { value: 'setback', title: t('common.kind.setback'), icon: MinusCircleIcon },
+        ]}
+        value={input.kind}
+        onChange={(kind) => changeInput({ kind })}
+      />
+      <TimeField
+        value={input.localTime}
+        isInFuture={form.errors.localTime !== undefined}
+        onChange={(localTime) => changeInput({ localTime })}
+      />
+      <TextField
+        ref={firstInputRef}
+        label={t('missedEntry.note')}
+        rule={NOTE_RULE}
+        value={input.note}
+        onChangeText={(note) => changeInput({ note })}
+        returnKeyType="done"
+      />
+      <RecentNotes personId={personId} onSelect={(note) => changeInput({ note })} />
+    </FormScreen>
+  );
+}
