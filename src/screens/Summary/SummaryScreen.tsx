@@ -1,0 +1,54 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
+import { useDateFormats } from '../../i18n/dateFormats';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectDevice } from '../../store/slices/device';
+import { loadPeriodReport } from '../../store/thunks/history';
+import { QueryBoundary } from '../shared/QueryBoundary';
+import { ReportHeading } from '../shared/ReportHeading';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { usePerson } from '../shared/usePerson';
+import { useQuery } from '../shared/useQuery';
+import { createSummaryParagraphs } from './summaryParagraphs';
+
+export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
+  const { t } = useTranslation();
+  const formats = useDateFormats();
+  const { personId, period } = route.params;
+  const { name, streakWeekdays } = usePerson(personId);
+  const { today, timeZone } = useAppSelector(selectDevice);
+  const query = useQuery(useMemo(() => loadPeriodReport(personId, period), [personId, period]));
+
+  return (
+    <Screen header={<ScreenHeader title={t('summary.title')} />}>
+      <QueryBoundary query={query}>
+        {(report) => (
+          <ScrollBody>
+            <Card isPadded>
+              <ReportHeading name={name} period={period} />
+              {createSummaryParagraphs({
+                ...report,
+                t,
+                formats,
+                period,
+                today,
+                timeZone,
+                streakWeekdays,
+              }).map((paragraph) => (
+                <Text key={paragraph} selectable variant="lead">
+                  {paragraph}
+                </Text>
+              ))}
+            </Card>
+          </ScrollBody>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
