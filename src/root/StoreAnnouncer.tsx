@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { formatList } from '../i18n/phrases';
+import { useUndoMessage } from '../screens/shared/UndoToast';
+import { usePeople } from '../screens/shared/usePerson';
+import { useWriteFailureMessage } from '../screens/shared/WriteFailureBanner';
+import { useAppSelector } from '../store/hooks';
+import { selectCelebration } from '../store/slices/celebration';
+import { selectUndoableLog } from '../store/slices/lastLog';
+
+/**
+ * Announces entries, celebrations and failed writes. Several mounted screens can show the same
+ * event, so the announcement is made here, once.
+ */
+export function StoreAnnouncer(): null {
+  const { t } = useTranslation();
+  const log = useAppSelector(selectUndoableLog);
+  const celebration = useAppSelector(selectCelebration);
+  const achievers = usePeople(celebration?.goals.map((goal) => goal.personId) ?? []);
+  const names = formatList(
+    t,
+    achievers.map((person) => person.name),
+  );
+
+  useAnnouncement(useUndoMessage(log), log?.id);
+  useAnnouncement(celebration && t('celebration.announcement', { names }), celebration?.startedAt);
+  useAnnouncement(useWriteFailureMessage());
+
+  return null;
+}

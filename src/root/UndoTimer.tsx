@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+
+import { UNDO_TIMEOUT_MS } from '../domain/entry';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectUndoableLog, undoExpired } from '../store/slices/lastLog';
+
+/** Closes the undo window `UNDO_TIMEOUT_MS` after the latest tap. */
+export function UndoTimer(): null {
+  const dispatch = useAppDispatch();
+  const logId = useAppSelector((state) => selectUndoableLog(state)?.id);
+
+  useEffect(() => {
+    if (logId === undefined) return undefined;
+    const timer = setTimeout(() => dispatch(undoExpired()), UNDO_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, logId]);
+
+  return null;
+}
