@@ -7,32 +7,41 @@ import { useIsMotionReduced } from '../../theme/motion';
 import { StarShape } from '../StarShape';
 import type { Burst } from './useBurst';
 
-/** The size of each particle as a fraction of the burst's radius. */
-const PARTICLE_SIZE_RATIOS = [0.26, 0.17, 0.22, 0.15, 0.25, 0.18, 0.27, 0.15, 0.22, 0.18];
+/**
+ * End positions and sizes, as fractions of the burst's radius. The burst is wider than it is tall,
+ * so that it stays clear of a header above it and a caption below it.
+ */
+const PARTICLES = [
+  { x: 0.34, y: -0.7, size: 0.15 },
+  { x: 0.64, y: -0.54, size: 0.26 },
+  { x: 0.98, y: -0.3, size: 0.17 },
+  { x: 0.88, y: 0.2, size: 0.28 },
+  { x: 0.72, y: 0.6, size: 0.18 },
+  { x: -0.68, y: 0.56, size: 0.24 },
+  { x: -0.96, y: 0.2, size: 0.2 },
+  { x: -1, y: -0.24, size: 0.15 },
+  { x: -0.68, y: -0.52, size: 0.29 },
+  { x: -0.34, y: -0.7, size: 0.17 },
+];
 const MIN_PARTICLE_SIZE = 12;
 
 interface ParticleProps {
   progress: SharedValue<number>;
-  angle: number;
-  distance: number;
+  endX: number;
+  endY: number;
   size: number;
 }
 
-const Particle = memo(function Particle({
-  progress,
-  angle,
-  distance,
-  size,
-}: ParticleProps): ReactNode {
+const Particle = memo(function Particle({ progress, endX, endY, size }: ParticleProps): ReactNode {
   const animatedStyle = useAnimatedStyle(() => {
     const easedProgress = 1 - (1 - progress.get()) ** 4;
-    const offset = distance * interpolate(easedProgress, [0, 1], [0.35, 1]);
+    const travelRatio = interpolate(easedProgress, [0, 1], [0.35, 1]);
     return {
       opacity: interpolate(progress.get(), [0, 0.6, 1], [1, 1, 0]),
       transform: [
-        { translateX: Math.sin(angle) * offset },
-        { translateY: -Math.cos(angle) * offset },
-        { rotate: `${angle + easedProgress * 2}rad` },
+        { translateX: endX * travelRatio },
+        { translateY: endY * travelRatio },
+        { rotate: `${endX * easedProgress * 2}deg` },
       ],
     };
   });
@@ -72,13 +81,13 @@ export function StarBurst({
       {/* Mounted at the first burst, so that a long list of cards has no idle particles. */}
       {hasStarted &&
         !isMotionReduced &&
-        PARTICLE_SIZE_RATIOS.map((sizeRatio, index) => (
+        PARTICLES.map(({ x, y, size }, index) => (
           <Particle
             key={index}
             progress={progress}
-            angle={((index + 0.5) / PARTICLE_SIZE_RATIOS.length) * 2 * Math.PI}
-            distance={index % 2 === 0 ? radius : radius * 0.88}
-            size={Math.max(MIN_PARTICLE_SIZE, radius * sizeRatio)}
+            endX={radius * x}
+            endY={radius * y}
+            size={Math.max(MIN_PARTICLE_SIZE, radius * size)}
           />
         ))}
       <Animated.View testID="burst-target" style={animatedStyle}>

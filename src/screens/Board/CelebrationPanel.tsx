@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
+import { DriftingStars } from '../../components/motion/DriftingStars';
 import { SpringIn } from '../../components/motion/SpringIn';
 import { StarBurst } from '../../components/motion/StarBurst';
 import type { Burst } from '../../components/motion/useBurst';
@@ -53,32 +54,34 @@ export function CelebrationPanel({
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, !isCompact && styles.spacious]}
       >
-        <View style={{ marginTop: counterSize * 0.35, marginBottom: SPACING.xs }}>
-          <SpringIn>
-            <Card
-              style={[
-                styles.picture,
-                { width: size, height: size, backgroundColor: colors[person.colorKey] },
-              ]}
+        <DriftingStars maxStarSize={size * 0.24} style={styles.pictureArea}>
+          <View style={{ marginTop: counterSize * 0.35, marginBottom: SPACING.xs }}>
+            <SpringIn>
+              <Card
+                style={[
+                  styles.picture,
+                  { width: size, height: size, backgroundColor: colors[person.colorKey] },
+                ]}
+              >
+                {goal.rewardEmoji ? (
+                  <Emoji emoji={goal.rewardEmoji} size={size * 0.58} />
+                ) : (
+                  <Icon glyph={TrophyIcon} color="onPerson" size={size * 0.55} />
+                )}
+              </Card>
+            </SpringIn>
+            <View
+              accessible
+              role="img"
+              aria-label={`${t('board.starsToday')}: ${starCount}`}
+              style={{ position: 'absolute', top: -counterSize * 0.42, right: -counterSize * 0.5 }}
             >
-              {goal.rewardEmoji ? (
-                <Emoji emoji={goal.rewardEmoji} size={size * 0.58} />
-              ) : (
-                <Icon glyph={TrophyIcon} color="onPerson" size={size * 0.55} />
-              )}
-            </Card>
-          </SpringIn>
-          <View
-            accessible
-            role="img"
-            aria-label={`${t('board.starsToday')}: ${starCount}`}
-            style={{ position: 'absolute', top: -counterSize * 0.42, right: -counterSize * 0.5 }}
-          >
-            <StarBurst burst={burst} radius={counterSize}>
-              <StarCounter count={starCount} size={counterSize} fill="surface" />
-            </StarBurst>
+              <StarBurst burst={burst} radius={counterSize * 0.8}>
+                <StarCounter count={starCount} size={counterSize} fill="surface" />
+              </StarBurst>
+            </View>
           </View>
-        </View>
+        </DriftingStars>{' '}
         <Text
           role="heading"
           variant={isCompact ? 'headline' : 'display'}
@@ -123,6 +126,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   spacious: { gap: SPACING.md },
+  pictureArea: { alignSelf: 'stretch' },
   picture: {
     ...layoutStyles.centered,
     borderRadius: RADIUS.large,

@@ -14,7 +14,7 @@ import { SPACING } from '../../theme/tokens';
 import { RestartActions } from '../shared/RestartActions';
 import { MAX_TOKEN_SLOT_COUNT, TokenSlots } from './TokenSlots';
 
-const REWARD_EMOJI_SIZES = { compact: 32, regular: 44, expanded: 88 };
+const REWARD_EMOJI_SIZES = { compact: 32, regular: 40, expanded: 88 };
 
 export function GoalCard({ goal }: { goal: Goal }): ReactNode {
   const { t } = useTranslation();

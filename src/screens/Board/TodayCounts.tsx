@@ -15,8 +15,8 @@ import { SPACING } from '../../theme/tokens';
 
 const MIN_STAR_SIZE = 84;
 const MAX_STAR_SIZE = 380;
-/** The share of the available space that the star takes; its burst takes the rest. */
-const STAR_SIZE_RATIO = 0.84;
+/** The share of the available width that the star takes; its burst takes the rest. */
+const STAR_WIDTH_RATIO = 0.78;
 const BURST_RADIUS_RATIO = 0.6;
 
 interface TodayCountsProps {
@@ -32,7 +32,7 @@ export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): 
   const [{ width, height }, handleLayout] = useMeasuredSize();
   const starSize = Math.max(
     MIN_STAR_SIZE,
-    Math.min(width * STAR_SIZE_RATIO, height * STAR_SIZE_RATIO, MAX_STAR_SIZE),
+    Math.min(width * STAR_WIDTH_RATIO, height, MAX_STAR_SIZE),
   );
   const isExpanded = sizeClass === 'expanded';
   const isCompact = sizeClass === 'compact';

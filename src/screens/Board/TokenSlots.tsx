@@ -10,7 +10,7 @@ export const MAX_TOKEN_SLOT_COUNT = 20;
 
 const LIMITS: Record<SizeClass, { slotSize: number; totalHeight: number }> = {
   compact: { slotSize: 44, totalHeight: 64 },
-  regular: { slotSize: 60, totalHeight: 96 },
+  regular: { slotSize: 56, totalHeight: 96 },
   expanded: { slotSize: 100, totalHeight: 200 },
 };
 const ROW_COUNTS = [1, 2, 3, 4];

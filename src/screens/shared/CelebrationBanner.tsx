@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
+import { DriftingStars } from '../../components/motion/DriftingStars';
 import { ReducedMotionScope } from '../../components/motion/ReducedMotionScope';
 import { SpringIn } from '../../components/motion/SpringIn';
 import { StarShape } from '../../components/StarShape';
@@ -16,7 +17,7 @@ import { RestartActions } from './RestartActions';
 import { useCelebration } from './useCelebration';
 import { usePeople } from './usePerson';
 
-const PICTURE_SIZE = 52;
+const PICTURE_SIZE = 44;
 
 function getCommonValue(values: (string | null)[]): string | null {
   const [firstValue = null] = values;
@@ -43,13 +44,15 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
         style={[styles.banner, hasFooter ? styles.aboveFooter : { paddingBottom: insets.bottom }]}
       >
         <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
-          <SpringIn>
-            {rewardEmoji ? (
-              <Emoji emoji={rewardEmoji} size={PICTURE_SIZE} />
-            ) : (
-              <StarShape size={PICTURE_SIZE} fill="surface" hasShadow />
-            )}
-          </SpringIn>
+          <DriftingStars maxStarSize={18} style={styles.pictureArea}>
+            <SpringIn>
+              {rewardEmoji ? (
+                <Emoji emoji={rewardEmoji} size={PICTURE_SIZE} />
+              ) : (
+                <StarShape size={PICTURE_SIZE} fill="surface" hasShadow />
+              )}
+            </SpringIn>
+          </DriftingStars>
           <View style={layoutStyles.fill}>
             <Text role="heading" variant="heading" color="onStar">
               {t('celebration.headline', { name: formatList(t, names) })}
@@ -84,6 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  pictureArea: { alignSelf: 'flex-start', width: 88, height: 72 },
   actions: {
     ...layoutStyles.readableWidth,
     paddingHorizontal: SPACING.lg,
