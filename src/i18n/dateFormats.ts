@@ -47,6 +47,14 @@ export function createDateFormats({
     return format.format(timestamp);
   }
 
+  /** Uses a no-break space, so that "4 pm" stays on one line. */
+  function formatClockTime(timestamp: number, options: Intl.DateTimeFormatOptions): string {
+    return formatUtc(timestamp, { hour: 'numeric', hourCycle, ...options }).replace(
+      /\s/g,
+      '\u00A0',
+    );
+  }
+
   /** Includes the year unless it equals that of `referenceDay`. */
   function formatDate(
     localDay: LocalDay,
@@ -75,17 +83,9 @@ export function createDateFormats({
     formatWeekday: (weekday, width) =>
       formatUtc(Date.parse(addLocalDays(ANY_SUNDAY, weekday)), { weekday: width }),
     formatTime: (localTime) =>
-      formatUtc(Date.parse(`${ANY_SUNDAY}T${localTime}:00Z`), {
-        hour: 'numeric',
-        minute: '2-digit',
-        hourCycle,
-      }),
+      formatClockTime(Date.parse(`${ANY_SUNDAY}T${localTime}:00Z`), { minute: '2-digit' }),
     formatHour: (hour) =>
-      formatUtc(Date.UTC(2000, 0, 1, hour), {
-        hour: 'numeric',
-        ...(uses24HourClock && { minute: '2-digit' }),
-        hourCycle,
-      }),
+      formatClockTime(Date.UTC(2000, 0, 1, hour), uses24HourClock ? { minute: '2-digit' } : {}),
   };
 }
 
