@@ -39,6 +39,7 @@ export function BarChart({
     testID: 'chart-tap',
     enabled: onSelect !== undefined,
     runOnJS: true,
+    touchAction: 'pan-y',
     onActivate: ({ x }) => onSelect?.(layout.getIndex(x)),
   });
 
@@ -49,7 +50,7 @@ export function BarChart({
 
   return (
     <View style={layoutStyles.stack}>
-      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+      <GestureDetector gesture={tapGesture}>
         <View {...accessibilityProps} onLayout={handleLayout} style={{ height }}>
           {width > 0 && (
             <View aria-hidden style={layoutStyles.overlay}>

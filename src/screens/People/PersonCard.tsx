@@ -45,6 +45,7 @@ export const PersonCard = memo(function PersonCard({
     testID: `long-press-${person.id}`,
     enabled: !isSelecting,
     runOnJS: true,
+    touchAction: 'pan-y',
     onActivate: () => onLongPress(person.id),
   });
 
@@ -74,7 +75,7 @@ export const PersonCard = memo(function PersonCard({
   return (
     <ReducedMotionScope isReduced={person.isFeedbackMuted}>
       <Card style={[styles.card, isSelected && styles.selected]}>
-        <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+        <GestureDetector gesture={longPressGesture}>
           <Pressable
             {...accessibilityProps}
             label={label}

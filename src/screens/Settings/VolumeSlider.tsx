@@ -42,6 +42,7 @@ export function VolumeSlider({ label, value, onDrag, onChange }: VolumeSliderPro
 
   const panGesture = usePanGesture({
     runOnJS: true,
+    touchAction: 'pan-y',
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onUpdate: ({ x }) => onDrag(getVolumeAt(x)),
@@ -49,6 +50,7 @@ export function VolumeSlider({ label, value, onDrag, onChange }: VolumeSliderPro
   });
   const tapGesture = useTapGesture({
     runOnJS: true,
+    touchAction: 'pan-y',
     maxDistance: DRAG_THRESHOLD,
     onActivate: ({ x }) => onChange(getVolumeAt(x)),
   });
@@ -63,7 +65,7 @@ export function VolumeSlider({ label, value, onDrag, onChange }: VolumeSliderPro
   const thumbLeft = (value / MAX_VOLUME) * travelWidth;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View {...accessibilityProps} onLayout={handleLayout} style={styles.slider}>
         <View style={styles.track}>
           <View style={[styles.fill, { width: thumbLeft }]} />
