@@ -1,26 +1,35 @@
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  type EdgeInsets,
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
 
-import { FontScaleContext } from '../../src/theme/layout';
+import { FontScaleContext, layoutStyles } from '../../src/theme/layout';
+import { useQueryParameter } from './useQueryParameter';
 
-const MAX_PHONE_WIDTH = 430;
-const MIN_NOTCHED_PHONE_HEIGHT = 800;
+const MAX_PHONE_SHORT_SIDE = 430;
+const MIN_NOTCHED_PHONE_LONG_SIDE = 800;
 
-// The safe areas of a phone with a notch and of a device without one.
-const NOTCHED_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-const STATUS_BAR_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
+function getInsets(width: number, height: number): EdgeInsets {
+  const hasNotch =
+    Math.min(width, height) <= MAX_PHONE_SHORT_SIDE &&
+    Math.max(width, height) >= MIN_NOTCHED_PHONE_LONG_SIDE;
 
-interface PreviewFrameProps extends PropsWithChildren {
-  fontScale: number;
-  isTablet: boolean;
+  if (!hasNotch) return { top: 20, bottom: 0, left: 0, right: 0 };
+  return width > height
+    ? { top: 24, bottom: 16, left: 47, right: 0 }
+    : { top: 47, bottom: 34, left: 0, right: 0 };
 }
 
 /** The browser's stand-in for `DeviceMetricsProvider`. */
-export function PreviewFrame({ fontScale, isTablet, children }: PreviewFrameProps): ReactNode {
+export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
+  const fontScale = Number(useQueryParameter('fontScale') ?? 1);
+  const isTablet = useQueryParameter('device') === 'tablet';
   const { width: windowWidth, height } = useWindowDimensions();
-  const width = isTablet ? windowWidth : Math.min(windowWidth, MAX_PHONE_WIDTH);
-  const hasNotch = !isTablet && height >= MIN_NOTCHED_PHONE_HEIGHT;
+  const isFullWidth = isTablet || height <= MAX_PHONE_SHORT_SIDE;
+  const width = isFullWidth ? windowWidth : Math.min(windowWidth, MAX_PHONE_SHORT_SIDE);
 
   useLayoutEffect(() => {
     // The transform makes the body the containing block of modals, which have fixed positioning.
@@ -33,8 +42,12 @@ export function PreviewFrame({ fontScale, isTablet, children }: PreviewFrameProp
 
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
-      <SafeAreaInsetsContext value={hasNotch ? NOTCHED_INSETS : STATUS_BAR_INSETS}>
-        <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+      <SafeAreaInsetsContext value={getInsets(width, height)}>
+        <FontScaleContext value={fontScale}>
+          <View role="main" style={layoutStyles.fill}>
+            {children}
+          </View>
+        </FontScaleContext>
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

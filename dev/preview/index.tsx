@@ -2,22 +2,11 @@
  * The browser entry. Query parameters:
  * - `scenario`: a key of `SCENARIOS`, loaded into memory. Without it, the database is persistent.
  * - `fontScale`: the system text size, such as 2.
- * - `device=tablet`: uses the window's full width.
+ * - `device=tablet`: uses the window's full width, as does a window the height of a rotated phone.
+ * - `launchId`: any value. A change restarts the app, which is faster than reloading the page.
  */
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../src/App';
-import { PreviewFrame } from './PreviewFrame';
-import { createPreviewServices } from './previewServices';
+import { PreviewApp } from './PreviewApp';
 
-const parameters = new URLSearchParams(window.location.search);
-const services = createPreviewServices(parameters.get('scenario'));
-
-registerRootComponent(() => (
-  <PreviewFrame
-    fontScale={Number(parameters.get('fontScale') ?? 1)}
-    isTablet={parameters.get('device') === 'tablet'}
-  >
-    <App services={services} />
-  </PreviewFrame>
-));
+registerRootComponent(PreviewApp);
