@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
@@ -15,6 +15,7 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Renders the whole app on `services`, without seeding their database. */
 export async function mountApp(services: Services) {
   await render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
@@ -34,5 +35,5 @@ export async function renderApp(options?: TestOptions) {
     await mountApp(context.services);
   }
 
-  return { ...context, user: userEvent.setup(), restartApp };
+  return { ...context, restartApp };
 }
