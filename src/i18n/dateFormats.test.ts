@@ -1,0 +1,88 @@
+import { createDateFormats } from './dateFormats';
+
+function createFormats(locale = 'en-GB', uses24HourClock = true) {
+  return createDateFormats({ today: '2026-03-10', locale, uses24HourClock });
+}
+
+describe('a date', () => {
+  test.each([
+    ['formatFullDate', 'Tuesday 10 March'],
+    ['formatMediumDate', 'Tue 10 Mar'],
+    ['formatShortDate', '10 Mar'],
+  ] as const)('from %s omits the current year', (method, expectedText) => {
+    expect(createFormats()[method]('2026-03-10')).toBe(expectedText);
+  });
+
+  test.each(['formatFullDate', 'formatMediumDate', 'formatShortDate'] as const)(
+    'from %s includes any other year',
+    (method) => {
+      expect(createFormats()[method]('2025-12-31')).toMatch(/31 Dec(ember)? 2025$/);
+    },
+  );
+
+  test('from formatDayAndMonth never includes the year', () => {
+    expect(createFormats().formatDayAndMonth('2025-12-31')).toBe('31 Dec');
+  });
+
+  test.each([
+    ['en-US', 'Tuesday, March 10'],
+    ['de-DE', 'Dienstag, 10. März'],
+  ])('follows the locale %s', (locale, expectedText) => {
+    expect(createFormats(locale).formatFullDate('2026-03-10')).toBe(expectedText);
+  });
+});
+
+describe('formatDateRange', () => {
+  test.each([
+    ['states one year once', '2026-03-04', '2026-03-10', '4 Mar – 10 Mar 2026'],
+    ['states two different years', '2025-12-11', '2026-03-10', '11 Dec 2025 – 10 Mar 2026'],
+    ['states a single day once', '2026-03-10', '2026-03-10', '10 Mar 2026'],
+  ])('%s', (_description, firstDay, lastDay, expectedText) => {
+    expect(createFormats().formatDateRange(firstDay, lastDay)).toBe(expectedText);
+  });
+});
+
+test.each([
+  [1, 'long', 'Monday'],
+  [7, 'long', 'Sunday'],
+  [3, 'short', 'Wed'],
+  [5, 'narrow', 'F'],
+] as const)(
+  'formatWeekday formats ISO weekday %i in %s form as %s',
+  (weekday, width, expectedText) => {
+    expect(createFormats().formatWeekday(weekday, width)).toBe(expectedText);
+  },
+);
+
+describe('formatTime', () => {
+  test('uses the 24-hour setting in a 12-hour locale', () => {
+    expect(createFormats('en-US', true).formatTime('16:30')).toBe('16:30');
+  });
+
+  // The space before "am" and "pm" differs between ICU versions.
+  test.each([
+    ['16:30', /^4:30\spm$/],
+    ['00:05', /^12:05\sam$/],
+    ['12:00', /^12:00\spm$/],
+  ])('uses the 12-hour setting for %s in a 24-hour locale', (localTime, expectedText) => {
+    expect(createFormats('en-GB', false).formatTime(localTime)).toMatch(expectedText);
+  });
+
+  test('shows the hour after midnight as 00 on a 24-hour clock', () => {
+    expect(createFormats('en-US', true).formatTime('00:05')).toBe('00:05');
+  });
+});
+
+describe('formatHour', () => {
+  test('includes the minutes on a 24-hour clock', () => {
+    expect(createFormats().formatHour(16)).toBe('16:00');
+  });
+
+  test('omits the minutes on a 12-hour clock', () => {
+    expect(createFormats('en-GB', false).formatHour(16)).toMatch(/^4\spm$/);
+  });
+
+  test('formats hour 24 as midnight', () => {
+    expect(createFormats('en-GB', false).formatHour(24)).toMatch(/^12\sam$/);
+  });
+});
