@@ -22,6 +22,7 @@ import {
   queryWelcome,
   readFigure,
 } from '../support/elements';
+import { exerciseEveryFeature } from '../support/exerciseEveryFeature';
 import { countBurstParticles, countCelebrationParticles } from '../support/graphics';
 import { readTables } from '../support/readTables';
 import { recordNetworkCalls } from '../support/recordNetworkCalls';
