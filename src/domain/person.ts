@@ -75,7 +75,7 @@ export function toPersonInput(person: PersonFields): PersonInput {
   };
 }
 
-function findLeastUsedColorKey(people: Person[]): ColorKey {
+function findLeastUsedColorKey(people: PersonFields[]): ColorKey {
   const countUses = (colorKey: ColorKey): number =>
     people.filter((person) => person.colorKey === colorKey).length;
   return COLOR_KEYS.reduce((leastUsed, colorKey) =>
@@ -84,7 +84,7 @@ function findLeastUsedColorKey(people: Person[]): ColorKey {
 }
 
 /** Returns the form values for a new person, with the colour that `people` use least. */
-export function createPersonInput(people: Person[]): PersonInput {
+export function createPersonInput(people: PersonFields[]): PersonInput {
   return {
     name: '',
     colorKey: findLeastUsedColorKey(people),

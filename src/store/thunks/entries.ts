@@ -7,6 +7,7 @@ import {
   updateEntryNote,
 } from '../../db/entries';
 import { evaluateGoal } from '../../db/timeline';
+import type { BackdatedEntry } from '../../domain/backdatedEntry';
 import type { Entry } from '../../domain/entry';
 import { toTimestamp } from '../../domain/localDateTime';
 import type { LocalDay } from '../../domain/localDay';
@@ -20,8 +21,6 @@ import { eraseDeletedText, writeActivity } from './writes';
 
 const MAX_RECENT_NOTE_COUNT = 8;
 const RECENT_NOTE_SCAN_LIMIT = 500;
-
-export type BackdatedEntry = Omit<Entry, 'id' | 'occurredAt'>;
 
 export function loadDayEntries(personId: string, localDay: LocalDay): AsyncThunk<Entry[]> {
   return (_dispatch, _getState, { queue }) =>

@@ -28,7 +28,7 @@ export function startGoal(personIds: string[], fields: GoalFields): AsyncThunk {
 }
 
 /** Starts a copy of an achieved goal at 0. Does nothing if another goal has started since. */
-export function restartGoal({ id, personId }: GoalReference): AsyncThunk {
+export function restartGoal({ id, personId }: GoalReference): AsyncThunk<boolean> {
   return withFailureReport('restartGoal', [personId], (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
     return dispatch(

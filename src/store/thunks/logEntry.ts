@@ -41,7 +41,7 @@ async function storeEntries(database: Database, entries: Entry[]): Promise<LogRe
  * Logs one entry for each of `personIds` in one transaction. The cue, the haptic and the undo
  * window start synchronously; the counts change only after the commit.
  */
-export function logEntry({ personIds, kind, note = null }: LogRequest): AsyncThunk {
+export function logEntry({ personIds, kind, note = null }: LogRequest): AsyncThunk<boolean> {
   return withFailureReport(kind, personIds, async (dispatch, _getState, { services, queue }) => {
     dispatch(playEntryFeedback(personIds, kind));
 

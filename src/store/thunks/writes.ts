@@ -27,23 +27,25 @@ export function writeActivity<Result>(
   };
 }
 
-/** Runs `write`. If it rejects, records the failure for the error banner instead of rejecting. */
+/** Runs `write` and resolves to whether it succeeded. A failure is recorded for the error banner. */
 export function withFailureReport(
   operation: WriteOperation,
   personIds: string[],
   write: AsyncThunk,
-): AsyncThunk {
+): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     const names = selectPeopleByIds(getState(), personIds).map((person) => person.name);
     try {
       await dispatch(write);
+      return true;
     } catch {
       dispatch(writeFailed({ operation, names }));
+      return false;
     }
   };
 }
 
 /** Removes stale copies of deleted text from the file. Follows each write that deletes user text. */
-export function eraseDeletedText(): AsyncThunk {
+export function eraseDeletedText(): AsyncThunk<boolean> {
   return withFailureReport('vacuum', [], (_dispatch, _getState, { queue }) => queue.vacuum());
 }
