@@ -28,7 +28,7 @@ export function MessageView({ icon, title, message, children }: MessageViewProps
       <Text color="textSecondary" isCentered>
         {message}
       </Text>
-      {children}
+      {children !== undefined && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -40,13 +40,15 @@ const useStyles = createStyles(({ colors }) => ({
     alignSelf: 'center',
     maxWidth: 420,
     gap: SPACING.md,
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.lg,
   },
+  actions: { minWidth: 220, marginTop: SPACING.sm },
   illustration: {
     ...layoutStyles.centered,
     width: 100,
     height: 100,
-    marginBottom: SPACING.sm,
+    marginBottom: SPACING.md,
     borderRadius: RADIUS.large,
     backgroundColor: colors.surfaceAccent,
     transform: [{ rotate: '-4deg' }],

@@ -3,19 +3,21 @@ import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { layoutStyles } from '../theme/layout';
-import { SPACING } from '../theme/tokens';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 
 interface NoticeProps {
   icon: IconGlyph;
   message: string;
+  /** Omits the outline, for a notice inside a `RowGroup`. */
+  isInGroup?: boolean;
 }
 
-export function Notice({ icon, message }: NoticeProps): ReactNode {
+export function Notice({ icon, message, isInGroup = false }: NoticeProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, !isInGroup && styles.outlined]}>
       <Icon glyph={icon} />
       <Text variant="caption" style={layoutStyles.fill}>
         {message}
@@ -30,5 +32,10 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.md,
     padding: SPACING.md,
     backgroundColor: colors.surfacePositive,
+  },
+  outlined: {
+    borderWidth: BORDER_WIDTH.medium,
+    borderRadius: RADIUS.card,
+    borderColor: colors.outline,
   },
 }));

@@ -13,12 +13,15 @@ import { Emoji, Text } from './Text';
 interface RewardStripProps {
   goal: Goal;
   emojiSize: number;
+  /** Centres the picture above the text. */
+  isStacked?: boolean;
 }
 
 /** The bottom section of a goal card. Renders nothing for a goal without a reward. */
 export function RewardStrip({
   goal: { rewardEmoji, rewardText, status },
   emojiSize,
+  isStacked = false,
 }: RewardStripProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,17 +30,26 @@ export function RewardStrip({
 
   const caption = t(status === 'achieved' ? 'goals.earned' : 'goals.workingFor');
   return (
-    <View accessible role="group" aria-label={`${caption}: ${reward}`} style={styles.strip}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${caption}: ${reward}`}
+      style={[styles.strip, isStacked && styles.stacked]}
+    >
       {rewardEmoji ? (
         <Emoji emoji={rewardEmoji} size={emojiSize} />
       ) : (
-        <Icon glyph={GiftIcon} size={28} />
+        <Icon glyph={GiftIcon} size={emojiSize * 0.75} />
       )}
-      <View style={layoutStyles.fill}>
-        <Text variant="overline" color="textSecondary">
+      <View style={isStacked ? styles.stackedText : layoutStyles.fill}>
+        <Text variant="overline" color="textSecondary" isCentered={isStacked}>
           {caption}
         </Text>
-        {rewardText !== null && <Text variant="title">{rewardText}</Text>}
+        {rewardText !== null && (
+          <Text variant={isStacked ? 'heading' : 'title'} isCentered={isStacked}>
+            {rewardText}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -46,6 +58,7 @@ export function RewardStrip({
 const useStyles = createStyles(({ colors }) => ({
   strip: {
     ...layoutStyles.row,
+    flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
@@ -53,4 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceAccent,
   },
+  stacked: { flexDirection: 'column', justifyContent: 'center', paddingVertical: SPACING.lg },
+  stackedText: { alignSelf: 'stretch', gap: SPACING.xs },
 }));

@@ -24,6 +24,12 @@ export function Screen({ header, children }: PropsWithChildren<{ header: ReactNo
   );
 }
 
+/** Returns the style that extends a child of `Screen` under the left and right safe-area insets. */
+export function useFullBleedStyle(): ViewStyle {
+  const { left, right } = useSafeAreaInsets();
+  return { marginLeft: -left, marginRight: -right };
+}
+
 /** The fixed actions at the bottom of a screen, clear of the home indicator. */
 export function ScreenFooter({ style, ...props }: ViewProps): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + SPACING.xs, SPACING.lg);

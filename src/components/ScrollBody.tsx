@@ -3,15 +3,18 @@ import { ScrollView } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
 import { useBodyStyle } from './Screen';
+import { useOverflowDivider } from './useOverflowDivider';
 
 export function ScrollBody({
   hasFooter = false,
   children,
 }: PropsWithChildren<{ hasFooter?: boolean }>): ReactNode {
   const bodyStyle = useBodyStyle({ hasFooter });
+  const dividerProps = useOverflowDivider({ hasFooter });
   return (
     // Focusable, so that a hardware keyboard can scroll a body that has no controls.
     <ScrollView
+      {...dividerProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}

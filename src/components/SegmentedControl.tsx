@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { useLayout } from '../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Pressable } from './Pressable';
@@ -29,6 +30,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { isNarrow, isLargeText } = useLayout();
+  const hasIcons = !(isNarrow && isLargeText);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {segments.map((segment, index) => {
@@ -43,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(segment.value)}
             style={[styles.segment, index > 0 && styles.divided, isChecked && styles.checked]}
           >
-            {segment.icon && <Icon glyph={segment.icon} color={color} size={18} />}
+            {hasIcons && segment.icon && <Icon glyph={segment.icon} color={color} size={18} />}
             <Text variant="control" color={color} isCentered>
               {segment.title}
             </Text>

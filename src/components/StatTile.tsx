@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import type { SizeClass } from '../theme/layout';
 import type { ColorRole } from '../theme/palettes/palette';
 import { useTheme } from '../theme/theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
@@ -12,7 +13,7 @@ interface StatTileProps {
   label: string;
   value: string;
   fill?: ColorRole;
-  isCompact?: boolean;
+  size?: SizeClass;
 }
 
 /** A labelled figure that fades in when it changes. */
@@ -20,10 +21,11 @@ export function StatTile({
   label,
   value,
   fill = 'surface',
-  isCompact = false,
+  size = 'regular',
 }: StatTileProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const valueVariant = size === 'expanded' ? 'display' : 'heading';
   const sign = /^[+−]/.exec(value)?.[0] ?? '';
 
   return (
@@ -31,14 +33,14 @@ export function StatTile({
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, isCompact && styles.compact, { backgroundColor: colors[fill] }]}
+      style={[styles.tile, styles[size], { backgroundColor: colors[fill] }]}
     >
       <Text variant="overline" color="textSecondary">
         {label}
       </Text>
       <FadeIn key={value}>
-        <Text variant="heading">
-          <Text variant="heading" style={styles.sign}>
+        <Text variant={valueVariant}>
+          <Text variant={valueVariant} style={styles.sign}>
             {sign}
           </Text>
           {value.slice(sign.length)}
@@ -53,12 +55,13 @@ const useStyles = createStyles(({ colors, fontFamilies }) => ({
     flexGrow: 1,
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: RADIUS.card,
     borderColor: colors.outline,
   },
   compact: { paddingVertical: 0 },
+  regular: { paddingVertical: SPACING.sm },
+  expanded: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   // The plus sign of the display face is too small to read.
   sign: { fontFamily: fontFamilies.strong },
 }));

@@ -16,6 +16,7 @@ interface Layout {
   width: number;
   sizeClass: SizeClass;
   isLandscape: boolean;
+  isPortraitTablet: boolean;
   isNarrow: boolean;
   /** Rows stack when this is true. */
   isLargeText: boolean;
@@ -31,10 +32,13 @@ function getSizeClass(width: number, height: number): SizeClass {
 
 export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
+  const sizeClass = getSizeClass(width, height);
+  const isLandscape = width > height;
   return {
     width,
-    sizeClass: getSizeClass(width, height),
-    isLandscape: width > height,
+    sizeClass,
+    isLandscape,
+    isPortraitTablet: sizeClass === 'expanded' && !isLandscape,
     isNarrow: width <= NARROW_MAX_WIDTH,
     isLargeText: use(FontScaleContext) >= LARGE_TEXT_MIN_SCALE,
   };
@@ -42,6 +46,7 @@ export function useLayout(): Layout {
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

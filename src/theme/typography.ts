@@ -15,6 +15,7 @@ export type TextVariant =
   | 'headline'
   | 'heading'
   | 'title'
+  | 'headerTitle'
   | 'lead'
   | 'body'
   | 'bodyStrong'
@@ -44,6 +45,7 @@ export const TEXT_VARIANTS: Record<TextVariant, TextVariantStyle> = {
     letterSpacing: -0.4,
   },
   title: { fontRole: 'strong', fontSize: 18, lineHeight: 24, maxScale: 1.5 },
+  headerTitle: { fontRole: 'strong', fontSize: 18, lineHeight: 24, maxScale: 1.2 },
   lead: { fontRole: 'regular', fontSize: 18, lineHeight: 26, maxScale: 2 },
   body: { fontRole: 'regular', fontSize: 16, lineHeight: 24, maxScale: 2 },
   bodyStrong: { fontRole: 'strong', fontSize: 16, lineHeight: 24, maxScale: 2 },
@@ -64,7 +66,7 @@ export const TEXT_VARIANTS: Record<TextVariant, TextVariantStyle> = {
     fontSize: 12,
     lineHeight: 18,
     maxScale: 1.5,
-    letterSpacing: 1.2,
+    letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
   monospace: { fontRole: 'monospace', fontSize: 14, lineHeight: 18, maxScale: 1.5 },

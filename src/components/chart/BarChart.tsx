@@ -13,6 +13,8 @@ import { type ChartBar, createChartLayout } from './chartLayout';
 import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
 
+const MAX_SHORT_CHART_BAR_COUNT = 30;
+
 interface BarChartProps {
   bars: ChartBar[];
   /** The role and the text alternative. */
@@ -32,14 +34,14 @@ export function BarChart({
   onSelect,
 }: BarChartProps): ReactNode {
   const { t } = useTranslation();
-  const height = useLayout().sizeClass === 'expanded' ? 260 : 184;
+  const isTall = useLayout().sizeClass === 'expanded' || bars.length > MAX_SHORT_CHART_BAR_COUNT;
+  const height = isTall ? 260 : 184;
   const [{ width }, handleLayout] = useMeasuredSize();
   const layout = createChartLayout(bars, width, height);
   const tapGesture = useTapGesture({
     testID: 'chart-tap',
     enabled: onSelect !== undefined,
     runOnJS: true,
-    touchAction: 'pan-y',
     onActivate: ({ x }) => onSelect?.(layout.getIndex(x)),
   });
 

@@ -13,6 +13,9 @@ import {
   listTicks,
 } from './chartLayout';
 
+/** Fits two digits at the largest font scale. */
+const BADGE_WIDTH = 17;
+
 interface ChartLabelsProps {
   bars: ChartBar[];
   layout: ChartLayout;
@@ -32,10 +35,11 @@ function positionLabels(
   texts: (string | undefined)[],
   layout: ChartLayout,
   offsetX: number,
+  getWidth: (text: string) => number,
 ): PositionedLabel[] {
   return texts.reduceRight<PositionedLabel[]>((labels, text, index) => {
     if (text === undefined) return labels;
-    const width = Math.max(AXIS_LABEL_HEIGHT, estimateLabelWidth(text));
+    const width = getWidth(text);
     const left = Math.max(
       0,
       Math.min(layout.width - width, layout.getX(index) + offsetX - width / 2),
@@ -52,11 +56,13 @@ export function ChartLabels({ bars, layout }: ChartLabelsProps): ReactNode {
     bars.map((bar) => bar.axisLabel),
     layout,
     0,
+    estimateLabelWidth,
   );
   const markerLabels = positionLabels(
     bars.map((bar) => bar.markerLabel),
     layout,
     -layout.slotWidth / 2,
+    () => BADGE_WIDTH,
   );
 
   return (
@@ -108,9 +114,8 @@ const useStyles = createStyles(({ colors }) => ({
   tick: { left: 0, alignItems: 'flex-end', paddingRight: SPACING.xs },
   badge: {
     ...layoutStyles.centered,
-    minWidth: AXIS_LABEL_HEIGHT,
+    width: BADGE_WIDTH,
     height: AXIS_LABEL_HEIGHT,
-    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     backgroundColor: colors.primary,
   },

@@ -12,6 +12,7 @@ import {
 } from './chartLayout';
 
 const CUT_MARK_INSET = 10;
+const MIN_RINGED_BAR_WIDTH = 10;
 
 interface ChartPlotProps {
   bars: ChartBar[];
@@ -36,8 +37,13 @@ function CutMark({ x, y, barWidth }: { x: number; y: number; barWidth: number })
 export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlotProps): ReactNode {
   const { colors } = useTheme();
   const { width, height, plotLeft, plotTop, plotBottom, slotWidth, barWidth, getX, getY } = layout;
-  const outline = { stroke: colors.outline, strokeWidth: Math.min(2, 0.6 + barWidth / 12) };
-  const netMarkRadius = Math.max(1.4, Math.min(5, barWidth * 0.4));
+  // Between narrow bars, full-strength outlines and rings would hide the net marks.
+  const isDense = barWidth < MIN_RINGED_BAR_WIDTH;
+  const outline = {
+    stroke: colors.outline,
+    strokeWidth: isDense ? 0.5 : Math.min(2, 0.6 + barWidth / 12),
+  };
+  const netMarkRadius = Math.max(1.6, Math.min(5, barWidth * 0.4));
 
   return (
     <Svg width={width} height={height}>
@@ -62,6 +68,17 @@ export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlo
           stroke={colors.divider}
         />
       ))}
+      {bars.map(
+        ({ markerLabel }, index) =>
+          markerLabel !== undefined && (
+            <Path
+              key={index}
+              d={`M${getX(index) - slotWidth / 2} ${AXIS_LABEL_HEIGHT}V${plotBottom}`}
+              stroke={colors.primary}
+              strokeWidth={isDense ? 1 : 1.5}
+            />
+          ),
+      )}
       <Path
         d={createBarsPath(
           bars.map((bar) => bar.starCount),
@@ -88,7 +105,6 @@ export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlo
       />
       {bars.map((bar, index) => {
         const x = getX(index);
-        const markerX = x - slotWidth / 2;
         return (
           <Fragment key={index}>
             {bar.starCount > layout.starLimit && (
@@ -96,17 +112,6 @@ export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlo
             )}
             {bar.setbackCount > layout.setbackLimit && (
               <CutMark x={x} y={plotBottom - CUT_MARK_INSET} barWidth={barWidth} />
-            )}
-            {bar.markerLabel !== undefined && (
-              <Line
-                x1={markerX}
-                x2={markerX}
-                y1={AXIS_LABEL_HEIGHT}
-                y2={plotBottom}
-                stroke={colors.primary}
-                strokeWidth={1.5}
-                strokeDasharray={[4, 3]}
-              />
             )}
             {hasNetMarks && bar.starCount + bar.setbackCount > 0 && (
               <Circle
@@ -116,7 +121,7 @@ export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlo
                 r={netMarkRadius}
                 fill={colors.onStar}
                 stroke={colors.markRing}
-                strokeWidth={netMarkRadius / 3}
+                strokeWidth={isDense ? 0 : netMarkRadius / 3}
               />
             )}
           </Fragment>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSubmit } from '../../hooks/useSubmit';
+import { useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -40,14 +41,15 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { submit, isPending, hasFailed } = useSubmit();
+  const paddingHorizontal = useLayout().isNarrow ? SPACING.md : SPACING.xl;
 
   return (
-    <View style={[styles.container, { marginBottom: insets.bottom }]}>
+    <View style={[styles.container, { marginBottom: insets.bottom, paddingHorizontal }]}>
       <Card style={styles.dialog}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingHorizontal }]}
         >
           <OverlayTitle title={title} />
           <Text>{message}</Text>
@@ -77,10 +79,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
     pointerEvents: 'box-none',
   },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 420 },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, paddingVertical: SPACING.xl },
 });

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
-import { layoutStyles } from '../../theme/layout';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { layoutStyles, useLayout } from '../../theme/layout';
+import { BORDER_WIDTH, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { ScreenFooter, useBodyStyle } from '../Screen';
 import { Text } from '../Text';
+import { useOverflowDivider } from '../useOverflowDivider';
 import { OverlayTitle } from './OverlayTitle';
 
 interface SheetProps extends PropsWithChildren {
@@ -33,10 +34,13 @@ export function Sheet({
   const styles = useStyles();
   const hasFooter = footer !== undefined;
   const bodyStyle = useBodyStyle({ hasFooter });
+  const dividerProps = useOverflowDivider({ hasFooter });
+  const isInset = useLayout().width > MAX_CONTENT_WIDTH;
 
   return (
-    <View style={styles.sheet}>
+    <View style={[styles.sheet, isInset && styles.inset]}>
       <ScrollView
+        {...dividerProps}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[bodyStyle, styles.body]}
@@ -70,6 +74,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
+  inset: { borderLeftWidth: BORDER_WIDTH.medium, borderRightWidth: BORDER_WIDTH.medium },
   body: { gap: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
 }));

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Burst } from '../../components/motion/useBurst';
+import { useOverflowDivider } from '../../components/useOverflowDivider';
 import type { EntryCounts } from '../../domain/dailyTotal';
 import type { Goal } from '../../domain/goal';
 import type { Person } from '../../domain/person';
-import { useLayout } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { GoalCard } from './GoalCard';
 import { SetGoalButton } from './SetGoalButton';
@@ -21,14 +22,16 @@ interface BoardBodyProps {
 /** The counts above the goal on a phone, and beside it on a tablet. */
 export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): ReactNode {
   const { sizeClass } = useLayout();
+  const dividerProps = useOverflowDivider({ hasFooter: true });
   return (
     <ScrollView
+      {...dividerProps}
       tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.body, styles[sizeClass]]}
     >
       <TodayCounts counts={counts} hideSetbacks={person.hideSetbacks} burst={burst} />
-      <View style={sizeClass === 'expanded' && styles.goalColumn}>
+      <View style={sizeClass === 'expanded' && layoutStyles.fill}>
         {goal ? <GoalCard goal={goal} /> : <SetGoalButton personId={person.id} />}
       </View>
     </ScrollView>
@@ -39,6 +42,5 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   compact: { gap: SPACING.sm },
   regular: { gap: SPACING.md },
-  expanded: { flexDirection: 'row', gap: SPACING.xxl, paddingVertical: SPACING.lg },
-  goalColumn: { flex: 1, justifyContent: 'center' },
+  expanded: { flexDirection: 'row', gap: SPACING.lg, paddingTop: SPACING.lg },
 });

@@ -31,11 +31,13 @@ interface BoardFooterProps {
 export function BoardFooter({ person, counts, onStar }: BoardFooterProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { sizeClass } = useLayout();
+  const { sizeClass, isLandscape } = useLayout();
   const lastEntry = useLastEntry(person.id);
   const [pendingNote, setPendingNote] = useState<string | null>(null);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const { name } = person;
+  const isButtonRow = sizeClass === 'expanded' && isLandscape;
+  const gap = sizeClass === 'compact' ? SPACING.sm : SPACING.md;
 
   async function handleLog(kind: EntryKind): Promise<void> {
     if (kind === 'star') onStar();
@@ -45,7 +47,7 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
   }
 
   return (
-    <ScreenFooter style={[styles.footer, sizeClass === 'compact' && styles.compactFooter]}>
+    <ScreenFooter style={[styles.footer, { gap }]}>
       <View style={styles.noteRow}>
         <NoteChip
           pendingNote={pendingNote}
@@ -57,26 +59,28 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
           <UndoToast personId={person.id} />
         </View>
       </View>
-      <Button
-        title={t('board.addStar')}
-        label={t('board.addStarLabel', { name, count: counts.starCount })}
-        icon={StarIcon}
-        variant="star"
-        size="large"
-        onPress={() => void handleLog('star')}
-        style={{ minHeight: STAR_BUTTON_HEIGHTS[sizeClass] }}
-      />
-      <Button
-        title={t('board.logSetback')}
-        label={
-          person.hideSetbacks
-            ? t('board.logHiddenSetbackLabel', { name })
-            : t('board.logSetbackLabel', { name, count: counts.setbackCount })
-        }
-        variant="muted"
-        onPress={() => void handleLog('setback')}
-        style={{ minHeight: SETBACK_BUTTON_HEIGHT }}
-      />
+      <View style={{ flexDirection: isButtonRow ? 'row' : 'column', gap }}>
+        <Button
+          title={t('board.addStar')}
+          label={t('board.addStarLabel', { name, count: counts.starCount })}
+          icon={StarIcon}
+          variant="star"
+          size="large"
+          onPress={() => void handleLog('star')}
+          style={[{ minHeight: STAR_BUTTON_HEIGHTS[sizeClass] }, isButtonRow && styles.wideButton]}
+        />
+        <Button
+          title={t('board.logSetback')}
+          label={
+            person.hideSetbacks
+              ? t('board.logHiddenSetbackLabel', { name })
+              : t('board.logSetbackLabel', { name, count: counts.setbackCount })
+          }
+          variant="muted"
+          onPress={() => void handleLog('setback')}
+          style={[{ minHeight: SETBACK_BUTTON_HEIGHT }, isButtonRow && layoutStyles.fill]}
+        />
+      </View>
       {isNoteSheetOpen && (
         <NoteSheet
           person={person}
@@ -92,7 +96,7 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
 
 const styles = StyleSheet.create({
   footer: { maxWidth: '100%' },
-  compactFooter: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  wideButton: { flex: 3 },
   // The row grows upward for long text, so the buttons below it never move.
   noteRow: { ...layoutStyles.row, minHeight: TOAST_HEIGHT },
 });

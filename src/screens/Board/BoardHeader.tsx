@@ -10,7 +10,7 @@ import { Pressable } from '../../components/Pressable';
 import { Emoji, Text } from '../../components/Text';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { BackButton } from '../shared/ScreenHeader';
 
@@ -22,11 +22,13 @@ const LINKS = [
 export function BoardHeader({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isNarrow, isLargeText } = useLayout();
+  const emoji = isNarrow && isLargeText ? null : person.avatarEmoji;
 
   return (
     <HeaderBand colorKey={person.colorKey}>
       <BackButton color="onPerson" />
-      {person.avatarEmoji !== null && <Emoji emoji={person.avatarEmoji} size={28} />}
+      {emoji !== null && <Emoji emoji={emoji} size={28} />}
       <Text
         role="heading"
         variant="headline"

@@ -14,22 +14,24 @@ import { SPACING } from '../../theme/tokens';
 import { RestartActions } from '../shared/RestartActions';
 import { MAX_TOKEN_SLOT_COUNT, TokenSlots } from './TokenSlots';
 
-const REWARD_EMOJI_SIZES = { compact: 32, regular: 40, expanded: 88 };
+const REWARD_EMOJI_SIZES = { compact: 32, regular: 40, expanded: 80 };
+const PORTRAIT_TABLET_EMOJI_SIZE = 144;
 
 export function GoalCard({ goal }: { goal: Goal }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { sizeClass } = useLayout();
+  const { sizeClass, isPortraitTablet, isNarrow, isLargeText } = useLayout();
+  const phoneTitleVariant = isNarrow && isLargeText ? 'title' : 'heading';
   const isAchieved = goal.status === 'achieved';
   const hasTokenSlots = goal.targetStars <= MAX_TOKEN_SLOT_COUNT;
 
   return (
-    <Card>
+    <Card style={layoutStyles.grow}>
       <View style={styles[sizeClass]}>
         <View style={styles.titleRow}>
           <Text
             role="heading"
-            variant={sizeClass === 'expanded' ? 'headline' : 'heading'}
+            variant={sizeClass === 'expanded' ? 'headline' : phoneTitleVariant}
             style={layoutStyles.shrink}
           >
             {goal.title}
@@ -57,7 +59,11 @@ export function GoalCard({ goal }: { goal: Goal }): ReactNode {
           </Text>
         )}
       </View>
-      <RewardStrip goal={goal} emojiSize={REWARD_EMOJI_SIZES[sizeClass]} />
+      <RewardStrip
+        goal={goal}
+        emojiSize={isPortraitTablet ? PORTRAIT_TABLET_EMOJI_SIZE : REWARD_EMOJI_SIZES[sizeClass]}
+        isStacked={isPortraitTablet}
+      />
     </Card>
   );
 }
@@ -65,6 +71,6 @@ export function GoalCard({ goal }: { goal: Goal }): ReactNode {
 const styles = StyleSheet.create({
   compact: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   regular: { gap: SPACING.sm, padding: SPACING.md },
-  expanded: { gap: SPACING.lg, padding: SPACING.xl },
+  expanded: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl },
   titleRow: { ...layoutStyles.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
 });

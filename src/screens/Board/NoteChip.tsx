@@ -10,7 +10,7 @@ import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { TOAST_HEIGHT } from '../../components/Toast';
 import { createStyles } from '../../theme/createStyles';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
 
 interface NoteChipProps {
@@ -30,6 +30,7 @@ export function NoteChip({
 }: NoteChipProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isIconOnly = useLayout().isNarrow && isBesideToast;
   const hasNote = pendingNote !== null;
   const title = hasNote ? t('note.pending', { note: pendingNote }) : t('note.title');
 
@@ -37,9 +38,11 @@ export function NoteChip({
     <View style={[styles.chip, hasNote && styles.pending, isBesideToast && styles.besideToast]}>
       <Pressable label={title} onPress={onPress} style={styles.button}>
         <Icon glyph={NotePencilIcon} size={20} />
-        <Text variant="control" numberOfLines={2} style={layoutStyles.shrink}>
-          {title}
-        </Text>
+        {!isIconOnly && (
+          <Text variant="control" numberOfLines={2} style={layoutStyles.shrink}>
+            {title}
+          </Text>
+        )}
       </Pressable>
       {hasNote && !isBesideToast && (
         <View style={styles.clearButton}>
@@ -62,7 +65,13 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pending: { backgroundColor: colors.surfaceAccent },
   besideToast: { maxWidth: '42%' },
-  button: { ...layoutStyles.row, flexShrink: 1, gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  button: {
+    ...layoutStyles.row,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
   clearButton: {
     justifyContent: 'center',
     borderLeftWidth: BORDER_WIDTH.thin,

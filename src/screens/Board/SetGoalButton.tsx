@@ -32,6 +32,7 @@ export function SetGoalButton({ personId }: { personId: string }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   button: {
     ...layoutStyles.centered,
+    flexGrow: 1,
     gap: SPACING.xs,
     padding: SPACING.lg,
     borderWidth: BORDER_WIDTH.medium,

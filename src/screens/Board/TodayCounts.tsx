@@ -2,22 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StarBurst } from '../../components/motion/StarBurst';
+import { Card } from '../../components/Card';
+import { Grid } from '../../components/Grid';
 import type { Burst } from '../../components/motion/useBurst';
-import { StarCounter } from '../../components/StarCounter';
 import { StatTile } from '../../components/StatTile';
-import { Text } from '../../components/Text';
 import { calculateNet, type EntryCounts } from '../../domain/dailyTotal';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { formatNet } from '../../i18n/phrases';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-
-const MIN_STAR_SIZE = 84;
-const MAX_STAR_SIZE = 380;
-/** The share of the available width that the star takes; its burst takes the rest. */
-const STAR_WIDTH_RATIO = 0.78;
-const BURST_RADIUS_RATIO = 0.6;
+import { TodayStar } from './TodayStar';
 
 interface TodayCountsProps {
   counts: EntryCounts;
@@ -25,53 +18,48 @@ interface TodayCountsProps {
   burst: Burst;
 }
 
-/** The star takes the space that the goal card leaves, so it shrinks first on a short screen. */
+/** The setback count and the net are beside the star on a phone, and below it on a tablet. */
 export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): ReactNode {
   const { t } = useTranslation();
   const { sizeClass } = useLayout();
-  const [{ width, height }, handleLayout] = useMeasuredSize();
-  const starSize = Math.max(
-    MIN_STAR_SIZE,
-    Math.min(width * STAR_WIDTH_RATIO, height, MAX_STAR_SIZE),
-  );
-  const isExpanded = sizeClass === 'expanded';
-  const isCompact = sizeClass === 'compact';
 
-  return (
-    <View style={isExpanded ? styles.stacked : styles.sideBySide}>
-      <View
-        accessible
-        role="img"
-        aria-label={`${t('board.starsToday')}: ${counts.starCount}`}
-        style={[styles.starColumn, isExpanded && { maxHeight: Math.max(width, MIN_STAR_SIZE) }]}
-      >
-        <View
-          onLayout={handleLayout}
-          style={[styles.starArea, { maxHeight: Math.max(width, MIN_STAR_SIZE) }]}
-        >
-          <View style={layoutStyles.overlay}>
-            <StarBurst burst={burst} radius={starSize * BURST_RADIUS_RATIO}>
-              <StarCounter count={counts.starCount} size={starSize} />
-            </StarBurst>
-          </View>
-        </View>
-        <Text variant="overline" color="textSecondary" isCentered>
-          {t('board.starsToday')}
-        </Text>
+  const star = <TodayStar starCount={counts.starCount} burst={burst} />;
+  const setbackTile = (
+    <StatTile
+      label={t('common.kindPlural.setback')}
+      value={String(counts.setbackCount)}
+      size={sizeClass}
+    />
+  );
+  const netTile = (
+    <StatTile
+      label={t('common.net')}
+      value={formatNet(counts)}
+      fill={calculateNet(counts) > 0 ? 'surfacePositive' : 'surface'}
+      size={sizeClass}
+    />
+  );
+
+  if (sizeClass === 'expanded') {
+    return (
+      <View style={styles.stacked}>
+        <Card style={layoutStyles.fill}>{star}</Card>
+        {!hideSetbacks && (
+          <Grid columnCount={2}>
+            {setbackTile}
+            {netTile}
+          </Grid>
+        )}
       </View>
+    );
+  }
+  return (
+    <View style={styles.sideBySide}>
+      {star}
       {!hideSetbacks && (
-        <View style={isExpanded ? styles.tileRow : styles.tileColumn}>
-          <StatTile
-            label={t('common.kindPlural.setback')}
-            value={String(counts.setbackCount)}
-            isCompact={isCompact}
-          />
-          <StatTile
-            label={t('common.net')}
-            value={formatNet(counts)}
-            fill={calculateNet(counts) > 0 ? 'surfacePositive' : 'surface'}
-            isCompact={isCompact}
-          />
+        <View style={styles.tileColumn}>
+          {setbackTile}
+          {netTile}
         </View>
       )}
     </View>
@@ -79,10 +67,7 @@ export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): 
 }
 
 const styles = StyleSheet.create({
+  stacked: { flex: 1, gap: SPACING.lg },
   sideBySide: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
-  stacked: { flex: 1, justifyContent: 'center', gap: SPACING.lg },
-  starColumn: { flex: 1, justifyContent: 'center' },
-  starArea: { flexGrow: 1, minHeight: MIN_STAR_SIZE },
   tileColumn: { alignSelf: 'center', minWidth: 120, gap: SPACING.sm },
-  tileRow: { flexDirection: 'row', gap: SPACING.md },
 });

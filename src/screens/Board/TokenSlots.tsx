@@ -65,4 +65,6 @@ export function TokenSlots({ slotCount, filledCount }: TokenSlotsProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ slots: { flexDirection: 'row', flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,5 +1,5 @@
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -67,7 +67,7 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
         />
         <Button
           title={t('goals.end.action')}
-          icon={StopIcon}
+          icon={XCircleIcon}
           variant="secondary"
           size="small"
           onPress={() => setIsConfirmingEnd(true)}

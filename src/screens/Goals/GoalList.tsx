@@ -1,11 +1,13 @@
+import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ListCell } from '../../components/ListCell';
+import { Notice } from '../../components/Notice';
 import { useBodyStyle } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { useOverflowDivider } from '../../components/useOverflowDivider';
 import type { Goal } from '../../domain/goal';
 import { type GoalGroup, groupRepeatedGoals } from '../../domain/goalHistory';
 import { SPACING } from '../../theme/tokens';
@@ -17,6 +19,7 @@ import { PastGoalRow } from './PastGoalRow';
 export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
   const { t } = useTranslation();
   const bodyStyle = useBodyStyle({ hasFooter: true });
+  const dividerProps = useOverflowDivider({ hasFooter: true });
   const [openGroup, setOpenGroup] = useState<GoalGroup | null>(null);
   const activeGoal = goals.find((goal) => goal.status === 'active');
   const groups = groupRepeatedGoals(goals.filter((goal) => goal !== activeGoal));
@@ -24,6 +27,7 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
   return (
     <>
       <FlatList
+        {...dividerProps}
         data={groups}
         keyExtractor={(group) => group.latestGoal.id}
         contentContainerStyle={bodyStyle}
@@ -32,7 +36,7 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
             {activeGoal ? (
               <ActiveGoalCard goal={activeGoal} />
             ) : (
-              <Text color="textSecondary">{t('goals.noActiveGoal')}</Text>
+              <Notice icon={TargetIcon} message={t('goals.noActiveGoal')} />
             )}
             {groups.length > 0 && <Section title={t('goals.past')} />}
           </View>

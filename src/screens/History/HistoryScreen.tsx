@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/slices/device';
 import { loadHistory } from '../../store/thunks/history';
+import { useLayout } from '../../theme/layout';
 import { CelebrationBanner } from '../shared/CelebrationBanner';
 import { QueryBoundary } from '../shared/QueryBoundary';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -26,6 +27,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
   const { t } = useTranslation();
   const { personId } = route.params;
   const person = usePerson(personId);
+  const { isNarrow } = useLayout();
   const today = useAppSelector(selectToday);
   const query = useQuery(useMemo(() => loadHistory(personId), [personId]));
   const [dayCount, setDayCount] = useState<number>(PERIOD_DAY_COUNTS[0]);
@@ -44,7 +46,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
   const summaryButton = (
     <Button
       title={t('summary.title')}
-      icon={ArticleIcon}
+      icon={isNarrow ? undefined : ArticleIcon}
       variant="secondary"
       size="small"
       onPress={() => navigation.navigate('Summary', { personId, period })}

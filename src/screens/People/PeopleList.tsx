@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageView } from '../../components/MessageView';
 import { Text } from '../../components/Text';
 import { TOAST_HEIGHT } from '../../components/Toast';
+import { useOverflowDivider } from '../../components/useOverflowDivider';
 import type { Person } from '../../domain/person';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { useAppSelector } from '../../store/hooks';
@@ -38,12 +39,14 @@ export function PeopleList({
   const today = useAppSelector(selectToday);
   const paddingBottom = useSafeAreaInsets().bottom + TOAST_HEIGHT + SPACING.sm;
   const columnCount = Math.max(1, Math.floor(useLayout().width / MIN_COLUMN_WIDTH));
+  const dividerProps = useOverflowDivider({ hasFooter: selectedIds !== undefined });
 
   return (
     <FlatList
       // FlatList cannot change numColumns after it has mounted.
       key={columnCount}
       numColumns={columnCount}
+      {...dividerProps}
       data={people}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, { paddingBottom }]}

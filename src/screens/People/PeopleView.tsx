@@ -6,6 +6,8 @@ import { Screen } from '../../components/Screen';
 import type { Person } from '../../domain/person';
 import { filterPeopleByName } from '../../domain/personSearch';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppSelector } from '../../store/hooks';
+import { selectCelebration } from '../../store/slices/celebration';
 import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { CelebrationBanner } from '../shared/CelebrationBanner';
@@ -26,6 +28,7 @@ export function PeopleView({ people }: { people: Person[] }): ReactNode {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const selection = useSelection();
+  const hasCelebration = useAppSelector((state) => selectCelebration(state) !== null);
   const [query, setQuery] = useState('');
   const [actionsPersonId, setActionsPersonId] = useState<string | null>(null);
   const openBoard = useCallback(
@@ -55,7 +58,10 @@ export function PeopleView({ people }: { people: Person[] }): ReactNode {
           onLongPress={setActionsPersonId}
         />
         <View
-          style={[styles.toast, { bottom: SPACING.sm + (selection.isActive ? 0 : insets.bottom) }]}
+          style={[
+            styles.toast,
+            { bottom: SPACING.sm + (selection.isActive || hasCelebration ? 0 : insets.bottom) },
+          ]}
         >
           <UndoToast />
         </View>

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../store/hooks';
 import { archivePerson, movePerson, removePerson } from '../../store/thunks/people';
 import { loadPersonRecordCounts } from '../../store/thunks/recordCounts';
+import { useLayout } from '../../theme/layout';
 import { useQuery } from '../shared/useQuery';
 
 interface PersonActionsProps {
@@ -33,6 +34,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { isNarrow, isLargeText } = useLayout();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id: personId, name } = person;
   const { data: recordCounts } = useQuery(
@@ -74,7 +76,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
           onClose={onClose}
         >
           {people.length > 1 && (
-            <Grid columnCount={2}>
+            <Grid columnCount={isNarrow && isLargeText ? 1 : 2}>
               <Button
                 title={t('people.actions.moveUp')}
                 icon={ArrowUpIcon}

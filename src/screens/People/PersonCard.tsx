@@ -19,6 +19,9 @@ import { SPACING } from '../../theme/tokens';
 import { CardStarButton, STAR_BUTTON_SIZE } from './CardStarButton';
 import { SelectionMark } from './SelectionMark';
 
+/** The longest name that fits beside the avatar as a heading, without a break inside a word. */
+const MAX_HEADING_NAME_LENGTHS = { regular: 11, constrained: 6 };
+
 interface PersonCardProps {
   person: Person;
   /** Undefined outside selection mode. */
@@ -45,7 +48,6 @@ export const PersonCard = memo(function PersonCard({
     testID: `long-press-${person.id}`,
     enabled: !isSelecting,
     runOnJS: true,
-    touchAction: 'pan-y',
     onActivate: () => onLongPress(person.id),
   });
 
@@ -64,10 +66,15 @@ export const PersonCard = memo(function PersonCard({
         onAccessibilityAction: () => onLongPress(person.id),
       };
 
+  const isConstrained = isNarrow || isLargeText;
+  const isNameLong =
+    person.name.length > MAX_HEADING_NAME_LENGTHS[isConstrained ? 'constrained' : 'regular'];
+  const isNameStacked = isNameLong && isLargeText;
+  const name = <Text variant={isNameLong ? 'title' : 'heading'}>{person.name}</Text>;
   const figures = (
     <Text variant="caption" color="textSecondary">
       <Text variant="label">{scoreText}</Text>
-      {isNarrow || isLargeText ? '\n' : t('common.separator')}
+      {isConstrained ? '\n' : t('common.separator')}
       {streakText}
     </Text>
   );
@@ -87,13 +94,14 @@ export const PersonCard = memo(function PersonCard({
             <View style={styles.topRow}>
               <Avatar person={person} size={STAR_BUTTON_SIZE} />
               <View style={styles.nameColumn}>
-                <Text variant="heading">{person.name}</Text>
+                {!isNameStacked && name}
                 {!isLargeText && figures}
               </View>
               <View style={styles.actionSlot}>
                 {isSelecting && <SelectionMark isSelected={isSelected} />}
               </View>
             </View>
+            {isNameStacked && name}
             {isLargeText && figures}
             {goal && (
               <View aria-hidden>

@@ -31,7 +31,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
           isInvalid={isTooLong}
           autoCorrect={false}
           returnKeyType="search"
-          style={styles.input}
+          style={[styles.input, value !== '' && styles.clearableInput]}
         />
         <View style={styles.icon}>
           <Icon glyph={MagnifyingGlassIcon} color="textSecondary" size={20} />
@@ -55,7 +55,8 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingHorizontal: MIN_TARGET_SIZE },
+  input: { paddingLeft: MIN_TARGET_SIZE },
+  clearableInput: { paddingRight: MIN_TARGET_SIZE },
   icon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

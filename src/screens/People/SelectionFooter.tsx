@@ -9,12 +9,14 @@ import { StarBurst } from '../../components/motion/StarBurst';
 import { ScreenFooter } from '../../components/Screen';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useLayout } from '../../theme/layout';
 import { useAddStar } from './useAddStar';
 
 const BURST_RADIUS = 110;
 
 function GroupStarButton({ personIds }: { personIds: string[] }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const { burst, addStar } = useAddStar(personIds);
   return (
     <StarBurst burst={burst} radius={BURST_RADIUS}>
@@ -25,6 +27,7 @@ function GroupStarButton({ personIds }: { personIds: string[] }): ReactNode {
         })}
         icon={StarIcon}
         variant="star"
+        size={isLargeText ? 'small' : 'medium'}
         disabled={personIds.length === 0}
         onPress={addStar}
         style={styles.starButton}
@@ -36,6 +39,7 @@ function GroupStarButton({ personIds }: { personIds: string[] }): ReactNode {
 /** The actions for the selected `people`. */
 export function SelectionFooter({ people }: { people: Person[] }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const navigation = useAppNavigation();
   const personIds = people.map((person) => person.id);
 
@@ -49,6 +53,7 @@ export function SelectionFooter({ people }: { people: Person[] }): ReactNode {
       <Button
         title={t('people.selection.setGoal')}
         variant="secondary"
+        size={isLargeText ? 'small' : 'medium'}
         disabled={personIds.length === 0}
         onPress={() => navigation.navigate('GoalCreate', { personIds })}
         style={styles.goalButton}

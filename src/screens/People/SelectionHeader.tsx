@@ -31,7 +31,7 @@ export function SelectionHeader({
       <IconButton icon={XIcon} label={t('people.selection.stop')} color="onHeader" onPress={stop} />
       <Text
         role="heading"
-        variant="title"
+        variant="headerTitle"
         color="onHeader"
         numberOfLines={1}
         style={layoutStyles.fill}

@@ -10,8 +10,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HeaderBand } from '../../components/HeaderBand';
 import { Icon } from '../../components/Icon';
-import { Screen, ScreenFooter } from '../../components/Screen';
+import { Screen, ScreenFooter, useFullBleedStyle } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useOverflowDivider } from '../../components/useOverflowDivider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
@@ -32,7 +33,9 @@ export function WelcomeView(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isNarrow, sizeClass } = useLayout();
+  const { isLandscape, isNarrow, isPortraitTablet, sizeClass } = useLayout();
+  const fullBleedStyle = useFullBleedStyle();
+  const dividerProps = useOverflowDivider({ hasFooter: true });
 
   const header = (
     <HeaderBand style={styles.header}>
@@ -46,34 +49,42 @@ export function WelcomeView(): ReactNode {
   return (
     <Screen header={header}>
       <WriteFailureBanner />
-      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.body}>
-        <View style={styles.hero}>
-          <WelcomeIllustration height={ILLUSTRATION_HEIGHTS[sizeClass]} />
-          <Text
-            role="heading"
-            variant={isNarrow ? 'headline' : 'display'}
-            color="onHeader"
-            style={styles.headline}
-          >
-            {t('welcome.headline')}
-          </Text>
-        </View>
-        <View style={styles.features}>
-          {FEATURES.map(({ key, icon }) => (
-            <View key={key} style={styles.feature}>
-              <Card style={styles.featureIcon}>
-                <Icon glyph={icon} />
-              </Card>
-              <View style={layoutStyles.fill}>
-                <Text variant="title">{t(`welcome.${key}.title`)}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {t(`welcome.${key}.detail`)}
-                </Text>
+      <View style={[layoutStyles.fill, fullBleedStyle]}>
+        <ScrollView
+          {...dividerProps}
+          tabIndex={0}
+          bounces={false}
+          contentContainerStyle={styles.body}
+        >
+          <View style={[styles.hero, isLandscape && styles.heroRow]}>
+            <WelcomeIllustration height={ILLUSTRATION_HEIGHTS[sizeClass]} />
+            <Text
+              role="heading"
+              variant={isNarrow ? 'headline' : 'display'}
+              color="onHeader"
+              isCentered={isPortraitTablet}
+              style={styles.headline}
+            >
+              {t('welcome.headline')}
+            </Text>
+          </View>
+          <View style={styles.features}>
+            {FEATURES.map(({ key, icon }) => (
+              <View key={key} style={styles.feature}>
+                <Card style={styles.featureIcon}>
+                  <Icon glyph={icon} />
+                </Card>
+                <View style={layoutStyles.fill}>
+                  <Text variant="title">{t(`welcome.${key}.title`)}</Text>
+                  <Text variant="caption" color="textSecondary">
+                    {t(`welcome.${key}.detail`)}
+                  </Text>
+                </View>
               </View>
-            </View>
-          ))}
-        </View>
-      </ScrollView>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
       <ScreenFooter>
         <Button
           title={t('people.add')}
@@ -92,14 +103,15 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flexGrow: 1 },
   hero: {
     flexGrow: 2,
-    justifyContent: 'space-around',
+    justifyContent: 'space-evenly',
     gap: SPACING.sm,
     paddingBottom: SPACING.lg,
     borderBottomWidth: BORDER_WIDTH.medium,
     borderColor: colors.outline,
     backgroundColor: colors.header,
   },
-  headline: { ...layoutStyles.readableWidth, paddingHorizontal: SPACING.lg },
+  heroRow: { ...layoutStyles.centered, flexDirection: 'row' },
+  headline: { paddingHorizontal: SPACING.lg },
   features: {
     ...layoutStyles.readableWidth,
     flexGrow: 1,

@@ -56,7 +56,7 @@ export function DataSection(): ReactNode {
           }
           onPress={() => navigation.navigate('ArchivedPeople')}
         />
-        <Notice icon={LockSimpleIcon} message={t('settings.privacy')} />
+        <Notice icon={LockSimpleIcon} message={t('settings.privacy')} isInGroup />
       </RowGroup>
       <Button
         title={t('wipe.action')}

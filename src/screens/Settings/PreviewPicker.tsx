@@ -57,5 +57,5 @@ export function PreviewPicker<Value extends string>({
 const styles = StyleSheet.create({
   tileContent: { flexGrow: 1, alignSelf: 'stretch', gap: SPACING.sm, paddingVertical: SPACING.sm },
   listContent: { ...layoutStyles.row, alignSelf: 'stretch', gap: SPACING.lg, padding: SPACING.sm },
-  preview: { alignItems: 'center' },
+  preview: { alignItems: 'center', minWidth: 84 },
 });

@@ -13,13 +13,14 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/slices/settings';
 import { playCue } from '../../store/thunks/feedback';
 import { changeSettings } from '../../store/thunks/settings';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { VolumeSlider } from './VolumeSlider';
 
 function VolumeRow({ cue }: { cue: Cue }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
   const storedVolume = useAppSelector((state) => selectSettings(state)[getVolumeKey(cue)]);
   // The value under the finger, kept until its write has committed or failed.
   const [draftVolume, setDraftVolume] = useState<number | null>(null);
@@ -35,7 +36,7 @@ function VolumeRow({ cue }: { cue: Cue }): ReactNode {
     <View style={styles.row}>
       <View style={layoutStyles.fill}>
         <View aria-hidden style={styles.labels}>
-          <Text variant="bodyStrong" style={layoutStyles.fill}>
+          <Text variant={isLargeText ? 'title' : 'bodyStrong'} style={layoutStyles.fill}>
             {t(`settings.cue.${cue}`)}
           </Text>
           <Text variant="monospace" color="textSecondary">

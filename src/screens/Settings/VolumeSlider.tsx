@@ -42,7 +42,6 @@ export function VolumeSlider({ label, value, onDrag, onChange }: VolumeSliderPro
 
   const panGesture = usePanGesture({
     runOnJS: true,
-    touchAction: 'pan-y',
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onUpdate: ({ x }) => onDrag(getVolumeAt(x)),
@@ -50,7 +49,6 @@ export function VolumeSlider({ label, value, onDrag, onChange }: VolumeSliderPro
   });
   const tapGesture = useTapGesture({
     runOnJS: true,
-    touchAction: 'pan-y',
     maxDistance: DRAG_THRESHOLD,
     onActivate: ({ x }) => onChange(getVolumeAt(x)),
   });

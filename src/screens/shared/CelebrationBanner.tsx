@@ -7,11 +7,12 @@ import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
 import { DriftingStars } from '../../components/motion/DriftingStars';
 import { ReducedMotionScope } from '../../components/motion/ReducedMotionScope';
 import { SpringIn } from '../../components/motion/SpringIn';
+import { useFullBleedStyle } from '../../components/Screen';
 import { StarShape } from '../../components/StarShape';
 import { Emoji, Text } from '../../components/Text';
 import { formatList } from '../../i18n/phrases';
 import { createStyles } from '../../theme/createStyles';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
 import { RestartActions } from './RestartActions';
 import { useCelebration } from './useCelebration';
@@ -29,6 +30,8 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+  const fullBleedStyle = useFullBleedStyle();
   const { goals, dismissCelebration } = useCelebration();
   const people = usePeople(goals.map((goal) => goal.personId));
   if (goals.length === 0) return null;
@@ -41,10 +44,20 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
     <ReducedMotionScope isReduced={people.every((person) => person.isFeedbackMuted)}>
       <CelebrationSurface
         key={goals.at(-1)?.id}
-        style={[styles.banner, hasFooter ? styles.aboveFooter : { paddingBottom: insets.bottom }]}
+        style={[
+          styles.banner,
+          fullBleedStyle,
+          { paddingLeft: insets.left, paddingRight: insets.right },
+          isLandscape && styles.row,
+          hasFooter ? styles.aboveFooter : { paddingBottom: insets.bottom },
+        ]}
       >
-        <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
-          <DriftingStars maxStarSize={18} style={styles.pictureArea}>
+        <ScrollView
+          tabIndex={0}
+          style={isLandscape && styles.sideMessage}
+          contentContainerStyle={styles.message}
+        >
+          <DriftingStars maxStarSize={16} style={styles.pictureArea}>
             <SpringIn>
               {rewardEmoji ? (
                 <Emoji emoji={rewardEmoji} size={PICTURE_SIZE} />
@@ -54,7 +67,11 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
             </SpringIn>
           </DriftingStars>
           <View style={layoutStyles.fill}>
-            <Text role="heading" variant="heading" color="onStar">
+            <Text
+              role="heading"
+              variant={names.length > 1 ? 'headerTitle' : 'heading'}
+              color="onStar"
+            >
               {t('celebration.headline', { name: formatList(t, names) })}
             </Text>
             {detail !== null && (
@@ -64,7 +81,7 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
             )}
           </View>
         </ScrollView>
-        <View style={styles.actions}>
+        <View style={[styles.actions, isLandscape && styles.sideActions]}>
           <RestartActions
             goals={goals}
             size="small"
@@ -79,6 +96,7 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
 
 const useStyles = createStyles(({ colors }) => ({
   banner: { maxHeight: '50%', borderTopWidth: BORDER_WIDTH.medium, borderColor: colors.onStar },
+  row: { flexDirection: 'row' },
   aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
   message: {
     ...layoutStyles.readableWidth,
@@ -87,10 +105,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  pictureArea: { alignSelf: 'flex-start', width: 88, height: 72 },
+  pictureArea: { alignSelf: 'flex-start', width: 80, height: 72 },
   actions: {
     ...layoutStyles.readableWidth,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
+  sideMessage: { width: '58%' },
+  sideActions: { width: '42%', paddingTop: SPACING.lg },
 }));

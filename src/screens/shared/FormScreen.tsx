@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Screen, ScreenFooter, useBodyStyle } from '../../components/Screen';
+import { useOverflowDivider } from '../../components/useOverflowDivider';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SPACING } from '../../theme/tokens';
@@ -35,6 +36,7 @@ export function FormScreen({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const bodyStyle = useBodyStyle({ hasFooter: true });
+  const dividerProps = useOverflowDivider({ hasFooter: true });
   const [footerSize, handleFooterLayout] = useMeasuredSize();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -55,6 +57,7 @@ export function FormScreen({
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <KeyboardAwareScrollView
+        {...dividerProps}
         bottomOffset={footerSize.height + SPACING.xxxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}

@@ -40,7 +40,7 @@ const useStyles = createStyles(({ colors }) => ({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: MIN_TARGET_SIZE / 2,

@@ -35,7 +35,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactNode {
       <BackButton color="onHeader" />
       <Text
         role="heading"
-        variant="title"
+        variant="headerTitle"
         color="onHeader"
         isCentered={!action}
         numberOfLines={1}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StarBurst } from '../../components/motion/StarBurst';
+import type { Burst } from '../../components/motion/useBurst';
+import { StarCounter } from '../../components/StarCounter';
+import { Text } from '../../components/Text';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { layoutStyles } from '../../theme/layout';
+
+const MIN_STAR_SIZE = 84;
+const MAX_STAR_SIZE = 380;
+/** The share of the available width that the star takes; its burst takes the rest. */
+const STAR_WIDTH_RATIO = 0.74;
+const BURST_RADIUS_RATIO = 0.6;
+
+interface TodayStarProps {
+  starCount: number;
+  burst: Burst;
+}
+
+/** The star takes the space that the goal card leaves, so it shrinks first on a short screen. */
+export function TodayStar({ starCount, burst }: TodayStarProps): ReactNode {
+  const { t } = useTranslation();
+  const [{ width, height }, handleLayout] = useMeasuredSize();
+  const maxHeight = Math.max(MIN_STAR_SIZE, Math.min(width * STAR_WIDTH_RATIO, MAX_STAR_SIZE));
+  const starSize = Math.max(MIN_STAR_SIZE, Math.min(height, maxHeight));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${t('board.starsToday')}: ${starCount}`}
+      style={styles.column}
+    >
+      <View onLayout={handleLayout} style={[styles.starArea, { maxHeight }]}>
+        <View style={layoutStyles.overlay}>
+          <StarBurst burst={burst} radius={starSize * BURST_RADIUS_RATIO}>
+            <StarCounter count={starCount} size={starSize} />
+          </StarBurst>
+        </View>
+      </View>
+      <Text variant="overline" color="textSecondary" isCentered>
+        {t('board.starsToday')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, justifyContent: 'center' },
+  starArea: { flexGrow: 1, minHeight: MIN_STAR_SIZE },
+});
