@@ -7,6 +7,7 @@
  */
 import { registerRootComponent } from 'expo';
 
+import './phoneDefaults.css';
 import { PreviewApp } from './PreviewApp';
 
 registerRootComponent(PreviewApp);
