@@ -1,0 +1,41 @@
+import { expect } from '@playwright/test';
+
+import { SCENARIOS } from '../dev/preview/scenarios';
+import { STATES } from './states/allStates';
+import { openState } from './states/appState';
+import { BOARD_STATES } from './states/boardStates';
+import {
+  findAxeViolations,
+  findBoardButtonFaults,
+  findHorizontalOverflows,
+  findSmallTargets,
+} from './support/audits';
+import { COLOR_SCHEMES, WORST_CASE_DISPLAYS, setColorScheme, setDisplay } from './support/displays';
+import { getVisibleText } from './support/locators';
+import { sharedPageTest as test } from './support/test';
+
+test('every preview scenario has a state', () => {
+  const coveredScenarios = new Set(Object.values(STATES).map((state) => state.scenario));
+
+  expect(coveredScenarios).toEqual(new Set(Object.keys(SCENARIOS)));
+});
+
+for (const [stateName, state] of Object.entries(STATES)) {
+  test(`${stateName} is accessible in both themes and at every size`, async ({ page }) => {
+    await openState(page, state);
+
+    for (const colorScheme of COLOR_SCHEMES) {
+      await setColorScheme(page, colorScheme);
+      expect.soft(await findAxeViolations(page), `axe violations, ${colorScheme}`).toEqual([]);
+    }
+    for (const display of WORST_CASE_DISPLAYS) {
+      await setDisplay(page, display);
+      expect.soft(await findHorizontalOverflows(page), `overflows, ${display.name}`).toEqual([]);
+      expect.soft(await findSmallTargets(page), `small targets, ${display.name}`).toEqual([]);
+      if (stateName in BOARD_STATES) {
+        expect.soft(await findBoardButtonFaults(page), `buttons, ${display.name}`).toEqual([]);
+      }
+    }
+    await expect(getVisibleText(page, state.expectedText), 'the audited state').toBeVisible();
+  });
+}

@@ -1,0 +1,100 @@
+/** Each function returns one description for each fault that it finds on the page. */
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+
+const MIN_TARGET_SIZE = 48;
+const MIN_BOARD_BUTTON_HEIGHT = 64;
+const TARGET_SELECTOR =
+  'button, input, textarea, [role=checkbox], [role=radio], [role=slider], [role=switch]';
+// Attribute selectors also match the buttons while a sheet hides them from the accessibility tree.
+const BOARD_BUTTON_SELECTOR = '[aria-label^="Add star for"], [aria-label^="Log setback for"]';
+
+/**
+ * axe expects a control's name to contain all of its text. A row of several lines is named by its
+ * title, and the rest is its `accessibilityHint`, which react-native-web does not render.
+ */
+function isNamedByTitle(control: Locator): Promise<boolean> {
+  return control.evaluate(({ ariaLabel, innerText }: HTMLElement) => {
+    const lines = innerText.split('\n').filter((line) => line.length > 1);
+    return lines.length > 1 && lines.some((line) => ariaLabel?.includes(line));
+  });
+}
+
+export async function findAxeViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    // React Native has no heading levels.
+    .disableRules('page-has-heading-one')
+    // Legacy mode runs the same rules without opening a second page, which only iframes need.
+    .setLegacyMode()
+    .analyze();
+
+  const descriptions: string[] = [];
+  for (const { id, nodes } of violations) {
+    for (const { html, target, failureSummary } of nodes) {
+      const isFalsePositive =
+        id === 'label-content-name-mismatch' && (await isNamedByTitle(page.locator(target.join())));
+      if (!isFalsePositive) descriptions.push(`${id}: ${html}\n${failureSummary}`);
+    }
+  }
+  return descriptions;
+}
+
+export function findSmallTargets(page: Page): Promise<string[]> {
+  return page.locator(TARGET_SELECTOR).evaluateAll(
+    (targets, minSize) =>
+      targets
+        .filter((target) => target.checkVisibility())
+        .flatMap((target) => {
+          const { width, height } = target.getBoundingClientRect();
+          const isSmall = Math.round(Math.min(width, height)) < minSize;
+          return isSmall ? [`${target.ariaLabel}: ${width} × ${height}`] : [];
+        }),
+    MIN_TARGET_SIZE,
+  );
+}
+
+/** Finds in-flow elements that extend past the left or right edge of their parent. */
+export function findHorizontalOverflows(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const tolerance = 1;
+
+    function getParentBox({ parentElement }: Element): DOMRect {
+      const parent = parentElement ?? document.body;
+      const hasBox = getComputedStyle(parent).display !== 'contents';
+      return hasBox ? parent.getBoundingClientRect() : getParentBox(parent);
+    }
+
+    function isOverflowing(element: Element): boolean {
+      const { position, transform, marginLeft, marginRight } = getComputedStyle(element);
+      if (position === 'absolute' || position === 'fixed' || transform !== 'none') return false;
+      const box = element.getBoundingClientRect();
+      const parentBox = getParentBox(element);
+      return (
+        box.left - Math.min(parseFloat(marginLeft), 0) < parentBox.left - tolerance ||
+        box.right + Math.min(parseFloat(marginRight), 0) > parentBox.right + tolerance
+      );
+    }
+
+    return [...document.querySelectorAll('body *:not(svg *)')]
+      .filter((element) => element.checkVisibility() && isOverflowing(element))
+      .map((element) => element.textContent || element.outerHTML);
+  });
+}
+
+/** Finds Board buttons that are missing, too short or not wholly inside the window. */
+export function findBoardButtonFaults(page: Page): Promise<string[]> {
+  return page.locator(BOARD_BUTTON_SELECTOR).evaluateAll((elements, minHeight) => {
+    const buttons = elements.filter((element) => element.checkVisibility());
+    if (buttons.length !== 2) return [`Expected 2 buttons, found ${buttons.length}`];
+
+    return buttons.flatMap((button) => {
+      const box = button.getBoundingClientRect();
+      const isInWindow =
+        box.top >= 0 && box.left >= 0 && box.bottom <= innerHeight && box.right <= innerWidth;
+      return isInWindow && box.height >= minHeight
+        ? []
+        : [`${button.ariaLabel}: ${JSON.stringify(box)}`];
+    });
+  }, MIN_BOARD_BUTTON_HEIGHT);
+}
