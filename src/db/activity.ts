@@ -4,37 +4,42 @@ import { addLocalDays, type LocalDay } from '../domain/localDay';
 import type { Person } from '../domain/person';
 import { findStreakBreakDay } from '../domain/streak';
 import type { Database } from './database';
-import { getDailyTotals } from './entryAggregates';
-import { getCurrentGoal } from './goals';
+import { getDailyTotalsOfPeople } from './entryAggregates';
+import { getCurrentGoals } from './goals';
 
-const MIN_PAGE_DAY_COUNT = 16;
+const PAGE_DAY_COUNT = 16;
 
-/** Reads pages of daily totals, newest first, until they include the end of the current streak. */
+/**
+ * Reads pages of daily totals, newest first. Each page is one query for the people whose current
+ * streak reaches into it. Later pages are longer, so that long streaks need few queries.
+ */
 async function getRecentDailyTotals(
   database: Database,
-  person: Person,
+  people: Person[],
   today: LocalDay,
-): Promise<DailyTotal[]> {
-  const streakOptions = { today, streakWeekdays: person.streakWeekdays };
-  let firstDay = addLocalDays(today, 1 - MIN_PAGE_DAY_COUNT);
-  const dailyTotals = await getDailyTotals(database, person.id, { firstDay });
+): Promise<Map<string, DailyTotal[]>> {
+  const totalsByPersonId = new Map<string, DailyTotal[]>(people.map(({ id }) => [id, []]));
+  let pendingPeople = people;
+  let readDayCount = 0;
 
-  while (findStreakBreakDay(dailyTotals, streakOptions) < firstDay) {
-    // Pages grow with the streak, so the query count is logarithmic in its length.
-    const pageDayCount = Math.max(MIN_PAGE_DAY_COUNT, dailyTotals.length);
-    const lastDay = addLocalDays(firstDay, -1);
-    firstDay = addLocalDays(firstDay, -pageDayCount);
-    dailyTotals.push(...(await getDailyTotals(database, person.id, { firstDay, lastDay })));
+  while (pendingPeople.length > 0) {
+    // The first page has no upper bound, because a time-zone change can leave days after today.
+    const lastDay = readDayCount === 0 ? undefined : addLocalDays(today, -readDayCount);
+    readDayCount += Math.max(PAGE_DAY_COUNT, Math.floor(readDayCount / 2));
+    const firstDay = addLocalDays(today, 1 - readDayCount);
+
+    const personIds = pendingPeople.map((person) => person.id);
+    const rows = await getDailyTotalsOfPeople(database, personIds, { firstDay, lastDay });
+    for (const { personId, localDay, starCount, setbackCount } of rows) {
+      totalsByPersonId.get(personId)?.push({ localDay, starCount, setbackCount });
+    }
+
+    pendingPeople = pendingPeople.filter(
+      ({ id, streakWeekdays }) =>
+        findStreakBreakDay(totalsByPersonId.get(id) ?? [], { today, streakWeekdays }) < firstDay,
+    );
   }
-  return dailyTotals;
-}
-
-async function getActivity(database: Database, person: Person, today: LocalDay): Promise<Activity> {
-  return {
-    personId: person.id,
-    dailyTotals: await getRecentDailyTotals(database, person, today),
-    currentGoal: await getCurrentGoal(database, person.id),
-  };
+  return totalsByPersonId;
 }
 
 /** Returns the activity of each of `people` who is not archived. */
@@ -43,9 +48,14 @@ export async function getActivities(
   people: Person[],
   today: LocalDay,
 ): Promise<Activity[]> {
-  const activities: Activity[] = [];
-  for (const person of people) {
-    if (!person.archived) activities.push(await getActivity(database, person, today));
-  }
-  return activities;
+  const activePeople = people.filter((person) => !person.archived);
+  const personIds = activePeople.map((person) => person.id);
+  const totalsByPersonId = await getRecentDailyTotals(database, activePeople, today);
+  const currentGoals = await getCurrentGoals(database, personIds);
+
+  return personIds.map((personId) => ({
+    personId,
+    dailyTotals: totalsByPersonId.get(personId) ?? [],
+    currentGoal: currentGoals.find((goal) => goal.personId === personId) ?? null,
+  }));
 }

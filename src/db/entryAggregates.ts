@@ -6,19 +6,36 @@ import type { Database } from './database';
 
 type DayBounds = Pick<Period, 'firstDay' | 'lastDay'>;
 
-const COUNT_COLUMNS = "sum(kind = 'star') AS starCount, sum(kind = 'setback') AS setbackCount";
+const MIN_DAY = '0000-01-01';
+const MAX_DAY = '9999-12-31';
+const COUNT_COLUMNS =
+  "sum(kind = 'star') AS starCount, count(*) - sum(kind = 'star') AS setbackCount";
 const FROM_ENTRIES_IN_BOUNDS = 'FROM Entry WHERE personId = ? AND localDay BETWEEN ? AND ?';
 
 /** Returns the totals of each day that has entries, newest first. An omitted bound is unlimited. */
 export function getDailyTotals(
   database: Database,
   personId: string,
-  { firstDay = '0000-01-01', lastDay = '9999-12-31' }: Partial<DayBounds> = {},
+  { firstDay = MIN_DAY, lastDay = MAX_DAY }: Partial<DayBounds> = {},
 ): Promise<DailyTotal[]> {
   return database.getAllAsync(
     `SELECT localDay, ${COUNT_COLUMNS} ${FROM_ENTRIES_IN_BOUNDS}
      GROUP BY localDay ORDER BY localDay DESC`,
     [personId, firstDay, lastDay],
+  );
+}
+
+/** Returns the daily totals of each of `personIds`, newest first, from one query. */
+export function getDailyTotalsOfPeople(
+  database: Database,
+  personIds: string[],
+  { firstDay = MIN_DAY, lastDay = MAX_DAY }: Partial<DayBounds>,
+): Promise<(DailyTotal & { personId: string })[]> {
+  return database.getAllAsync(
+    `SELECT personId, localDay, ${COUNT_COLUMNS} FROM Entry
+     WHERE personId IN (SELECT value FROM json_each(?)) AND localDay BETWEEN ? AND ?
+     GROUP BY personId, localDay ORDER BY personId DESC, localDay DESC`,
+    [JSON.stringify(personIds), firstDay, lastDay],
   );
 }
 

@@ -5,13 +5,13 @@ interface GoalRow extends StoredGoal {
   starCount: number;
 }
 
-const SELECT_GOALS_NEWEST_FIRST = `
+const SELECT_GOALS = `
   SELECT *, (
     SELECT count(*) FROM Entry
     WHERE Entry.personId = Goal.personId AND kind = 'star'
       AND occurredAt BETWEEN startedAt AND coalesce(endedAt, ${Number.MAX_SAFE_INTEGER})
   ) AS starCount
-  FROM Goal WHERE personId = ? ORDER BY startedAt DESC`;
+  FROM Goal`;
 
 function toGoal({ starCount, ...goal }: GoalRow): Goal {
   return { ...goal, progress: calculateGoalProgress(goal, starCount) };
@@ -31,16 +31,27 @@ function toFieldValues(fields: GoalFields): SqlValue[] {
 
 /** Returns all of the person's goals, newest first. */
 export async function getGoals(database: Database, personId: string): Promise<Goal[]> {
-  const rows = await database.getAllAsync<GoalRow>(SELECT_GOALS_NEWEST_FIRST, [personId]);
+  const rows = await database.getAllAsync<GoalRow>(
+    `${SELECT_GOALS} WHERE personId = ? ORDER BY startedAt DESC`,
+    [personId],
+  );
   return rows.map(toGoal);
 }
 
-/** Returns the person's latest goal if it is active or achieved. */
+/** Returns the latest goal of each of `personIds`, if it is active or achieved. */
+export async function getCurrentGoals(database: Database, personIds: string[]): Promise<Goal[]> {
+  const rows = await database.getAllAsync<GoalRow>(
+    `${SELECT_GOALS} WHERE status <> 'abandoned' AND rowid IN (
+       SELECT (SELECT rowid FROM Goal WHERE personId = value ORDER BY startedAt DESC LIMIT 1)
+       FROM json_each(?))`,
+    [JSON.stringify(personIds)],
+  );
+  return rows.map(toGoal);
+}
+
 export async function getCurrentGoal(database: Database, personId: string): Promise<Goal | null> {
-  const [row] = await database.getAllAsync<GoalRow>(`${SELECT_GOALS_NEWEST_FIRST} LIMIT 1`, [
-    personId,
-  ]);
-  return row === undefined || row.status === 'abandoned' ? null : toGoal(row);
+  const [goal = null] = await getCurrentGoals(database, [personId]);
+  return goal;
 }
 
 export async function insertGoal(database: Database, goal: StoredGoal): Promise<void> {

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as YYYY-MM-DD. String order is chronological order. */
 export type LocalDay = string;
@@ -10,11 +9,16 @@ export type LocalDay = string;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
+/** No offset transition moves noon to another date. */
+function toLocalNoon(localDay: LocalDay): Date {
+  return new Date(`${localDay}T12:00:00`);
+}
+
 /** Returns the date `dayCount` calendar days after `localDay`. `dayCount` may be negative. */
 export function addLocalDays(localDay: LocalDay, dayCount: number): LocalDay {
-  return formatISO(addDays(parseISO(localDay), dayCount), { representation: 'date' });
+  return formatISO(addDays(toLocalNoon(localDay), dayCount), { representation: 'date' });
 }
 
 export function getWeekday(localDay: LocalDay): Weekday {
-  return getISODay(parseISO(localDay)) as Weekday;
+  return getISODay(toLocalNoon(localDay)) as Weekday;
 }
