@@ -67,21 +67,17 @@ describe.each([
   ['deleting an entry', removeEntries([entries[300]]), '<note-300>'],
   ['editing a note', saveEntryNote('entry-300', 'Edited'), '<note-300>'],
   ['clearing a note', saveEntryNote('entry-300', null), '<note-300>'],
-  ['an undo', undoLastLog(), '<note-600>'],
   ['deleting a goal', removeGoals('person-1', [goals[1].id]), '<title-1>'],
   ['editing a goal', editGoal(goals[1], buildGoal()), '<description-1>'],
 ])('after %s', (_description, write, deletedMarker) => {
-  async function startWithUndoableEntry() {
+  async function startWithMarker() {
     const context = await startFileStore();
-    await context.store.dispatch(
-      logEntry({ personIds: ['person-0'], kind: 'star', note: '<note-600>' }),
-    );
     expect(context.readFileMarkers()).toContain(deletedMarker);
     return context;
   }
 
   test('the files hold no deleted text, although its row had a stale copy', async () => {
-    const { store, database, readFileMarkers, readRowMarkers } = await startWithUndoableEntry();
+    const { store, database, readFileMarkers, readRowMarkers } = await startWithMarker();
     await createStaleCopies(database);
 
     await store.dispatch(write);
@@ -91,13 +87,26 @@ describe.each([
   });
 
   test('the row is overwritten even if VACUUM fails', async () => {
-    const { store, services, readFileMarkers } = await startWithUndoableEntry();
+    const { store, services, readFileMarkers } = await startWithMarker();
     services.interceptSql = failSql(/^VACUUM/);
 
     await store.dispatch(write);
 
     expect(readFileMarkers()).not.toContain(deletedMarker);
   });
+});
+
+test('an undo leaves no deleted text, wherever its rows fall in the last page', async () => {
+  const { store, readFileMarkers } = await startFileStore();
+  const personIds = people.map((person) => person.id);
+
+  for (let index = 0; index < 30; index += 1) {
+    await store.dispatch(logEntry({ personIds, kind: 'star' }));
+    await store.dispatch(logEntry({ personIds, kind: 'star', note: `<undone-${index}>` }));
+    await store.dispatch(undoLastLog());
+
+    expect(readFileMarkers()).not.toContain(`<undone-${index}>`);
+  }
 });
 
 test('deleting people one by one, which rebalances pages, leaves no deleted text', async () => {

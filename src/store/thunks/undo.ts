@@ -1,8 +1,8 @@
+import { deleteEntries } from '../../db/entries';
 import { UNDO_TIMEOUT_MS } from '../../domain/entry';
 import { entriesDiscarded, selectUndoableLog, undoExpired } from '../slices/lastLog';
 import type { AsyncThunk, Thunk } from '../store';
-import { removeEntries } from './entries';
-import { withFailureReport } from './writes';
+import { withFailureReport, writeActivity } from './writes';
 
 /**
  * Checks the deadline against the clock, because Android suspends timers in the background. Uses
@@ -17,7 +17,10 @@ export function expireOverdueUndo(): Thunk {
   };
 }
 
-/** Deletes the entries of the latest tap, if its undo window is open. */
+/**
+ * Deletes the entries of the latest tap, if its undo window is open. It omits `eraseDeletedText`,
+ * which would delay the next tap: rows that were just appended have no stale copies.
+ */
 export function undoLastLog(): AsyncThunk {
   return async (dispatch, getState) => {
     dispatch(expireOverdueUndo());
@@ -27,6 +30,8 @@ export function undoLastLog(): AsyncThunk {
     // Closed before the write is queued, so that a second tap has nothing to undo.
     dispatch(entriesDiscarded(log.entries));
     const personIds = log.entries.map((entry) => entry.personId);
-    await dispatch(withFailureReport('undo', personIds, removeEntries(log.entries)));
+    const entryIds = log.entries.map((entry) => entry.id);
+    const write = writeActivity(personIds, (database) => deleteEntries(database, entryIds));
+    await dispatch(withFailureReport('undo', personIds, write));
   };
 }

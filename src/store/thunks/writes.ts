@@ -31,7 +31,7 @@ export function writeActivity<Result>(
 export function withFailureReport(
   operation: WriteOperation,
   personIds: string[],
-  write: AsyncThunk,
+  write: AsyncThunk<unknown>,
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     const names = selectPeopleByIds(getState(), personIds).map((person) => person.name);
@@ -45,7 +45,7 @@ export function withFailureReport(
   };
 }
 
-/** Removes stale copies of deleted text from the file. Follows each write that deletes user text. */
+/** Removes stale copies of deleted text from the file. Later reads and writes wait for it. */
 export function eraseDeletedText(): AsyncThunk<boolean> {
   return withFailureReport('vacuum', [], (_dispatch, _getState, { queue }) => queue.vacuum());
 }
