@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { FontScaleContext, layoutStyles } from '../../src/theme/layout';
+import { PHONE_DEFAULTS_CSS } from './phoneDefaults';
 import { useQueryParameter } from './useQueryParameter';
 
 const MAX_PHONE_SHORT_SIDE = 430;
@@ -44,6 +45,7 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={getInsets(width, height)}>
         <FontScaleContext value={fontScale}>
+          <style>{PHONE_DEFAULTS_CSS}</style>
           <View role="main" style={layoutStyles.fill}>
             {children}
           </View>

@@ -7,7 +7,6 @@
  */
 import { registerRootComponent } from 'expo';
 
-import './phoneDefaults.css';
 import { PreviewApp } from './PreviewApp';
 
 registerRootComponent(PreviewApp);
