@@ -19,10 +19,31 @@ interface BoardBodyProps {
   burst: Burst;
 }
 
-/** The counts above the goal on a phone, and beside it on a tablet. */
+/** The counts above the goal on a phone, and beside it on a tablet, where only the goal scrolls. */
 export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): ReactNode {
   const { sizeClass } = useLayout();
   const dividerProps = useOverflowDivider({ hasFooter: true });
+
+  const todayCounts = (
+    <TodayCounts counts={counts} hideSetbacks={person.hideSetbacks} burst={burst} />
+  );
+  const goalCard = goal ? <GoalCard goal={goal} /> : <SetGoalButton personId={person.id} />;
+
+  if (sizeClass === 'expanded') {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.countsColumn}>{todayCounts}</View>
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={layoutStyles.fill}
+          contentContainerStyle={styles.goalColumn}
+        >
+          {goalCard}
+        </ScrollView>
+      </View>
+    );
+  }
   return (
     <ScrollView
       {...dividerProps}
@@ -30,10 +51,8 @@ export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): Reac
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.body, styles[sizeClass]]}
     >
-      <TodayCounts counts={counts} hideSetbacks={person.hideSetbacks} burst={burst} />
-      <View style={sizeClass === 'expanded' && layoutStyles.fill}>
-        {goal ? <GoalCard goal={goal} /> : <SetGoalButton personId={person.id} />}
-      </View>
+      {todayCounts}
+      <View>{goalCard}</View>
     </ScrollView>
   );
 }
@@ -42,5 +61,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   compact: { gap: SPACING.sm },
   regular: { gap: SPACING.md },
-  expanded: { flexDirection: 'row', gap: SPACING.lg, paddingTop: SPACING.lg },
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: SPACING.sm },
+  countsColumn: { width: '50%', padding: SPACING.sm, paddingTop: SPACING.lg },
+  goalColumn: { flexGrow: 1, padding: SPACING.sm, paddingTop: SPACING.lg },
 });

@@ -8,7 +8,7 @@ import type { Burst } from '../../components/motion/useBurst';
 import { StatTile } from '../../components/StatTile';
 import { calculateNet, type EntryCounts } from '../../domain/dailyTotal';
 import { formatNet } from '../../i18n/phrases';
-import { layoutStyles, useLayout } from '../../theme/layout';
+import { useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { TodayStar } from './TodayStar';
 
@@ -43,7 +43,7 @@ export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): 
   if (sizeClass === 'expanded') {
     return (
       <View style={styles.stacked}>
-        <Card style={layoutStyles.fill}>{star}</Card>
+        <Card style={styles.starCard}>{star}</Card>
         {!hideSetbacks && (
           <Grid columnCount={2}>
             {setbackTile}
@@ -68,6 +68,7 @@ export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): 
 
 const styles = StyleSheet.create({
   stacked: { flex: 1, gap: SPACING.lg },
+  starCard: { flex: 1, paddingVertical: SPACING.lg },
   sideBySide: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   tileColumn: { alignSelf: 'center', minWidth: 120, gap: SPACING.sm },
 });
