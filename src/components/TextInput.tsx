@@ -55,7 +55,8 @@ const useStyles = createStyles(({ colors }) => ({
   input: {
     minHeight: 52,
     minWidth: 0,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: RADIUS.control,

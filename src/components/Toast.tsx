@@ -8,6 +8,8 @@ import { TextButton } from './TextButton';
 
 export const TOAST_HEIGHT = 52;
 const FADE_IN_DURATION_MS = 120;
+/** Keeps a long name from covering the Board. A screen reader speaks the whole message. */
+const MAX_LINE_COUNT = 3;
 
 interface ToastProps {
   message: string;
@@ -19,7 +21,7 @@ export function Toast({ message, actionTitle, onAction }: ToastProps): ReactNode
   const styles = useStyles();
   return (
     <FadeIn durationMs={FADE_IN_DURATION_MS} style={styles.toast}>
-      <Text variant="control" color="onToast" style={styles.message}>
+      <Text variant="control" color="onToast" numberOfLines={MAX_LINE_COUNT} style={styles.message}>
         {message}
       </Text>
       <TextButton title={actionTitle} color="onToast" onPress={onAction} />

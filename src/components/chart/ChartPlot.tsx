@@ -37,11 +37,11 @@ function CutMark({ x, y, barWidth }: { x: number; y: number; barWidth: number })
 export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlotProps): ReactNode {
   const { colors } = useTheme();
   const { width, height, plotLeft, plotTop, plotBottom, slotWidth, barWidth, getX, getY } = layout;
-  // Between narrow bars, full-strength outlines and rings would hide the net marks.
+  // On a narrow bar, a ring would hide the net mark.
   const isDense = barWidth < MIN_RINGED_BAR_WIDTH;
   const outline = {
     stroke: colors.outline,
-    strokeWidth: isDense ? 0.5 : Math.min(2, 0.6 + barWidth / 12),
+    strokeWidth: Math.max(0.5, Math.min(2, barWidth / 9)),
   };
   const netMarkRadius = Math.max(1.6, Math.min(5, barWidth * 0.4));
 
