@@ -36,7 +36,9 @@ export function createDateFormats({
   locale,
   uses24HourClock,
 }: DateFormatOptions): DateFormats {
-  const hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', hourCycle: 'h12' };
   const formatsByOptions = new Map<string, Intl.DateTimeFormat>();
 
   function formatUtc(timestamp: number, options: Intl.DateTimeFormatOptions): string {
@@ -49,10 +51,7 @@ export function createDateFormats({
 
   /** Uses a no-break space, so that "4 pm" stays on one line. */
   function formatClockTime(timestamp: number, options: Intl.DateTimeFormatOptions): string {
-    return formatUtc(timestamp, { hour: 'numeric', hourCycle, ...options }).replace(
-      /\s/g,
-      '\u00A0',
-    );
+    return formatUtc(timestamp, { ...hourOptions, ...options }).replace(/\s/g, '\u00A0');
   }
 
   /** Includes the year unless it equals that of `referenceDay`. */
