@@ -69,10 +69,10 @@ export function createBarsPath(values: number[], layout: ChartLayout): string {
 
 /** Returns the values that get a grid line and a label. Setbacks are negative. */
 export function listTicks({ starLimit, setbackLimit, getY }: ChartLayout): number[] {
-  const hasRoom = (value: number): boolean =>
-    [starLimit, -setbackLimit].every(
-      (limit) => Math.abs(getY(limit) - getY(value)) >= AXIS_LABEL_HEIGHT,
-    );
-  const innerTicks = [...new Set([Math.floor(starLimit / 2), 0])].filter(hasRoom);
-  return [starLimit, ...innerTicks, -setbackLimit];
+  const ticks = [starLimit, -setbackLimit];
+  for (const value of [0, Math.floor(starLimit / 2)]) {
+    const hasRoom = ticks.every((tick) => Math.abs(getY(tick) - getY(value)) >= AXIS_LABEL_HEIGHT);
+    if (hasRoom) ticks.push(value);
+  }
+  return ticks.sort((first, second) => second - first);
 }
