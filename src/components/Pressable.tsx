@@ -12,7 +12,10 @@ import { MIN_TARGET_SIZE } from '../theme/tokens';
 
 const PRESSED_OFFSET = 2;
 
-export interface PressableProps extends Omit<NativePressableProps, 'onPress' | 'style'> {
+export interface PressableProps extends Omit<
+  NativePressableProps,
+  'onPress' | 'onPressIn' | 'style'
+> {
   /** The name that a screen reader speaks. */
   label: string;
   onPress: () => void;
@@ -52,6 +55,8 @@ export function Pressable({
       aria-label={label}
       // The system's click would play over the cue, and for a person whose feedback is muted.
       android_disableSound
+      // A long press never reaches onPress, and a screen reader's press skips onPressIn.
+      onPressIn={() => recordPress(ref)}
       onPress={() => {
         recordPress(ref);
         onPress();
