@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
-import { layoutStyles } from '../theme/layout';
+import { layoutStyles, useLayout } from '../theme/layout';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconGlyph } from './Icon';
@@ -17,11 +17,15 @@ interface MessageViewProps extends PropsWithChildren {
 /** An empty or failed state. `children` are its actions. */
 export function MessageView({ icon, title, message, children }: MessageViewProps): ReactNode {
   const styles = useStyles();
+  // On a rotated phone, the illustration would push the message out of view.
+  const hasIllustration = !useLayout().isLandscapePhone;
   return (
     <View style={styles.container}>
-      <Card style={styles.illustration}>
-        <Icon glyph={icon} size={48} />
-      </Card>
+      {hasIllustration && (
+        <Card style={styles.illustration}>
+          <Icon glyph={icon} size={48} />
+        </Card>
+      )}
       <Text role="heading" variant="headline" isCentered>
         {title}
       </Text>

@@ -16,6 +16,7 @@ interface Layout {
   width: number;
   sizeClass: SizeClass;
   isLandscape: boolean;
+  isLandscapePhone: boolean;
   isPortraitTablet: boolean;
   isNarrow: boolean;
   /** Rows stack when this is true. */
@@ -38,6 +39,7 @@ export function useLayout(): Layout {
     width,
     sizeClass,
     isLandscape,
+    isLandscapePhone: sizeClass === 'compact' && isLandscape,
     isPortraitTablet: sizeClass === 'expanded' && !isLandscape,
     isNarrow: width <= NARROW_MAX_WIDTH,
     isLargeText: use(FontScaleContext) >= LARGE_TEXT_MIN_SCALE,

@@ -20,17 +20,16 @@ import { BoardHeader } from './BoardHeader';
 import { CelebrationPanel } from './CelebrationPanel';
 
 function Board({ person }: { person: Person }): ReactNode {
-  const { sizeClass, isLandscape } = useLayout();
+  const { isLandscapePhone } = useLayout();
   const counts = useAppSelector((state) => selectTodayCounts(state, person.id));
   const currentGoal = useAppSelector((state) => selectCurrentGoal(state, person.id));
   const { goals, dismissCelebration } = useCelebration();
   const burst = useBurst();
 
   const achievedGoal = goals.find((goal) => goal.personId === person.id);
-  const isFooterBeside = isLandscape && sizeClass === 'compact';
 
   return (
-    <View style={[layoutStyles.fill, isFooterBeside && styles.columns]}>
+    <View style={[layoutStyles.fill, isLandscapePhone && styles.columns]}>
       <View style={layoutStyles.fill}>
         <WriteFailureBanner />
         {achievedGoal ? (
@@ -45,7 +44,7 @@ function Board({ person }: { person: Person }): ReactNode {
           <BoardBody person={person} counts={counts} goal={currentGoal} burst={burst} />
         )}
       </View>
-      <View style={isFooterBeside && styles.footerColumn}>
+      <View style={isLandscapePhone && styles.footerColumn}>
         <BoardFooter person={person} counts={counts} onStar={burst.start} />
       </View>
     </View>

@@ -35,12 +35,12 @@ export function CelebrationPanel({
 }: CelebrationPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sizeClass, isLandscape, isLargeText } = useLayout();
+  const { sizeClass, isLandscapePhone, isLargeText } = useLayout();
   const isCompact = sizeClass === 'compact';
   const shortHeadlineVariant = isCompact ? 'headline' : 'display';
 
   return (
-    <CelebrationSurface style={[styles.panel, isCompact && isLandscape && styles.besideFooter]}>
+    <CelebrationSurface style={[styles.panel, isLandscapePhone && styles.besideFooter]}>
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
