@@ -1,42 +1,46 @@
-import { createEntityAdapter, createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 import type { Activity } from '../../domain/activity';
-import type { DailyTotal } from '../../domain/dailyTotal';
 import { activitiesLoaded, dataLoaded, entriesLogged, peopleSaved, personDeleted } from '../events';
 
-const adapter = createEntityAdapter({ selectId: (activity: Activity) => activity.personId });
+type ActivitiesByPersonId = Record<string, Activity>;
 
-function mergeDailyTotals(storedTotals: DailyTotal[], changedTotals: DailyTotal[]): DailyTotal[] {
-  const changedDays = changedTotals.map((total) => total.localDay);
-  return [
-    ...changedTotals,
-    ...storedTotals.filter((total) => !changedDays.includes(total.localDay)),
-  ];
+function indexByPersonId(activities: Activity[]): ActivitiesByPersonId {
+  return Object.fromEntries(activities.map((activity) => [activity.personId, activity]));
+}
+
+/** Returns `changed` with the totals of `stored` for the days that `changed` does not have. */
+function mergeActivity(stored: Activity | undefined, changed: Activity): Activity {
+  const changedDays = changed.dailyTotals.map((total) => total.localDay);
+  const otherTotals = stored?.dailyTotals.filter((total) => !changedDays.includes(total.localDay));
+  return { ...changed, dailyTotals: changed.dailyTotals.concat(otherTotals ?? []) };
 }
 
 export const activitySlice = createSlice({
   name: 'activity',
-  initialState: adapter.getInitialState(),
+  initialState: {} as ActivitiesByPersonId,
   reducers: {},
   extraReducers: (builder) => {
     builder
-      .addCase(dataLoaded, (state, { payload }) => adapter.setAll(state, payload.activities))
-      .addCase(peopleSaved, (state, { payload }) => adapter.setMany(state, payload.activities))
-      .addCase(activitiesLoaded, (state, { payload }) => adapter.setMany(state, payload))
-      .addCase(personDeleted, (state, { payload: personId }) => adapter.removeOne(state, personId))
+      .addCase(dataLoaded, (_state, { payload }) => indexByPersonId(payload.activities))
+      .addCase(peopleSaved, (state, { payload }) =>
+        Object.assign(state, indexByPersonId(payload.activities)),
+      )
+      .addCase(activitiesLoaded, (state, { payload }) =>
+        Object.assign(state, indexByPersonId(payload)),
+      )
+      .addCase(personDeleted, (state, { payload: personId }) => {
+        delete state[personId];
+      })
       .addCase(entriesLogged, (state, { payload }) => {
-        for (const { personId, dailyTotals, currentGoal } of payload) {
-          const storedTotals = original(state).entities[personId]?.dailyTotals ?? [];
-          adapter.setOne(state, {
-            personId,
-            dailyTotals: mergeDailyTotals(storedTotals, dailyTotals),
-            currentGoal,
-          });
+        for (const changed of payload) {
+          // Reading the original state avoids creating a draft for each daily total.
+          state[changed.personId] = mergeActivity(original(state)[changed.personId], changed);
         }
       });
   },
   selectors: {
-    selectActivity: (state, personId: string): Activity | undefined => state.entities[personId],
+    selectActivity: (state, personId: string): Activity | undefined => state[personId],
   },
 });
 
