@@ -10,7 +10,7 @@ import {
   findHorizontalOverflows,
   findSmallTargets,
 } from './support/audits';
-import { COLOR_SCHEMES, WORST_CASE_DISPLAYS, setColorScheme, setDisplay } from './support/displays';
+import { COLOR_SCHEMES, DISPLAYS, setColorScheme, setDisplay } from './support/displays';
 import { getVisibleText } from './support/locators';
 import { sharedPageTest as test } from './support/test';
 
@@ -21,14 +21,16 @@ test('every preview scenario has a state', () => {
 });
 
 for (const [stateName, state] of Object.entries(STATES)) {
-  test(`${stateName} is accessible in both themes and at every size`, async ({ page }) => {
+  test(`${stateName} passes axe in both themes and the layout audits at every size`, async ({
+    page,
+  }) => {
     await openState(page, state);
 
     for (const colorScheme of COLOR_SCHEMES) {
       await setColorScheme(page, colorScheme);
       expect.soft(await findAxeViolations(page), `axe violations, ${colorScheme}`).toEqual([]);
     }
-    for (const display of WORST_CASE_DISPLAYS) {
+    for (const display of DISPLAYS) {
       await setDisplay(page, display);
       expect.soft(await findHorizontalOverflows(page), `overflows, ${display.name}`).toEqual([]);
       expect.soft(await findSmallTargets(page), `small targets, ${display.name}`).toEqual([]);

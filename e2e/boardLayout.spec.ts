@@ -2,13 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import { STATES } from './states/allStates';
 import { openState } from './states/appState';
-import { DISPLAYS, setDisplay, WORST_CASE_DISPLAYS } from './support/displays';
+import { DISPLAYS, setDisplay } from './support/displays';
 import { type Box, getBoardButtons, getBox } from './support/locators';
 import { sharedPageTest as test } from './support/test';
 
 async function measureButtonsByDisplay(page: Page) {
   const boxesByDisplay: Record<string, Box[]> = {};
-  for (const display of WORST_CASE_DISPLAYS) {
+  for (const display of DISPLAYS) {
     await setDisplay(page, display);
     boxesByDisplay[display.name] = await Promise.all(getBoardButtons(page).map(getBox));
   }

@@ -70,3 +70,11 @@ test('a tap on the chart shows the figures of the nearest day', async ({ page })
 
   await expect(getVisibleText(page, '9 Mar: 8 stars, 1 setback, net +7')).toBeVisible();
 });
+
+test('a tap on a Patterns chart shows the counts of that bar', async ({ page }) => {
+  await openState(page, STATES['patterns-one-entry']);
+
+  await page.getByRole('img', { name: /by weekday/ }).tap({ position: { x: 85, y: 90 } });
+
+  await expect(getVisibleText(page, 'Tuesday: 1 star, 0 setbacks, net +1')).toBeVisible();
+});

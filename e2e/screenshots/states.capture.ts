@@ -12,7 +12,7 @@ import { COLOR_SCHEMES, DISPLAYS, setDisplay } from '../support/displays';
 import { sharedPageTest as test } from '../support/test';
 import { waitUntilStable } from '../support/waitUntilStable';
 
-const MAX_PAGE_COUNT = 4;
+const MAX_PAGE_COUNT = 8;
 const VARIANT_PATTERN = new RegExp(process.env.VARIANT ?? '');
 
 const VARIANTS = COLOR_SCHEMES.flatMap((colorScheme) =>

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { type AccessibleName, getButton, getVisibleText } from '../support/locators';
-import { holdTouch } from '../support/touch';
+import { holdTouch, tapOnce } from '../support/touch';
 
 export type Step = (page: Page) => Promise<void>;
 
@@ -20,7 +20,7 @@ function getCard(page: Page, personName: string): Locator {
 }
 
 export function tapControl(role: ControlRole, name: AccessibleName): Step {
-  return (page) => getControl(page, role, name).tap();
+  return (page) => tapOnce(getControl(page, role, name));
 }
 
 export function tapButton(name: AccessibleName): Step {
@@ -36,7 +36,7 @@ export function waitForText(text: string): Step {
 }
 
 export function openBoard(personName: string): Step {
-  return (page) => getCard(page, personName).tap();
+  return (page) => tapOnce(getCard(page, personName));
 }
 
 export function openPersonSheet(personName: string): Step {

@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { layoutStyles } from '../theme/layout';
 import { BORDER_WIDTH, RADIUS } from '../theme/tokens';
+import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
 
-interface OptionTileProps extends Omit<PressableProps, 'isRaised'> {
+interface OptionTileProps extends PropsWithChildren<Omit<PressableProps, 'children' | 'isRaised'>> {
   isChecked: boolean;
 }
 
-/** One option in a grid. The checked option is raised and has a thicker outline. */
-export function OptionTile({ isChecked, style, ...props }: OptionTileProps): ReactNode {
+/** One option in a grid. The checked option is raised and has a tick in its corner. */
+export function OptionTile({ isChecked, style, children, ...props }: OptionTileProps): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
@@ -19,7 +22,14 @@ export function OptionTile({ isChecked, style, ...props }: OptionTileProps): Rea
       aria-checked={isChecked}
       isRaised={isChecked}
       style={[styles.tile, isChecked && styles.checked, style]}
-    />
+    >
+      {children}
+      {isChecked && (
+        <View style={styles.badge}>
+          <Icon glyph={CheckIcon} color="onPrimary" size={11} />
+        </View>
+      )}
+    </Pressable>
   );
 }
 
@@ -35,4 +45,12 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   checked: { padding: 0, borderWidth: BORDER_WIDTH.thick, backgroundColor: colors.surfaceAccent },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: 1,
+    borderBottomLeftRadius: RADIUS.control,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
   type HostInstance,
   Pressable as NativePressable,
@@ -9,6 +9,7 @@ import {
 
 import { createStyles } from '../theme/createStyles';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
+import { acceptTap, recordPress } from './pressHistory';
 
 const PRESSED_OFFSET = 2;
 
@@ -22,17 +23,6 @@ export interface PressableProps extends Omit<
   /** A raised control has a shadow and moves into it when pressed. Any other control dims. */
   isRaised?: boolean;
   style?: StyleProp<ViewStyle>;
-}
-
-let lastPressedRef: RefObject<HostInstance | null> = { current: null };
-
-/** Returns the ref of the control that was pressed last, to which an overlay returns focus. */
-export function getLastPressedRef(): RefObject<HostInstance | null> {
-  return lastPressedRef;
-}
-
-function recordPress(ref: RefObject<HostInstance | null>): void {
-  lastPressedRef = ref;
 }
 
 /** The base of every control: a required label, the minimum target size and a pressed state. */
@@ -57,9 +47,9 @@ export function Pressable({
       android_disableSound
       // A long press never reaches onPress, and a screen reader's press skips onPressIn.
       onPressIn={() => recordPress(ref)}
-      onPress={() => {
+      onPress={(event) => {
         recordPress(ref);
-        onPress();
+        if (acceptTap(ref, event)) onPress();
       }}
       onAccessibilityAction={(event) => {
         recordPress(ref);

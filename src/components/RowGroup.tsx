@@ -10,10 +10,9 @@ export function RowGroup({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
     <Card style={styles.group}>
-      {Children.map(
-        children,
-        (child, index) => child && <View style={index > 0 && styles.divided}>{child}</View>,
-      )}
+      {Children.map(Children.toArray(children), (child, index) => (
+        <View style={index > 0 && styles.divided}>{child}</View>
+      ))}
     </Card>
   );
 }

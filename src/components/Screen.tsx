@@ -7,8 +7,13 @@ import { layoutStyles } from '../theme/layout';
 import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 
-/** A fixed `header`, and `children` that shrink to stay above the keyboard. */
-export function Screen({ header, children }: PropsWithChildren<{ header: ReactNode }>): ReactNode {
+interface ScreenProps extends PropsWithChildren {
+  header: ReactNode;
+  /** Shrinks `children` to stay above the keyboard. Otherwise a sheet's keyboard leaves them still. */
+  hasInput?: boolean;
+}
+
+export function Screen({ header, hasInput = false, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
   return (
@@ -16,6 +21,7 @@ export function Screen({ header, children }: PropsWithChildren<{ header: ReactNo
       {header}
       <KeyboardAvoidingView
         behavior="padding"
+        enabled={hasInput}
         style={[layoutStyles.fill, { marginLeft: left, marginRight: right }]}
       >
         {children}

@@ -15,7 +15,7 @@ export function ScrollBody({
     // Focusable, so that a hardware keyboard can scroll a body that has no controls.
     <ScrollView
       {...dividerProps}
-      tabIndex={0}
+      focusable
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}
     >

@@ -15,9 +15,10 @@ export function useOverflowDivider({ hasFooter }: { hasFooter: boolean }): Divid
   return {
     onLayout: handleLayout,
     onContentSizeChange: (_, newHeight) => setContentHeight(newHeight),
-    style: hasFooter && {
-      borderBottomWidth: BORDER_WIDTH.thin,
-      borderColor: contentHeight > height ? colors.divider : colors.background,
-    },
+    style: hasFooter &&
+      contentHeight > height + BORDER_WIDTH.thin && {
+        borderBottomWidth: BORDER_WIDTH.thin,
+        borderColor: colors.divider,
+      },
   };
 }

@@ -51,6 +51,10 @@ export class TransactionQueue {
     return this.enqueue(async () => vacuumDatabase(await this.getConnection()));
   }
 
+  close(): Promise<void> {
+    return this.enqueue(() => this.closeConnection());
+  }
+
   private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.lastTask.then(task);
     // The caller receives the rejection through `result`; later tasks still run.

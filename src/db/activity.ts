@@ -1,4 +1,4 @@
-import type { Activity } from '../domain/activity';
+import { type Activity, createActivities } from '../domain/activity';
 import type { DailyTotal } from '../domain/dailyTotal';
 import { addLocalDays, type LocalDay } from '../domain/localDay';
 import type { Person } from '../domain/person';
@@ -29,10 +29,8 @@ async function getRecentDailyTotals(
     const firstDay = addLocalDays(today, 1 - readDayCount);
 
     const personIds = pendingPeople.map((person) => person.id);
-    const rows = await getDailyTotalsOfPeople(database, personIds, { firstDay, lastDay });
-    for (const { personId, localDay, starCount, setbackCount } of rows) {
-      totalsByPersonId.get(personId)?.push({ localDay, starCount, setbackCount });
-    }
+    const page = await getDailyTotalsOfPeople(database, personIds, { firstDay, lastDay });
+    for (const [personId, totals] of page) totalsByPersonId.get(personId)?.push(...totals);
 
     pendingPeople = pendingPeople.filter(
       ({ id, streakWeekdays }) =>
@@ -52,10 +50,5 @@ export async function getActivities(
   const personIds = activePeople.map((person) => person.id);
   const totalsByPersonId = await getRecentDailyTotals(database, activePeople, today);
   const currentGoals = await getCurrentGoals(database, personIds);
-
-  return personIds.map((personId) => ({
-    personId,
-    dailyTotals: totalsByPersonId.get(personId) ?? [],
-    currentGoal: currentGoals.find((goal) => goal.personId === personId) ?? null,
-  }));
+  return createActivities(personIds, totalsByPersonId, currentGoals);
 }

@@ -1,4 +1,4 @@
-import type { Entry } from '../domain/entry';
+import type { Entry, EntryKind } from '../domain/entry';
 import type { LocalDay } from '../domain/localDay';
 import { type Database, getRequiredRow } from './database';
 
@@ -62,11 +62,12 @@ export async function getLatestNotes(
   database: Database,
   personId: string,
   limit: number,
+  kind?: EntryKind,
 ): Promise<string[]> {
   const rows = await database.getAllAsync<{ note: string }>(
-    `SELECT note FROM Entry WHERE personId = ? AND note IS NOT NULL
+    `SELECT note FROM Entry WHERE personId = ? AND note IS NOT NULL AND kind = coalesce(?, kind)
      ORDER BY occurredAt DESC LIMIT ?`,
-    [personId, limit],
+    [personId, kind ?? null, limit],
   );
   return rows.map((row) => row.note);
 }

@@ -26,17 +26,22 @@ export function getDailyTotals(
 }
 
 /** Returns the daily totals of each of `personIds`, newest first, from one query. */
-export function getDailyTotalsOfPeople(
+export async function getDailyTotalsOfPeople(
   database: Database,
   personIds: string[],
   { firstDay = MIN_DAY, lastDay = MAX_DAY }: Partial<DayBounds>,
-): Promise<(DailyTotal & { personId: string })[]> {
-  return database.getAllAsync(
+): Promise<Map<string, DailyTotal[]>> {
+  const rows = await database.getAllAsync<DailyTotal & { personId: string }>(
     `SELECT personId, localDay, ${COUNT_COLUMNS} FROM Entry
      WHERE personId IN (SELECT value FROM json_each(?)) AND localDay BETWEEN ? AND ?
      GROUP BY personId, localDay ORDER BY personId DESC, localDay DESC`,
     [JSON.stringify(personIds), firstDay, lastDay],
   );
+  const totalsByPersonId = new Map<string, DailyTotal[]>(personIds.map((id) => [id, []]));
+  for (const { personId, localDay, starCount, setbackCount } of rows) {
+    totalsByPersonId.get(personId)?.push({ localDay, starCount, setbackCount });
+  }
+  return totalsByPersonId;
 }
 
 /** Returns the totals of each hour of `localTime` that has entries. */

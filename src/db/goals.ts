@@ -5,8 +5,10 @@ interface GoalRow extends StoredGoal {
   starCount: number;
 }
 
+const FIELD_COLUMNS = 'title, description, rewardText, rewardEmoji, targetStars';
+
 const SELECT_GOALS = `
-  SELECT *, (
+  SELECT id, personId, status, startedAt, endedAt, ${FIELD_COLUMNS}, (
     SELECT count(*) FROM Entry
     WHERE Entry.personId = Goal.personId AND kind = 'star'
       AND occurredAt BETWEEN startedAt AND coalesce(endedAt, ${Number.MAX_SAFE_INTEGER})
@@ -16,8 +18,6 @@ const SELECT_GOALS = `
 function toGoal({ starCount, ...goal }: GoalRow): Goal {
   return { ...goal, progress: calculateGoalProgress(goal, starCount) };
 }
-
-const FIELD_COLUMNS = 'title, description, rewardText, rewardEmoji, targetStars';
 
 function toFieldValues(fields: GoalFields): SqlValue[] {
   return [
@@ -41,12 +41,12 @@ export async function getGoals(database: Database, personId: string): Promise<Go
 /** Returns the latest goal of each of `personIds`, if it is active or achieved. */
 export async function getCurrentGoals(database: Database, personIds: string[]): Promise<Goal[]> {
   const rows = await database.getAllAsync<GoalRow>(
-    `${SELECT_GOALS} WHERE status <> 'abandoned' AND rowid IN (
+    `${SELECT_GOALS} WHERE status <> 'abandoned' AND NOT hasDeletedSuccessor AND rowid IN (
        SELECT (SELECT rowid FROM Goal WHERE personId = value ORDER BY startedAt DESC LIMIT 1)
        FROM json_each(?))`,
     [JSON.stringify(personIds)],
   );
-  return rows.map(toGoal);
+  return personIds.flatMap((id) => rows.filter((row) => row.personId === id)).map(toGoal);
 }
 
 export async function getCurrentGoal(database: Database, personId: string): Promise<Goal | null> {
@@ -84,7 +84,17 @@ export async function updateGoalStatus(
   ]);
 }
 
-export async function deleteGoals(database: Database, goalIds: string[]): Promise<void> {
+/** Marks the earlier goals, so that none of them becomes the current goal again. */
+export async function deleteGoals(
+  database: Database,
+  personId: string,
+  goalIds: string[],
+): Promise<void> {
+  await database.runAsync(
+    `UPDATE Goal SET hasDeletedSuccessor = 1 WHERE personId = ? AND startedAt <
+       (SELECT max(startedAt) FROM Goal WHERE id IN (SELECT value FROM json_each(?)))`,
+    [personId, JSON.stringify(goalIds)],
+  );
   await database.runAsync('DELETE FROM Goal WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(goalIds),
   ]);

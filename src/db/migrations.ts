@@ -68,6 +68,11 @@ const ADD_PALETTE_AND_FONT = `
     CHECK (font IN ('standard', 'lexend', 'atkinson'));
 `;
 
+const ADD_DELETED_SUCCESSOR_FLAG = `
+  ALTER TABLE Goal ADD COLUMN hasDeletedSuccessor INTEGER NOT NULL DEFAULT 0
+    CHECK (hasDeletedSuccessor IN (0, 1));
+`;
+
 /**
  * The script at index N upgrades `schemaVersion` N to N + 1. Released scripts are immutable:
  * change the schema by appending a script.
@@ -76,4 +81,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_TABLES,
   ADD_PERSON_OPTIONS_AND_REWARD_EMOJI,
   ADD_PALETTE_AND_FONT,
+  ADD_DELETED_SUCCESSOR_FLAG,
 ];

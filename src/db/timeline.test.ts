@@ -1,6 +1,6 @@
 import { buildEntry, buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import { createTestServices } from '../../test/support/createTestServices';
-import { appendEntry, appendGoal, evaluateGoal } from './timeline';
+import { appendEntry, appendGoal, evaluateGoals } from './timeline';
 
 const people = [buildPerson(), buildPerson({ name: 'Leo' })];
 
@@ -46,7 +46,7 @@ test('appendGoal orders the last entry, the end of the replaced goal and the new
   ]);
 });
 
-test('evaluateGoal achieves a full goal once, at the time of the first evaluation', async () => {
+test('evaluateGoals achieves a full goal once, at the time of the first evaluation', async () => {
   const { database } = await createTestServices({
     people,
     goals: [buildGoal({ startedAt: 50, targetStars: 1 })],
@@ -54,12 +54,12 @@ test('evaluateGoal achieves a full goal once, at the time of the first evaluatio
   });
   const currentGoal = { status: 'achieved', endedAt: 100 };
 
-  expect(await evaluateGoal(database, 'mia', 100)).toMatchObject({
-    currentGoal,
-    isNewlyAchieved: true,
+  expect(await evaluateGoals(database, ['mia'], 100)).toMatchObject({
+    currentGoals: [currentGoal],
+    achievedGoals: [currentGoal],
   });
-  expect(await evaluateGoal(database, 'mia', 200)).toMatchObject({
-    currentGoal,
-    isNewlyAchieved: false,
+  expect(await evaluateGoals(database, ['mia'], 200)).toMatchObject({
+    currentGoals: [currentGoal],
+    achievedGoals: [],
   });
 });

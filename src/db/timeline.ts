@@ -7,7 +7,7 @@ import { type Goal, type GoalFields, type GoalStatus, isTargetReached } from '..
 import type { Timestamp } from '../domain/localDateTime';
 import { type Database, getRequiredRow } from './database';
 import { insertEntry } from './entries';
-import { getCurrentGoal, insertGoal, updateGoalStatus } from './goals';
+import { getCurrentGoal, getCurrentGoals, insertGoal, updateGoalStatus } from './goals';
 
 interface NewGoal {
   id: string;
@@ -15,10 +15,10 @@ interface NewGoal {
   fields: GoalFields;
 }
 
-export interface GoalEvaluation {
-  currentGoal: Goal | null;
-  /** True only for the evaluation that changed the status to `achieved`. */
-  isNewlyAchieved: boolean;
+interface GoalEvaluation {
+  currentGoals: Goal[];
+  /** The current goals whose status this evaluation changed. */
+  achievedGoals: Goal[];
 }
 
 /** Returns the later of `now` and the person's latest timestamp plus 1 ms. */
@@ -86,15 +86,20 @@ export async function appendGoal(
   });
 }
 
-/** Marks the person's active goal as achieved if its progress has reached `targetStars`. */
-export async function evaluateGoal(
+/** Marks each active goal of `personIds` as achieved if its progress has reached `targetStars`. */
+export async function evaluateGoals(
   database: Database,
-  personId: string,
+  personIds: string[],
   now: Timestamp,
 ): Promise<GoalEvaluation> {
-  const goal = await getCurrentGoal(database, personId);
-  if (goal?.status === 'active' && isTargetReached(goal)) {
-    return { currentGoal: await endGoal(database, goal, 'achieved', now), isNewlyAchieved: true };
+  const unchangedGoals: Goal[] = [];
+  const achievedGoals: Goal[] = [];
+  for (const goal of await getCurrentGoals(database, personIds)) {
+    if (goal.status === 'active' && isTargetReached(goal)) {
+      achievedGoals.push(await endGoal(database, goal, 'achieved', now));
+    } else {
+      unchangedGoals.push(goal);
+    }
   }
-  return { currentGoal: goal, isNewlyAchieved: false };
+  return { currentGoals: [...unchangedGoals, ...achievedGoals], achievedGoals };
 }

@@ -9,3 +9,15 @@ export interface Activity {
   /** The latest goal, unless it was abandoned. */
   currentGoal: Goal | null;
 }
+
+export function createActivities(
+  personIds: string[],
+  totalsByPersonId: Map<string, DailyTotal[]>,
+  currentGoals: Goal[],
+): Activity[] {
+  return personIds.map((personId) => ({
+    personId,
+    dailyTotals: totalsByPersonId.get(personId) ?? [],
+    currentGoal: currentGoals.find((goal) => goal.personId === personId) ?? null,
+  }));
+}

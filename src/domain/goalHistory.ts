@@ -17,7 +17,7 @@ export interface GoalChange {
   goal: Goal;
 }
 
-/** What happened in one period to the goals that share a title. */
+/** What happened in one period to the goals that share a title and a target. */
 export interface GoalOutcome {
   /** The last of these goals to start by the end of the period. */
   latestGoal: Goal;
@@ -26,8 +26,12 @@ export interface GoalOutcome {
   achievedCount: number;
 }
 
+function getRepeatKey({ targetStars, title }: Goal): string {
+  return `${targetStars} ${title}`;
+}
+
 function isRepeat(goal: Goal, otherGoal: Goal | undefined): boolean {
-  return goal.title === otherGoal?.title && goal.targetStars === otherGoal.targetStars;
+  return otherGoal !== undefined && getRepeatKey(goal) === getRepeatKey(otherGoal);
 }
 
 /** Returns the first instant of `period` and the first instant after it. */
@@ -64,22 +68,23 @@ export function findGoalChanges(goals: Goal[], period: Period, timeZone: string)
     .reverse();
 }
 
-/** Returns one outcome for each title that was active during `period`, latest first. */
+/** Returns one outcome for each title and target that was active during `period`, latest first. */
 export function summarizeGoals(goals: Goal[], period: Period, timeZone: string): GoalOutcome[] {
   const { start, end } = getPeriodBounds(period, timeZone);
-  const outcomesByTitle = new Map<string, GoalOutcome>();
+  const outcomesByKey = new Map<string, GoalOutcome>();
   for (const goal of goals) {
     const endedAt = goal.endedAt ?? Infinity;
     if (goal.startedAt >= end || endedAt < start) continue;
 
+    const key = getRepeatKey(goal);
     const hasEnded = endedAt < end;
-    const outcome = outcomesByTitle.get(goal.title) ?? {
+    const outcome = outcomesByKey.get(key) ?? {
       latestGoal: goal,
       hasEnded,
       achievedCount: 0,
     };
     if (hasEnded && goal.status === 'achieved') outcome.achievedCount += 1;
-    outcomesByTitle.set(goal.title, outcome);
+    outcomesByKey.set(key, outcome);
   }
-  return [...outcomesByTitle.values()];
+  return [...outcomesByKey.values()];
 }

@@ -80,3 +80,7 @@ test.each([
 ])('getFirstGrapheme(%j) is %j', (text, expected) => {
   expect(getFirstGrapheme(text)).toBe(expected);
 });
+
+test.each(['\u3164', '\uFE0F', '\u2800'])('a required text of only %j is missing', (text) => {
+  expect(validateText(text, { ...RULE, isRequired: true })).toBe('required');
+});

@@ -12,7 +12,8 @@ export interface TextRule {
 const MAX_CODE_UNITS_PER_GRAPHEME = 32;
 const LINE_BREAKS = /\r\n?|[\n\u2028\u2029]/;
 const CONTROL_CHARACTERS = /\p{Cc}/gu;
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+// The listed code points are the Hangul fillers and the blank Braille pattern.
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 const EMOJI_START = /^(\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]{2}|[#*0-9]\uFE0F?\u20E3)/u;
 
 /** Trims `text` and replaces control characters with spaces. `isMultiline` keeps line breaks. */

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 interface Submission {
   /** Runs `action` unless an earlier one is pending, so that a double tap submits once. */
-  submit: (action: () => Promise<void> | void) => Promise<void>;
+  submitAction: (action: () => Promise<void> | void) => Promise<void>;
   isPending: boolean;
   hasFailed: boolean;
 }
@@ -12,7 +12,7 @@ export function useSubmit(): Submission {
   // A second tap can arrive before the render that carries the pending status.
   const isPendingRef = useRef(false);
 
-  async function submit(action: () => Promise<void> | void): Promise<void> {
+  async function submitAction(action: () => Promise<void> | void): Promise<void> {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setStatus('pending');
@@ -25,5 +25,5 @@ export function useSubmit(): Submission {
     isPendingRef.current = false;
   }
 
-  return { submit, isPending: status === 'pending', hasFailed: status === 'failed' };
+  return { submitAction, isPending: status === 'pending', hasFailed: status === 'failed' };
 }

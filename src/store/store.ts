@@ -14,6 +14,7 @@ import { activitySlice } from './slices/activity';
 import { celebrationSlice } from './slices/celebration';
 import { deviceSlice } from './slices/device';
 import { lastLogSlice } from './slices/lastLog';
+import { pendingNotesSlice } from './slices/pendingNotes';
 import { peopleSlice } from './slices/people';
 import { revisionSlice } from './slices/revision';
 import { settingsSlice } from './slices/settings';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   celebrationSlice,
   deviceSlice,
   lastLogSlice,
+  pendingNotesSlice,
   peopleSlice,
   revisionSlice,
   settingsSlice,

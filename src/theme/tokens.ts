@@ -8,3 +8,6 @@ export const MIN_TARGET_SIZE = 48;
 
 /** The width limit of forms and text on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
+
+/** Two taps within both limits are one double tap. */
+export const DOUBLE_TAP = { intervalMs: 400, distance: 24 } as const;

@@ -49,7 +49,7 @@ export const TEXT_VARIANTS: Record<TextVariant, TextVariantStyle> = {
   lead: { fontRole: 'regular', fontSize: 18, lineHeight: 26, maxScale: 2 },
   body: { fontRole: 'regular', fontSize: 16, lineHeight: 24, maxScale: 2 },
   bodyStrong: { fontRole: 'strong', fontSize: 16, lineHeight: 24, maxScale: 2 },
-  control: { fontRole: 'strong', fontSize: 15, lineHeight: 20, maxScale: 1.3 },
+  control: { fontRole: 'strong', fontSize: 15, lineHeight: 20, maxScale: 1.5 },
   label: { fontRole: 'strong', fontSize: 14, lineHeight: 20, maxScale: 2 },
   caption: { fontRole: 'regular', fontSize: 14, lineHeight: 20, maxScale: 2 },
   iconLabel: { fontRole: 'strong', fontSize: 12, lineHeight: 16, maxScale: 1.2 },

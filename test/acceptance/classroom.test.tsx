@@ -27,7 +27,7 @@ describe('the star button on a card', () => {
     expect(getCard('Leo')).toHaveAccessibleName('Leo, Net +1, 1-day streak');
 
     await pressButton('Undo');
-    expect(getCard('Leo')).toHaveAccessibleName('Leo, Net 0, No streak yet');
+    expect(getCard('Leo')).toHaveAccessibleName('Leo, Net 0, No streak');
   });
 
   test('celebrates a goal without blocking the other cards', async () => {

@@ -170,3 +170,36 @@ describe('recent notes', () => {
     expect(listButtonNames(/^Shared/)).toEqual(['Shared a toy']);
   });
 });
+
+test('a note for the next entry survives leaving the Board', async () => {
+  const { getRows } = await renderBoard();
+  await pressButton('Note');
+  await saveNote('Waited calmly');
+
+  await goBack();
+  await addStar();
+
+  expect(await getRows('Entry')).toMatchObject([{ note: 'Waited calmly' }]);
+});
+
+test('a recent note asks before it replaces typed text', async () => {
+  await renderBoard({ entries: [buildEntry({ note: 'Shared' })] });
+  await pressButton('Note');
+  await enterText('What happened?', 'Waited');
+
+  await pressButton('Shared');
+  await pressButton('Keep editing');
+
+  expect(getField('What happened?')).toHaveDisplayValue('Waited');
+});
+
+test('with hideSetbacks, the next entry is offered no setback note', async () => {
+  await renderBoard({
+    people: [buildPerson({ hideSetbacks: true })],
+    entries: [buildEntry({ note: 'Shared' }), buildEntry({ kind: 'setback', note: 'Shouted' })],
+  });
+
+  await pressButton('Note');
+
+  expect(listButtonNames(/^Sh/)).toEqual(['Shared']);
+});

@@ -15,7 +15,7 @@ import {
   listButtonNames,
   listCardNames,
 } from '../support/elements';
-import { buildDailyStars, buildPupils } from '../support/recordBuilders';
+import { buildDailyStars, buildPastGoal, buildPupils } from '../support/recordBuilders';
 import { renderApp } from '../support/renderApp';
 import { renderNewPerson, renderPeople, renderSettings } from '../support/renderScreens';
 import {
@@ -37,7 +37,7 @@ describe('First run', () => {
     await pressButton('Add person');
     await savePerson('Mia');
 
-    expect(getCard('Mia')).toHaveAccessibleName('Mia, Net 0, No streak yet');
+    expect(getCard('Mia')).toHaveAccessibleName('Mia, Net 0, No streak');
   });
 
   test('links to Settings', async () => {
@@ -223,4 +223,13 @@ describe('search', () => {
     await pressButton('Clear search');
     expect(getCard('Émile')).toBeOnTheScreen();
   });
+});
+
+test('the sheet of a card restarts its achieved goal', async () => {
+  await renderPeople({ goals: [buildPastGoal('2026-03-09')] });
+  await openCardSheet('Mia');
+
+  await pressButton('Start again');
+
+  expect(getCard('Mia')).toHaveAccessibleName(/, 0 of 5 stars$/);
 });

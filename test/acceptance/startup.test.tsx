@@ -100,6 +100,15 @@ describe.each([
 });
 
 describe('after a failed Retry', () => {
+  test('Delete all data is not offered for a locked file, which is intact', async () => {
+    const { repairFile } = await renderDamagedFile(lockFile);
+
+    await pressButton('Retry');
+
+    expect(listButtonNames(/./)).toEqual(['Retry']);
+    repairFile();
+  });
+
   test('Delete all data is offered, behind typing DELETE', async () => {
     await renderDamagedFile(corruptFile);
     await pressButton('Retry');

@@ -4,12 +4,11 @@ import { selectActivity } from '../../src/store/slices/activity';
 import { selectCelebration } from '../../src/store/slices/celebration';
 import { selectLastLog } from '../../src/store/slices/lastLog';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
-import { logEntry } from '../../src/store/thunks/logEntry';
 import { removePerson } from '../../src/store/thunks/people';
 import { wipeAllData } from '../../src/store/thunks/startup';
 import { deferSql } from '../support/deferSql';
 import { startStore } from '../support/startStore';
-import { logStar } from '../support/storeActions';
+import { logStar, logWithNote } from '../support/storeActions';
 
 async function startSlowStore(targetStars) {
   const context = await startStore({
@@ -29,7 +28,7 @@ test('500 taps with slow, unordered replies give 500 rows in tap order', async (
   const notes = Array.from({ length: 500 }, (_, index) => `Tap ${index}`);
 
   await Promise.all(
-    notes.map((note) => store.dispatch(logEntry({ personIds: ['mia'], kind: 'star', note }))),
+    notes.map((note) => store.dispatch(logWithNote({ personIds: ['mia'], kind: 'star', note }))),
   );
 
   expect((await getRows('Entry')).map((row) => row.note)).toEqual(notes);

@@ -4,7 +4,7 @@ import { buildGoal, buildPerson, buildStars } from '../../dev/fixtures/builders'
 import { selectTodayCounts } from '../../src/store/selectors';
 import { selectPeople } from '../../src/store/slices/people';
 import { selectStartup } from '../../src/store/slices/startup';
-import { replaceUnreadableDatabase, startApp } from '../../src/store/thunks/startup';
+import { replaceUnreadableDatabase, startApp, wipeAllData } from '../../src/store/thunks/startup';
 import {
   corruptFile,
   createDatabaseFile,
@@ -59,7 +59,7 @@ function deleteSettingsRow(path) {
 describe.each([
   ['a corrupt file', corruptFile, 'unreadable'],
   ['a truncated file', truncateFile, 'unreadable'],
-  ['a locked file', lockFile, 'unreadable'],
+  ['a locked file', lockFile, 'unavailable'],
   ['a file without a Settings row', deleteSettingsRow, 'unreadable'],
   ['a file with a newer schemaVersion', incrementSchemaVersion, 'unsupportedSchema'],
 ])('%s', (_description, damageFile, reason) => {
@@ -151,4 +151,15 @@ test('replaceUnreadableDatabase replaces a corrupt file with an empty database',
 
   expect(selectStartup(store.getState())).toEqual({ status: 'ready' });
   expect(selectPeople(store.getState())).toEqual([]);
+});
+
+test('the wipe replaces a file whose damage appears after start-up', async () => {
+  const path = await createDatabaseFile(FIXTURE);
+  const store = await launchStore(createFileServices(path));
+  corruptFile(path);
+
+  await store.dispatch(wipeAllData());
+
+  expect(selectPeople(store.getState())).toEqual([]);
+  expect(JSON.stringify(readDatabaseFiles(path))).not.toContain('Mia');
 });

@@ -11,6 +11,7 @@ import { createDatabasePath, readDatabaseFiles } from '../support/databaseFiles'
 import { readTables } from '../support/readTables';
 import { failSql } from '../support/sqlInterceptors';
 import { startStore } from '../support/startStore';
+import { logWithNote } from '../support/storeActions';
 
 const people = [0, 1, 2, 3].map((index) =>
   buildPerson({ id: `person-${index}`, name: `<name-${index}>` }),
@@ -102,7 +103,7 @@ test('an undo leaves no deleted text, wherever its rows fall in the last page', 
 
   for (let index = 0; index < 30; index += 1) {
     await store.dispatch(logEntry({ personIds, kind: 'star' }));
-    await store.dispatch(logEntry({ personIds, kind: 'star', note: `<undone-${index}>` }));
+    await store.dispatch(logWithNote({ personIds, kind: 'star', note: `<undone-${index}>` }));
     await store.dispatch(undoLastLog());
 
     expect(readFileMarkers()).not.toContain(`<undone-${index}>`);

@@ -47,7 +47,7 @@ describe.each([
     return { store: await launchStore(services), getRows, failingMethod };
   }
 
-  test('a tap publishes the log that starts the animation synchronously', async () => {
+  test('a tap opens the undo window synchronously', async () => {
     const { store } = await startFaultyStore();
 
     const write = logStar(store);

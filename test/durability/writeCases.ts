@@ -20,6 +20,7 @@ import {
 import { changeSettings } from '../../src/store/thunks/settings';
 import { wipeAllData } from '../../src/store/thunks/startup';
 import { undoLastLog } from '../../src/store/thunks/undo';
+import { logWithNote } from '../support/storeActions';
 
 const entry = buildEntry({ note: 'Shared a toy' });
 const activeGoal = buildGoal({ targetStars: 2 });
@@ -45,7 +46,7 @@ const groupStar = logEntry({ personIds: ['mia', 'leo'], kind: 'star' });
 
 export const WRITE_CASES = [
   { name: 'a star that achieves a goal', write: logEntry({ personIds: ['mia'], kind: 'star' }) },
-  { name: 'a setback', write: logEntry({ personIds: ['mia'], kind: 'setback', note: 'Tired' }) },
+  { name: 'a setback', write: logWithNote({ personIds: ['mia'], kind: 'setback', note: 'Tired' }) },
   { name: 'a group star', write: groupStar },
   { name: 'undoLastLog', arrange: groupStar, write: undoLastLog() },
   { name: 'saveEntryNote', write: saveEntryNote(entry.id, 'Tidied up') },

@@ -57,14 +57,14 @@ export class AppDriver {
     return this.context.database.getAllAsync<Entry>(sql, [personId]);
   }
 
-  async readFigures() {
+  async readSnapshot() {
     // Read first, because it waits in the queue behind any reload that `syncClock` started.
     const recordCounts = await this.dispatch(loadAllRecordCounts());
     const state = this.store.getState();
     return {
       people: selectPeople(state),
       activePeople: await Promise.all(
-        selectActivePeople(state).map((person) => this.readPersonFigures(person)),
+        selectActivePeople(state).map((person) => this.readPersonSnapshot(person)),
       ),
       recordCounts,
       celebrations: this.celebrations,
@@ -74,7 +74,7 @@ export class AppDriver {
     };
   }
 
-  private async readPersonFigures({ id, streakWeekdays }: Person) {
+  private async readPersonSnapshot({ id, streakWeekdays }: Person) {
     const { dailyTotals, goals } = await this.dispatch(loadHistory(id));
     const state = this.store.getState();
     return {

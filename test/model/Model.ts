@@ -37,6 +37,8 @@ export interface ModelPerson {
   entries: ModelEntry[];
   /** Newest first. */
   goals: ModelGoal[];
+  /** The goal that started last, even if it has been deleted. */
+  lastStartedGoal?: ModelGoal;
 }
 
 export function calculateProgress(person: ModelPerson, goal: ModelGoal) {
@@ -46,6 +48,13 @@ export function calculateProgress(person: ModelPerson, goal: ModelGoal) {
       kind === 'star' && occurredAt >= goal.startedAt && occurredAt <= (goal.endedAt ?? Infinity),
   );
   return Math.min(stars.length, goal.targetStars);
+}
+
+/** Returns the goal on the Board. */
+export function findCurrentGoal(person: ModelPerson) {
+  return person.goals.find(
+    (goal) => goal === person.lastStartedGoal && goal.status !== 'abandoned',
+  );
 }
 
 export function findActiveGoal(person: ModelPerson) {
@@ -129,7 +138,9 @@ export class Model {
 
   /** Returns false, and inserts nothing, if the time is in the future. */
   insertBackdatedEntry(person: ModelPerson, entry: Omit<ModelEntry, 'occurredAt'>) {
-    const occurredAt = findFirstOccurrence(entry, this.timeZone);
+    const { localDay, localTime } = formatLocalDateTime(this.now, this.timeZone);
+    const isCurrentMinute = entry.localDay === localDay && entry.localTime === localTime;
+    const occurredAt = isCurrentMinute ? this.now : findFirstOccurrence(entry, this.timeZone);
     if (occurredAt > this.now) return false;
     person.entries.push({ ...entry, occurredAt });
     this.achieveFullGoals([person]);
@@ -151,6 +162,7 @@ export class Model {
     this.endActiveGoal(person, 'abandoned');
     const startedAt = this.getNextTimestamp(person);
     person.goals.unshift({ title, targetStars, status: 'active', startedAt, endedAt: null });
+    person.lastStartedGoal = person.goals[0];
   }
 
   editGoal(person: ModelPerson, goal: ModelGoal, fields: GoalFields) {

@@ -8,7 +8,7 @@ import { DEVICE_COMMANDS } from './commands/deviceCommands';
 import { ENTRY_COMMANDS } from './commands/entryCommands';
 import { GOAL_COMMANDS } from './commands/goalCommands';
 import { PERSON_COMMANDS } from './commands/personCommands';
-import { getExpectedFigures } from './expectedFigures';
+import { getExpectedSnapshot } from './expectedSnapshot';
 import { Model } from './Model';
 
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 100);
@@ -49,7 +49,7 @@ test(
         for (const command of commands) {
           await command.run({ model, app });
 
-          expect(await app.readFigures()).toMatchObject(getExpectedFigures(model));
+          expect(await app.readSnapshot()).toMatchObject(getExpectedSnapshot(model));
         }
       }),
       { seed: SEED, numRuns: RUN_COUNT },

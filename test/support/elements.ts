@@ -23,6 +23,7 @@ function getInteractiveScope() {
 export const getButton = (name: Name) => getInteractiveScope().getByRole('button', { name });
 export const queryButton = (name: Name) => getInteractiveScope().queryByRole('button', { name });
 export const getHeading = (name: Name) => getInteractiveScope().getByRole('heading', { name });
+const queryHeading = (name: Name) => getInteractiveScope().queryByRole('heading', { name });
 export const getCheckbox = (name: Name) => getInteractiveScope().getByRole('checkbox', { name });
 export const getRadio = (name: Name) => getInteractiveScope().getByRole('radio', { name });
 export const getSwitch = (name: Name) => getInteractiveScope().getByRole('switch', { name });

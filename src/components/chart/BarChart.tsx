@@ -20,9 +20,11 @@ interface BarChartProps {
   /** The role and the text alternative. */
   accessibilityProps: ViewProps;
   hasNetMarks?: boolean;
-  selectedIndex?: number | null;
+  /** Whether a bar far above all others is shortened. */
+  canCutOutlier?: boolean;
+  selectedIndex: number | null;
   /** Called with the index of the bar nearest to a tap. */
-  onSelect?: (index: number) => void;
+  onSelect: (index: number) => void;
 }
 
 /** Stars above the axis and setbacks below it, on one scale. */
@@ -30,19 +32,19 @@ export function BarChart({
   bars,
   accessibilityProps,
   hasNetMarks = false,
-  selectedIndex = null,
+  canCutOutlier,
+  selectedIndex,
   onSelect,
 }: BarChartProps): ReactNode {
   const { t } = useTranslation();
   const isTall = useLayout().sizeClass === 'expanded' || bars.length > MAX_SHORT_CHART_BAR_COUNT;
   const height = isTall ? 260 : 184;
   const [{ width }, handleLayout] = useMeasuredSize();
-  const layout = createChartLayout(bars, width, height);
+  const layout = createChartLayout(bars, width, height, canCutOutlier);
   const tapGesture = useTapGesture({
     testID: 'chart-tap',
-    enabled: onSelect !== undefined,
     runOnJS: true,
-    onActivate: ({ x }) => onSelect?.(layout.getIndex(x)),
+    onActivate: ({ x }) => onSelect(layout.getIndex(x)),
   });
 
   const cutBarAmounts = ENTRY_KINDS.flatMap((kind) => {

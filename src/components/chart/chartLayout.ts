@@ -33,10 +33,15 @@ export function estimateLabelWidth(text: string): number {
   return text.length * AXIS_CHARACTER_WIDTH + AXIS_GAP;
 }
 
-export function createChartLayout(bars: ChartBar[], width: number, height: number): ChartLayout {
+export function createChartLayout(
+  bars: ChartBar[],
+  width: number,
+  height: number,
+  canCutOutlier?: boolean,
+): ChartLayout {
   const plotTop = AXIS_LABEL_HEIGHT + AXIS_GAP;
   const plotBottom = height - AXIS_LABEL_HEIGHT - AXIS_GAP;
-  const scale = createChartScale(bars, plotTop, plotBottom - plotTop);
+  const scale = createChartScale(bars, plotTop, plotBottom - plotTop, canCutOutlier);
   const plotLeft = estimateLabelWidth(String(Math.max(scale.starLimit, scale.setbackLimit)));
   const slotWidth = Math.max(width - plotLeft - 1, 0) / bars.length;
   const barWidth =
@@ -71,8 +76,10 @@ export function createBarsPath(values: number[], layout: ChartLayout): string {
 export function listTicks({ starLimit, setbackLimit, getY }: ChartLayout): number[] {
   const ticks = [starLimit, -setbackLimit];
   for (const value of [0, Math.floor(starLimit / 2)]) {
-    const hasRoom = ticks.every((tick) => Math.abs(getY(tick) - getY(value)) >= AXIS_LABEL_HEIGHT);
-    if (hasRoom) ticks.push(value);
+    const hasMinimumSpacing = ticks.every(
+      (tick) => Math.abs(getY(tick) - getY(value)) >= AXIS_LABEL_HEIGHT,
+    );
+    if (hasMinimumSpacing) ticks.push(value);
   }
   return ticks.sort((first, second) => second - first);
 }

@@ -13,16 +13,29 @@ export interface ChartScale {
   getY(value: number): number;
 }
 
-function calculateLimit(values: number[]): number {
+function calculateLimit(values: number[], canCutOutlier: boolean): number {
   const [highest = 0, secondHighest = 0] = [...values].sort((first, second) => second - first);
   const isOutlier =
     secondHighest > 0 && highest >= MIN_OUTLIER_VALUE && highest > secondHighest * OUTLIER_RATIO;
-  return isOutlier ? Math.ceil(secondHighest * OUTLIER_HEADROOM_RATIO) : Math.max(highest, 1);
+  return isOutlier && canCutOutlier
+    ? Math.ceil(secondHighest * OUTLIER_HEADROOM_RATIO)
+    : Math.max(highest, 1);
 }
 
-export function createChartScale(bars: EntryCounts[], top: number, height: number): ChartScale {
-  const starLimit = calculateLimit(bars.map((bar) => bar.starCount));
-  const setbackLimit = calculateLimit(bars.map((bar) => bar.setbackCount));
+export function createChartScale(
+  bars: EntryCounts[],
+  top: number,
+  height: number,
+  canCutOutlier = true,
+): ChartScale {
+  const starLimit = calculateLimit(
+    bars.map((bar) => bar.starCount),
+    canCutOutlier,
+  );
+  const setbackLimit = calculateLimit(
+    bars.map((bar) => bar.setbackCount),
+    canCutOutlier,
+  );
   const unitHeight = height / (starLimit + setbackLimit);
   return {
     starLimit,

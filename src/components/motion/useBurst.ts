@@ -10,7 +10,7 @@ export interface Burst {
   progress: SharedValue<number>;
   hasStarted: boolean;
   /** Starts the animation on the UI thread, from the beginning if it is running. */
-  start: () => void;
+  startBurst: () => void;
 }
 
 export function useBurst(): Burst {
@@ -18,11 +18,11 @@ export function useBurst(): Burst {
   const progress = useSharedValue(1);
   const [hasStarted, setHasStarted] = useState(false);
 
-  function start(): void {
+  function startBurst(): void {
     progress.set(0);
     progress.set(withTiming(1, createTimingConfig(durationMs)));
     setHasStarted(true);
   }
 
-  return { progress, hasStarted, start };
+  return { progress, hasStarted, startBurst };
 }

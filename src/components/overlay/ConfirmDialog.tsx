@@ -4,12 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSubmit } from '../../hooks/useSubmit';
-import { useLayout } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ErrorMessage } from '../ErrorMessage';
+import { Grid } from '../Grid';
 import { Text } from '../Text';
+import { useOverflowDivider } from '../useOverflowDivider';
 import { OverlayTitle } from './OverlayTitle';
 
 interface ConfirmDialogProps extends PropsWithChildren {
@@ -40,13 +42,17 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { submit, isPending, hasFailed } = useSubmit();
-  const paddingHorizontal = useLayout().isNarrow ? SPACING.md : SPACING.xl;
+  const { submitAction, isPending, hasFailed } = useSubmit();
+  const { isLandscapePhone, isNarrow } = useLayout();
+  const dividerProps = useOverflowDivider({ hasFooter: true });
+  const paddingHorizontal = isNarrow ? SPACING.md : SPACING.xl;
 
   return (
     <View style={[styles.container, { marginBottom: insets.bottom, paddingHorizontal }]}>
-      <Card style={styles.dialog}>
+      <Card style={[styles.dialog, isLandscapePhone && layoutStyles.readableWidth]}>
         <ScrollView
+          {...dividerProps}
+          focusable
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, { paddingHorizontal }]}
@@ -54,21 +60,25 @@ export function ConfirmDialog({
           <OverlayTitle title={title} />
           <Text>{message}</Text>
           {children}
-          {hasFailed && <ErrorMessage message={failureMessage ?? t('errors.notSaved')} />}
-          <Button
-            title={confirmTitle}
-            variant={confirmVariant}
-            disabled={isConfirmDisabled}
-            isBusy={isPending}
-            onPress={() => submit(onConfirm)}
-          />
-          <Button
-            title={cancelTitle ?? t('common.cancel')}
-            variant="secondary"
-            disabled={isPending}
-            onPress={onCancel}
-          />
         </ScrollView>
+        <View style={[styles.footer, { paddingHorizontal }]}>
+          {hasFailed && <ErrorMessage message={failureMessage ?? t('errors.notSaved')} />}
+          <Grid columnCount={isLandscapePhone ? 2 : 1}>
+            <Button
+              title={confirmTitle}
+              variant={confirmVariant}
+              disabled={isConfirmDisabled}
+              isBusy={isPending}
+              onPress={() => submitAction(onConfirm)}
+            />
+            <Button
+              title={cancelTitle ?? t('common.cancel')}
+              variant="secondary"
+              disabled={isPending}
+              onPress={onCancel}
+            />
+          </Grid>
+        </View>
       </Card>
     </View>
   );
@@ -83,5 +93,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 420 },
-  content: { gap: SPACING.lg, paddingVertical: SPACING.xl },
+  content: { gap: SPACING.lg, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type HostInstance, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { layoutStyles } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { getLastPressedRef } from '../Pressable';
+import { acceptTap, getLastPressedRef } from '../pressHistory';
 import { OverlayShownContext } from './OverlayTitle';
 
 // A view behind a modal cannot take focus until the modal's closing transition has ended.
@@ -29,6 +29,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(false);
+  const scrimRef = useRef<HostInstance>(null);
 
   useEffect(() => {
     const openerRef = getLastPressedRef();
@@ -57,10 +58,11 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
           style={[layoutStyles.fill, { paddingTop: insets.top + SPACING.sm }]}
         >
           <View
+            ref={scrimRef}
             testID="scrim"
             aria-hidden
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={(event) => acceptTap(scrimRef, event) && onClose()}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           />
           <OverlayShownContext value={isShown}>{children}</OverlayShownContext>

@@ -37,3 +37,7 @@ describe('comparePeriods', () => {
     expect(comparePeriods(buildTotals(currentDayCount), buildTotals(previousDayCount))).toBeNull();
   });
 });
+
+test('a positive ratio never rounds to 0', () => {
+  expect(calculateStarsPerSetback({ starCount: 1, setbackCount: 30 })).toBe(0.03);
+});

@@ -19,9 +19,12 @@ export interface Comparison {
   previous: EntryCounts;
 }
 
-/** Rounds to the precision that is shown, so that equal figures never read as a change. */
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+/**
+ * Rounds to the precision that is shown, so that equal values never read as a change: one decimal,
+ * or one significant digit for a value that would otherwise read as 0.
+ */
+function roundForDisplay(value: number): number {
+  return Math.round(value * 10) / 10 || Number(value.toPrecision(1));
 }
 
 export function filterByPeriod(dailyTotals: DailyTotal[], period: Period): DailyTotal[] {
@@ -47,14 +50,14 @@ export function sumByWeekday(dailyTotals: DailyTotal[]): WeekdayTotals[] {
 export function calculateDailyAverages(totals: PeriodTotals): EntryCounts | null {
   if (totals.recordedDayCount === 0) return null;
   return {
-    starCount: roundToTenth(totals.starCount / totals.recordedDayCount),
-    setbackCount: roundToTenth(totals.setbackCount / totals.recordedDayCount),
+    starCount: roundForDisplay(totals.starCount / totals.recordedDayCount),
+    setbackCount: roundForDisplay(totals.setbackCount / totals.recordedDayCount),
   };
 }
 
 /** Returns null if `setbackCount` is 0. */
 export function calculateStarsPerSetback({ starCount, setbackCount }: EntryCounts): number | null {
-  return setbackCount === 0 ? null : roundToTenth(starCount / setbackCount);
+  return setbackCount === 0 ? null : roundForDisplay(starCount / setbackCount);
 }
 
 /** Returns null unless both periods have `MIN_COMPARISON_DAY_COUNT` recorded days. */

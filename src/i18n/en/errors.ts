@@ -21,7 +21,7 @@ export const errors = {
         'Your data was saved by a newer version of the app. It has not been changed. Install the update, then try again.',
     },
     stillUnreadable:
-      'It still does not open, and nothing has been deleted. Restart your phone and try again. If that does not help, you can delete all data and start afresh.',
+      'It still does not open, and nothing has been deleted. Check that your phone has free space, restart it and try again. If that does not help, you can delete all data and start afresh.',
   },
   write: {
     advice: 'Check that your phone has free space, then try again.',
@@ -35,6 +35,7 @@ export const errors = {
     restorePerson: '{{names}} was not restored.',
     movePerson: '{{names}} was not moved.',
     changeSettings: 'The setting was not saved.',
-    vacuum: 'The data was deleted, but its space on the phone was not cleared.',
+    vacuum:
+      'Your change was saved, but traces of the old text may stay on this phone until you next delete or edit something.',
   },
 } as const;

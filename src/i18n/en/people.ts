@@ -9,7 +9,7 @@ export const people = {
   title: 'People',
   add: 'Add person',
   streak: '{{count, number}}-day streak',
-  noStreak: 'No streak yet',
+  noStreak: 'No streak',
   cardHint: 'Opens the board',
   listHint: 'Press and hold a card to edit, move or archive it.',
   search: {

@@ -16,6 +16,7 @@ export const patterns = {
     previous: 'The {{count}} days before',
     recordedDays: 'Days recorded: {{current}} in this period, {{previous}} in the one before.',
   },
+  tapHint: 'Tap a bar for its figures.',
   hours: { title: 'Time of day', label: 'Chart of stars and setbacks by hour. {{figures}}' },
   weekdays: {
     title: 'Day of the week',
@@ -49,9 +50,11 @@ export const summary = {
   noComparison:
     'There is not enough yet to compare with the {{total}} days before: each period needs {{minimum}} recorded days.',
   streaks: 'The current streak is {{current}}. The best is {{best}}.',
+  datedStreaks: 'As of {{date}}, the current streak is {{current}}. The best is {{best}}.',
   goal: {
     none: 'No goal was active in this period.',
     sentence: '“{{title}}” {{outcome}}.',
+    sentenceWithTarget: '“{{title}}”, with a target of {{target}}, {{outcome}}.',
     achieved: 'was achieved {{times}}',
     active: 'now stands at {{progress}} of {{target}}',
     abandoned: 'was ended at {{progress}} of {{target}}',

@@ -51,7 +51,7 @@ export function ArchivedPeopleScreen(): ReactNode {
       <WriteFailureBanner />
       <FlatList
         data={people}
-        tabIndex={0}
+        focusable
         contentContainerStyle={bodyStyle}
         ListHeaderComponent={
           people.length > 0 ? (

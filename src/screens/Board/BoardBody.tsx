@@ -34,7 +34,7 @@ export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): Reac
       <View style={styles.columns}>
         <View style={styles.countsColumn}>{todayCounts}</View>
         <ScrollView
-          tabIndex={0}
+          focusable
           alwaysBounceVertical={false}
           style={layoutStyles.fill}
           contentContainerStyle={styles.goalColumn}
@@ -47,7 +47,7 @@ export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): Reac
   return (
     <ScrollView
       {...dividerProps}
-      tabIndex={0}
+      focusable
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.body, styles[sizeClass]]}
     >

@@ -9,7 +9,8 @@ import { TOAST_HEIGHT } from '../../components/Toast';
 import type { EntryCounts } from '../../domain/dailyTotal';
 import type { EntryKind } from '../../domain/entry';
 import type { Person } from '../../domain/person';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { pendingNoteChanged, selectPendingNote } from '../../store/slices/pendingNotes';
 import { logEntry } from '../../store/thunks/logEntry';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
@@ -33,17 +34,19 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
   const dispatch = useAppDispatch();
   const { sizeClass, isLandscape } = useLayout();
   const lastEntry = useLastEntry(person.id);
-  const [pendingNote, setPendingNote] = useState<string | null>(null);
+  const pendingNote = useAppSelector((state) => selectPendingNote(state, person.id));
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const { name } = person;
   const isButtonRow = sizeClass === 'expanded' && isLandscape;
   const gap = sizeClass === 'compact' ? SPACING.sm : SPACING.md;
 
-  async function handleLog(kind: EntryKind): Promise<void> {
+  function handleLog(kind: EntryKind): void {
     if (kind === 'star') onStar();
-    setPendingNote(null);
-    const isStored = await dispatch(logEntry({ personIds: [person.id], kind, note: pendingNote }));
-    if (!isStored) setPendingNote((laterNote) => laterNote ?? pendingNote);
+    void dispatch(logEntry({ personIds: [person.id], kind }));
+  }
+
+  function setPendingNote(note: string | null): void {
+    dispatch(pendingNoteChanged({ personId: person.id, note }));
   }
 
   return (
@@ -66,7 +69,7 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
           icon={StarIcon}
           variant="star"
           size="large"
-          onPress={() => void handleLog('star')}
+          onPress={() => handleLog('star')}
           style={[{ minHeight: STAR_BUTTON_HEIGHTS[sizeClass] }, isButtonRow && styles.wideButton]}
         />
         <Button
@@ -77,7 +80,7 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
               : t('board.logSetbackLabel', { name, count: counts.setbackCount })
           }
           variant="muted"
-          onPress={() => void handleLog('setback')}
+          onPress={() => handleLog('setback')}
           style={[{ minHeight: SETBACK_BUTTON_HEIGHT }, isButtonRow && layoutStyles.fill]}
         />
       </View>

@@ -45,7 +45,7 @@ function Board({ person }: { person: Person }): ReactNode {
         )}
       </View>
       <View style={isLandscapePhone && styles.footerColumn}>
-        <BoardFooter person={person} counts={counts} onStar={burst.start} />
+        <BoardFooter person={person} counts={counts} onStar={burst.startBurst} />
       </View>
     </View>
   );

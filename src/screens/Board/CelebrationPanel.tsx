@@ -8,7 +8,8 @@ import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
 import type { Burst } from '../../components/motion/useBurst';
 import { Text } from '../../components/Text';
 import type { Goal } from '../../domain/goal';
-import type { Person } from '../../domain/person';
+import { NAME_RULE, type Person } from '../../domain/person';
+import { measureText } from '../../domain/text';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
@@ -42,7 +43,7 @@ export function CelebrationPanel({
   return (
     <CelebrationSurface style={[styles.panel, isLandscapePhone && styles.besideFooter]}>
       <ScrollView
-        tabIndex={0}
+        focusable
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, !isCompact && styles.spacious]}
       >
@@ -54,7 +55,11 @@ export function CelebrationPanel({
         />
         <Text
           role="heading"
-          variant={person.name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : shortHeadlineVariant}
+          variant={
+            measureText(person.name, NAME_RULE) > MAX_SHORT_NAME_LENGTH
+              ? 'heading'
+              : shortHeadlineVariant
+          }
           color="onStar"
           isCentered
           style={styles.text}

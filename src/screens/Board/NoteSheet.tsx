@@ -36,6 +36,7 @@ export function NoteSheet({
   return (
     <NoteEditor
       personId={person.id}
+      kind={entry?.kind ?? (person.hideSetbacks ? 'star' : undefined)}
       title={t('note.title')}
       subtitle={
         entry

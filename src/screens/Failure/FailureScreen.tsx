@@ -30,7 +30,7 @@ export function FailureScreen({
   children,
 }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { submit, isPending } = useSubmit();
+  const { submitAction, isPending } = useSubmit();
   useAnnouncement(`${title}. ${message}`);
 
   const header = (
@@ -51,7 +51,7 @@ export function FailureScreen({
           title={t('common.retry')}
           icon={ArrowClockwiseIcon}
           isBusy={isPending}
-          onPress={() => submit(onRetry)}
+          onPress={() => submitAction(onRetry)}
         />
       </ScreenFooter>
     </Screen>

@@ -24,13 +24,14 @@ export function StartupFailureScreen({
   const dispatch = useAppDispatch();
   const [isWipeOpen, setIsWipeOpen] = useState(false);
   const isWipeOffered = reason === 'unreadable' && attemptCount > 1;
+  const textKey = reason === 'unsupportedSchema' ? reason : 'unreadable';
 
   return (
     <FailureScreen
-      icon={reason === 'unreadable' ? DatabaseIcon : ArrowCircleUpIcon}
-      title={t(`errors.startup.${reason}.title`)}
+      icon={textKey === 'unreadable' ? DatabaseIcon : ArrowCircleUpIcon}
+      title={t(`errors.startup.${textKey}.title`)}
       message={t(
-        isWipeOffered ? 'errors.startup.stillUnreadable' : `errors.startup.${reason}.message`,
+        isWipeOffered ? 'errors.startup.stillUnreadable' : `errors.startup.${textKey}.message`,
       )}
       onRetry={() => dispatch(startApp())}
     >

@@ -39,7 +39,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactN
       <QueryBoundary query={query}>
         {(goals) => (goals.length > 0 ? <GoalList goals={goals} /> : emptyState)}
       </QueryBoundary>
-      <CelebrationBanner hasFooter />
+      <CelebrationBanner placement="aboveFooter" />
       <ScreenFooter>
         <Button
           title={t('goals.new')}

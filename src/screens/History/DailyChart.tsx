@@ -83,25 +83,27 @@ export function DailyChart({ period, dailyTotals, goals, children }: DailyChartP
   return (
     <Card>
       {children}
-      {periodTotals.length === 0 ? (
-        <EmptyChart />
-      ) : (
-        <View style={styles.content}>
-          <BarChart
-            bars={days.map(createBar)}
-            accessibilityProps={accessibilityProps}
-            hasNetMarks
-            selectedIndex={selectedDay ? focusedIndex : null}
-            onSelect={(index) => setTappedDay(days[index])}
-          />
-          {selectedDay !== undefined && (
-            <Text variant="label" isCentered>
-              {describeDay(selectedDay)}
-            </Text>
-          )}
-          <GoalChangeKey goalChanges={goalChanges} selectedDay={selectedDay} />
-        </View>
-      )}
+      <View style={styles.content}>
+        {periodTotals.length === 0 ? (
+          <EmptyChart />
+        ) : (
+          <>
+            <BarChart
+              bars={days.map(createBar)}
+              accessibilityProps={accessibilityProps}
+              hasNetMarks
+              selectedIndex={selectedDay ? focusedIndex : null}
+              onSelect={(index) => setTappedDay(days[index])}
+            />
+            {selectedDay !== undefined && (
+              <Text variant="label" isCentered>
+                {describeDay(selectedDay)}
+              </Text>
+            )}
+          </>
+        )}
+        <GoalChangeKey goalChanges={goalChanges} selectedDay={selectedDay} />
+      </View>
     </Card>
   );
 }

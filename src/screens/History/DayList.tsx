@@ -51,7 +51,7 @@ export function DayList({ personId, period, dailyTotals, children }: DayListProp
   const {
     data: entries = [],
     hasFailed,
-    retry,
+    retryQuery,
   } = useQuery(useMemo(() => loadEntries(personId, expandedDays), [personId, expandedDays]));
   useAnnouncement(hasFailed ? t('history.entry.loadFailed') : null);
 
@@ -83,7 +83,7 @@ export function DayList({ personId, period, dailyTotals, children }: DayListProp
             icon={ArrowClockwiseIcon}
             title={t('common.retry')}
             detail={t('history.entry.loadFailed')}
-            onPress={retry}
+            onPress={retryQuery}
           />
         );
       case 'add':

@@ -26,7 +26,6 @@ const styles = StyleSheet.create({
   container: {
     ...layoutStyles.centered,
     gap: SPACING.sm,
-    padding: SPACING.xxl,
-    paddingTop: SPACING.sm,
+    padding: SPACING.md,
   },
 });

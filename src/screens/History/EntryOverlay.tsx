@@ -51,6 +51,7 @@ export function EntryOverlay({ entry, type, onClose }: EntryOverlayProps): React
   return (
     <NoteEditor
       personId={entry.personId}
+      kind={entry.kind}
       title={t('history.entry.label', details)}
       subtitle={details.date}
       storedNote={entry.note}

@@ -89,7 +89,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
           </DayList>
         )}
       </QueryBoundary>
-      <CelebrationBanner hasFooter={false} />
+      <CelebrationBanner placement="bottomEdge" />
     </Screen>
   );
 }

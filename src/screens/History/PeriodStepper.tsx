@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import type { Period } from '../../domain/period';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { layoutStyles } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
 
 interface PeriodStepperProps {
   period: Period;
@@ -33,7 +33,7 @@ export function PeriodStepper({
         disabled={!hasEarlier}
         onPress={() => onStep(-1)}
       />
-      <Text role="heading" variant="control" isCentered style={layoutStyles.fill}>
+      <Text role="heading" variant="control" isCentered style={styles.dates}>
         {formatDateRange(period.firstDay, period.lastDay)}
       </Text>
       <IconButton
@@ -46,4 +46,7 @@ export function PeriodStepper({
   );
 }
 
-const styles = StyleSheet.create({ stepper: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  dates: { flex: 1, paddingVertical: SPACING.sm },
+});

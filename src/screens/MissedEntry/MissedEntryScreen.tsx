@@ -88,7 +88,11 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
         onChangeText={(note) => changeInput({ note })}
         returnKeyType="done"
       />
-      <RecentNotes personId={personId} onSelect={(note) => changeInput({ note })} />
+      <RecentNotes
+        personId={personId}
+        kind={input.kind}
+        onSelect={(note) => changeInput({ note })}
+      />
     </FormScreen>
   );
 }

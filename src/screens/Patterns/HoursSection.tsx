@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { BarChart } from '../../components/chart/BarChart';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { getKindCount } from '../../domain/dailyTotal';
 import { ENTRY_KINDS } from '../../domain/entry';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { describeCounts } from '../../i18n/phrases';
 import { describeBusiestHours } from '../shared/reportSentences';
+import { PatternChart } from './PatternChart';
 
 // The chart always spans these hours, and widens to include any entry outside them.
 const DEFAULT_FIRST_HOUR = 7;
@@ -34,24 +33,15 @@ export function HoursSection({
     )
     .map((total) => ({
       ...total,
+      name: formats.formatHour(total.hour),
       axisLabel:
         total.hour % LABEL_INTERVAL_HOURS === 0 ? formats.formatHour(total.hour) : undefined,
     }));
-  const figures = recordedTotals
-    .map((total) => `${formats.formatHour(total.hour)}: ${describeCounts(t, total)}.`)
-    .join(' ');
 
   return (
     <Section title={t('patterns.hours.title')}>
       <Card isPadded>
-        <BarChart
-          bars={bars}
-          accessibilityProps={{
-            accessible: true,
-            role: 'img',
-            'aria-label': t('patterns.hours.label', { figures }),
-          }}
-        />
+        <PatternChart dimension="hours" bars={bars} />
         {ENTRY_KINDS.filter((kind) => getKindCount(totals, kind) > 0).map((kind) => (
           <Text key={kind}>{describeBusiestHours(t, formats, kind, busiestHours[kind])}</Text>
         ))}

@@ -23,6 +23,8 @@ interface PeopleListProps {
   /** Undefined outside selection mode. */
   selectedIds?: string[];
   searchField: ReactNode;
+  /** The last card can scroll clear of banners of this height. */
+  bannerHeight: number;
   onPress: (personId: string) => void;
   onLongPress: (personId: string) => void;
 }
@@ -31,13 +33,15 @@ export function PeopleList({
   people,
   selectedIds,
   searchField,
+  bannerHeight,
   onPress,
   onLongPress,
 }: PeopleListProps): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useDateFormats();
   const today = useAppSelector(selectToday);
-  const paddingBottom = useSafeAreaInsets().bottom + TOAST_HEIGHT + SPACING.sm;
+  const paddingBottom =
+    useSafeAreaInsets().bottom + Math.max(TOAST_HEIGHT, bannerHeight) + SPACING.sm;
   const columnCount = Math.max(1, Math.floor(useLayout().width / MIN_COLUMN_WIDTH));
   const dividerProps = useOverflowDivider({ hasFooter: selectedIds !== undefined });
 

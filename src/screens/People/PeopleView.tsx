@@ -1,19 +1,14 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import type { Person } from '../../domain/person';
 import { filterPeopleByName } from '../../domain/personSearch';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppSelector } from '../../store/hooks';
-import { selectCelebration } from '../../store/slices/celebration';
 import { layoutStyles } from '../../theme/layout';
-import { SPACING } from '../../theme/tokens';
 import { CelebrationBanner } from '../shared/CelebrationBanner';
-import { UndoToast } from '../shared/UndoToast';
-import { WriteFailureBanner } from '../shared/WriteFailureBanner';
-import { STAR_BUTTON_SIZE } from './CardStarButton';
+import { BannerStack } from './BannerStack';
 import { PeopleHeader } from './PeopleHeader';
 import { PeopleList } from './PeopleList';
 import { PersonActions } from './PersonActions';
@@ -26,9 +21,8 @@ const MAX_PERSON_COUNT_WITHOUT_SEARCH = 12;
 
 export function PeopleView({ people }: { people: Person[] }): ReactNode {
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const selection = useSelection();
-  const hasCelebration = useAppSelector((state) => selectCelebration(state) !== null);
+  const [bannersSize, handleBannersLayout] = useMeasuredSize();
   const [query, setQuery] = useState('');
   const [actionsPersonId, setActionsPersonId] = useState<string | null>(null);
   const openBoard = useCallback(
@@ -43,30 +37,23 @@ export function PeopleView({ people }: { people: Person[] }): ReactNode {
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} visiblePeople={visiblePeople} />
   ) : (
-    <PeopleHeader onSelect={people.length > 1 ? selection.start : undefined} />
+    <PeopleHeader onSelect={people.length > 1 ? selection.startSelection : undefined} />
   );
 
   return (
-    <Screen header={header}>
-      <WriteFailureBanner />
+    <Screen header={header} hasInput={hasSearch}>
       <View style={layoutStyles.fill}>
         <PeopleList
           people={visiblePeople}
           selectedIds={selection.isActive ? selection.personIds : undefined}
           searchField={hasSearch && <SearchField value={query} onChange={setQuery} />}
           onPress={selection.isActive ? selection.togglePerson : openBoard}
+          bannerHeight={bannersSize.height}
           onLongPress={setActionsPersonId}
         />
-        <View
-          style={[
-            styles.toast,
-            { bottom: SPACING.sm + (selection.isActive || hasCelebration ? 0 : insets.bottom) },
-          ]}
-        >
-          <UndoToast />
-        </View>
+        <BannerStack isSelecting={selection.isActive} onLayout={handleBannersLayout} />
       </View>
-      <CelebrationBanner hasFooter={selection.isActive} />
+      {selection.isActive && <CelebrationBanner placement="aboveFooter" />}
       {selection.isActive && (
         <SelectionFooter
           people={people.filter((person) => selection.personIds.includes(person.id))}
@@ -82,14 +69,3 @@ export function PeopleView({ people }: { people: Person[] }): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Leaves the column of star buttons free, so that a repeated tap cannot land on Undo.
-  toast: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: STAR_BUTTON_SIZE + SPACING.xxxl + SPACING.sm,
-    maxWidth: 280,
-    pointerEvents: 'box-none',
-  },
-});

@@ -1,4 +1,5 @@
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -14,9 +15,12 @@ import { DeleteDialog } from '../../components/overlay/DeleteDialog';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
+import type { Goal } from '../../domain/goal';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCurrentGoal } from '../../store/selectors';
+import { restartGoal } from '../../store/thunks/goals';
 import { archivePerson, movePerson, removePerson } from '../../store/thunks/people';
 import { loadPersonRecordCounts } from '../../store/thunks/recordCounts';
 import { useLayout } from '../../theme/layout';
@@ -41,6 +45,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
     useMemo(() => loadPersonRecordCounts(personId), [personId]),
   );
 
+  const goal = useAppSelector((state) => selectCurrentGoal(state, personId));
   const position = people.indexOf(person) + 1;
   const records = recordCounts
     ? t('people.actions.records', {
@@ -48,6 +53,11 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
         goals: t('common.count.goal', { count: recordCounts.goalCount }),
       })
     : t('people.actions.uncountedRecords');
+
+  function handleRestart(achievedGoal: Goal): void {
+    onClose();
+    void dispatch(restartGoal(achievedGoal));
+  }
 
   function handleEdit(): void {
     onClose();
@@ -96,6 +106,14 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
             </Grid>
           )}
           <RowGroup>
+            {goal?.status === 'achieved' && (
+              <ActionRow
+                icon={ArrowCounterClockwiseIcon}
+                title={t('goals.startAgain')}
+                detail={goal.title}
+                onPress={() => handleRestart(goal)}
+              />
+            )}
             <ActionRow
               icon={PencilSimpleIcon}
               title={t('people.actions.edit')}

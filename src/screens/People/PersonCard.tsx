@@ -8,8 +8,10 @@ import { Card } from '../../components/Card';
 import { GoalProgress } from '../../components/GoalProgress';
 import { ReducedMotionScope } from '../../components/motion/ReducedMotionScope';
 import { Pressable, type PressableProps } from '../../components/Pressable';
+import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import type { Person } from '../../domain/person';
+import { NAME_RULE, type Person } from '../../domain/person';
+import { measureText } from '../../domain/text';
 import { describeGoal, formatNet } from '../../i18n/phrases';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentGoal, selectCurrentStreak, selectTodayCounts } from '../../store/selectors';
@@ -68,7 +70,8 @@ export const PersonCard = memo(function PersonCard({
 
   const isConstrained = isNarrow || isLargeText;
   const isNameLong =
-    person.name.length > MAX_HEADING_NAME_LENGTHS[isConstrained ? 'constrained' : 'regular'];
+    measureText(person.name, NAME_RULE) >
+    MAX_HEADING_NAME_LENGTHS[isConstrained ? 'constrained' : 'regular'];
   const isNameStacked = isNameLong && isLargeText;
   const name = <Text variant={isNameLong ? 'title' : 'heading'}>{person.name}</Text>;
   const figures = (
@@ -88,7 +91,7 @@ export const PersonCard = memo(function PersonCard({
             label={label}
             onPress={() => onPress(person.id)}
             // With a long-press handler, Pressable does not report the release as a press.
-            onLongPress={() => undefined}
+            onLongPress={isSelecting ? undefined : () => undefined}
             style={styles.content}
           >
             <View style={styles.topRow}>
@@ -104,8 +107,11 @@ export const PersonCard = memo(function PersonCard({
             {isNameStacked && name}
             {isLargeText && figures}
             {goal && (
-              <View aria-hidden>
-                <GoalProgress goal={goal} barHeight={12} />
+              <View aria-hidden style={styles.goalRow}>
+                <View style={styles.progress}>
+                  <GoalProgress goal={goal} barHeight={12} />
+                </View>
+                {goal.status === 'achieved' && <StatusPill status="achieved" />}
               </View>
             )}
           </Pressable>
@@ -126,6 +132,9 @@ const useStyles = createStyles(({ colors }) => ({
   selected: { backgroundColor: colors.surfaceAccent },
   content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
   topRow: { flexDirection: 'row', gap: SPACING.md },
+  // As tall as the pill, so that achieving the goal does not move the cards below.
+  goalRow: { ...layoutStyles.wrappingRow, minHeight: SPACING.xxl },
+  progress: { flexGrow: 1, minWidth: '50%' },
   nameColumn: { flex: 1, justifyContent: 'center' },
   actionSlot: {
     ...layoutStyles.centered,

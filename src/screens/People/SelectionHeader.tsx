@@ -17,7 +17,7 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({
-  selection: { personIds, setPersonIds, stop },
+  selection: { personIds, setPersonIds, stopSelection },
   visiblePeople,
 }: SelectionHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +28,12 @@ export function SelectionHeader({
 
   return (
     <HeaderBand>
-      <IconButton icon={XIcon} label={t('people.selection.stop')} color="onHeader" onPress={stop} />
+      <IconButton
+        icon={XIcon}
+        label={t('people.selection.stop')}
+        color="onHeader"
+        onPress={stopSelection}
+      />
       <Text
         role="heading"
         variant="headerTitle"

@@ -50,12 +50,7 @@ export function WelcomeView(): ReactNode {
     <Screen header={header}>
       <WriteFailureBanner />
       <View style={[layoutStyles.fill, fullBleedStyle]}>
-        <ScrollView
-          {...dividerProps}
-          tabIndex={0}
-          bounces={false}
-          contentContainerStyle={styles.body}
-        >
+        <ScrollView {...dividerProps} focusable bounces={false} contentContainerStyle={styles.body}>
           <View style={[styles.hero, isLandscape && styles.heroRow]}>
             <WelcomeIllustration height={ILLUSTRATION_HEIGHTS[sizeClass]} />
             <Text

@@ -8,7 +8,7 @@ export function useAddStar(personIds: string[]): { burst: Burst; addStar: () => 
   const burst = useBurst();
 
   function addStar(): void {
-    burst.start();
+    burst.startBurst();
     void dispatch(logEntry({ personIds, kind: 'star' }));
   }
 

@@ -7,8 +7,8 @@ import { useToggleSet } from '../../hooks/useToggleSet';
 export interface Selection {
   isActive: boolean;
   personIds: string[];
-  start: () => void;
-  stop: () => void;
+  startSelection: () => void;
+  stopSelection: () => void;
   setPersonIds: (personIds: string[]) => void;
   togglePerson: (personId: string) => void;
 }
@@ -32,11 +32,11 @@ export function useSelection(): Selection {
   return {
     isActive,
     personIds: items,
-    start() {
+    startSelection() {
       setItems([]);
       setIsActive(true);
     },
-    stop: () => setIsActive(false),
+    stopSelection: () => setIsActive(false),
     setPersonIds: setItems,
     togglePerson: toggleItem,
   };

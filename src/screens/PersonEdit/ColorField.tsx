@@ -1,10 +1,8 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field';
 import { Grid } from '../../components/Grid';
-import { Icon } from '../../components/Icon';
 import { OptionTile } from '../../components/OptionTile';
 import { COLOR_KEYS, type ColorKey } from '../../domain/person';
 import { useTheme } from '../../theme/theme';
@@ -27,9 +25,7 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactNode {
             isChecked={colorKey === value}
             onPress={() => onChange(colorKey)}
             style={{ backgroundColor: colors[colorKey] }}
-          >
-            {colorKey === value && <Icon glyph={CheckIcon} color="onPerson" />}
-          </OptionTile>
+          />
         ))}
       </Grid>
     </Field>

@@ -192,3 +192,23 @@ describe('the patterns', () => {
     ]);
   });
 });
+
+test('the streaks of an earlier period state their date', () => {
+  expect(summarizeWeek({ days: { 10: [1, 0] }, lastDay: '2026-03-03' })).toContain(
+    'As of 10 Mar, the current streak is 1 day. The best is 1 day.',
+  );
+});
+
+test('goals with one title and different targets are told apart', () => {
+  const activeGoal = { ...buildGoal({ title: 'Sit', targetStars: 20 }), progress: 0 };
+  const achievedGoal: Goal = {
+    ...activeGoal,
+    targetStars: 1,
+    status: 'achieved',
+    endedAt: activeGoal.startedAt,
+  };
+
+  expect(summarizeWeek({ goals: [activeGoal, achievedGoal] })).toContain(
+    '“Sit”, with a target of 20 stars, now stands at 0 of 20 stars. “Sit”, with a target of 1 star, was achieved once.',
+  );
+});

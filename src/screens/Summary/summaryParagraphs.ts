@@ -80,8 +80,9 @@ function describeAverages(context: SummaryContext): string[] {
   return sentences;
 }
 
-function describeStreaks({ t, dailyTotals, ...options }: SummaryContext): string {
-  return t('summary.streaks', {
+function describeStreaks({ t, formats, period, dailyTotals, ...options }: SummaryContext): string {
+  return t(containsDay(period, options.today) ? 'summary.streaks' : 'summary.datedStreaks', {
+    date: formats.formatShortDate(options.today),
     current: t('common.count.day', { count: calculateCurrentStreak(dailyTotals, options) }),
     best: t('common.count.day', { count: calculateBestStreak(dailyTotals, options) }),
   });
@@ -90,6 +91,7 @@ function describeStreaks({ t, dailyTotals, ...options }: SummaryContext): string
 function describeGoalOutcome(
   { t, period, today }: SummaryContext,
   { latestGoal, hasEnded, achievedCount }: GoalOutcome,
+  isTitleShared: boolean,
 ): string {
   const { title, status, progress, targetStars } = latestGoal;
   const figures = { progress, target: t('common.count.star', { count: targetStars }) };
@@ -104,13 +106,22 @@ function describeGoalOutcome(
   else if (!hasEnded) clauses.push(t('summary.goal.unfinished'));
   else if (status === 'abandoned') clauses.push(t('summary.goal.abandoned', figures));
 
-  return t('summary.goal.sentence', { title, outcome: formatList(t, clauses) });
+  const key = isTitleShared ? 'summary.goal.sentenceWithTarget' : 'summary.goal.sentence';
+  return t(key, { title, target: figures.target, outcome: formatList(t, clauses) });
 }
 
 function describeGoals(context: SummaryContext): string[] {
   const outcomes = summarizeGoals(context.goals, context.period, context.timeZone);
   if (outcomes.length === 0) return [context.t('summary.goal.none')];
-  return outcomes.map((outcome) => describeGoalOutcome(context, outcome));
+  const titles = outcomes.map((outcome) => outcome.latestGoal.title);
+  return outcomes.map((outcome) => {
+    const { title } = outcome.latestGoal;
+    return describeGoalOutcome(
+      context,
+      outcome,
+      titles.indexOf(title) !== titles.lastIndexOf(title),
+    );
+  });
 }
 
 function describePatterns({ t, formats, statistics }: SummaryContext, kind: EntryKind): string[] {

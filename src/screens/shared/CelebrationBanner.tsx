@@ -13,7 +13,7 @@ import { Emoji, Text } from '../../components/Text';
 import { formatList } from '../../i18n/phrases';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
-import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { RestartActions } from './RestartActions';
 import { useCelebration } from './useCelebration';
 import { usePeople } from './usePerson';
@@ -25,12 +25,18 @@ function getCommonValue(values: (string | null)[]): string | null {
   return values.every((value) => value === firstValue) ? firstValue : null;
 }
 
+interface CelebrationBannerProps {
+  /** `floating` is a narrow card; the other two span the screen. */
+  placement: 'floating' | 'aboveFooter' | 'bottomEdge';
+}
+
 /** The celebration on screens other than the Board. It names everyone who achieved a goal. */
-export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactNode {
+export function CelebrationBanner({ placement }: CelebrationBannerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isLandscape } = useLayout();
+  const isFloating = placement === 'floating';
+  const isRow = useLayout().isLandscape && !isFloating;
   const fullBleedStyle = useFullBleedStyle();
   const { goals, dismissCelebration } = useCelebration();
   const people = usePeople(goals.map((goal) => goal.personId));
@@ -39,23 +45,24 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
   const names = people.map((person) => person.name);
   const rewardEmoji = getCommonValue(goals.map((goal) => goal.rewardEmoji));
   const detail = getCommonValue(goals.map((goal) => goal.rewardText ?? goal.title));
+  const fullWidthStyle = [
+    styles.banner,
+    fullBleedStyle,
+    { paddingLeft: insets.left, paddingRight: insets.right },
+    isRow && styles.row,
+    placement === 'aboveFooter' ? styles.aboveFooter : { paddingBottom: insets.bottom },
+  ];
 
   return (
     <ReducedMotionScope isReduced={people.every((person) => person.isFeedbackMuted)}>
       <CelebrationSurface
         key={goals.at(-1)?.id}
-        style={[
-          styles.banner,
-          fullBleedStyle,
-          { paddingLeft: insets.left, paddingRight: insets.right },
-          isLandscape && styles.row,
-          hasFooter ? styles.aboveFooter : { paddingBottom: insets.bottom },
-        ]}
+        style={isFloating ? styles.floating : fullWidthStyle}
       >
         <ScrollView
-          tabIndex={0}
-          style={isLandscape && styles.sideMessage}
-          contentContainerStyle={styles.message}
+          focusable
+          style={isRow && styles.sideMessage}
+          contentContainerStyle={[styles.message, isFloating && styles.floatingContent]}
         >
           <DriftingStars maxStarSize={16} style={styles.pictureArea}>
             <SpringIn>
@@ -69,7 +76,7 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
           <View style={layoutStyles.fill}>
             <Text
               role="heading"
-              variant={names.length > 1 ? 'headerTitle' : 'heading'}
+              variant={isFloating || names.length > 1 ? 'headerTitle' : 'heading'}
               color="onStar"
             >
               {t('celebration.headline', { name: formatList(t, names) })}
@@ -81,7 +88,13 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
             )}
           </View>
         </ScrollView>
-        <View style={[styles.actions, isLandscape && styles.sideActions]}>
+        <View
+          style={[
+            styles.actions,
+            isFloating && styles.floatingContent,
+            isRow && styles.sideActions,
+          ]}
+        >
           <RestartActions
             goals={goals}
             size="small"
@@ -94,8 +107,16 @@ export function CelebrationBanner({ hasFooter }: { hasFooter: boolean }): ReactN
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ boxShadow, colors }) => ({
   banner: { maxHeight: '50%', borderTopWidth: BORDER_WIDTH.medium, borderColor: colors.onStar },
+  floating: {
+    flexShrink: 1,
+    borderWidth: BORDER_WIDTH.thick,
+    borderRadius: RADIUS.control,
+    borderColor: colors.onStar,
+    boxShadow,
+  },
+  floatingContent: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
   row: { flexDirection: 'row' },
   aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
   message: {

@@ -1,7 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { Overlay } from '../../components/overlay/Overlay';
@@ -37,6 +37,7 @@ export function FormScreen({
   const navigation = useAppNavigation();
   const bodyStyle = useBodyStyle({ hasFooter: true });
   const dividerProps = useOverflowDivider({ hasFooter: true });
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [footerSize, handleFooterLayout] = useMeasuredSize();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -55,10 +56,12 @@ export function FormScreen({
   }
 
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen header={<ScreenHeader title={title} />} hasInput>
       <KeyboardAwareScrollView
         {...dividerProps}
         bottomOffset={footerSize.height + SPACING.xxxl}
+        // Screen already shrinks this view, which only has to reveal the focused input.
+        extraKeyboardSpace={-keyboardHeight}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}
       >

@@ -6,6 +6,7 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Sheet } from '../../components/overlay/Sheet';
 import { TextField } from '../../components/TextField';
+import type { EntryKind } from '../../domain/entry';
 import { NOTE_RULE } from '../../domain/note';
 import { normalizeOptionalText, validateText } from '../../domain/text';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -14,6 +15,8 @@ import { RecentNotes } from './RecentNotes';
 
 interface NoteEditorProps extends PropsWithChildren {
   personId: string;
+  /** The kind of the recent notes to offer. Undefined offers both. */
+  kind: EntryKind | undefined;
   title: string;
   subtitle: string;
   storedNote: string | null;
@@ -29,6 +32,7 @@ interface NoteEditorProps extends PropsWithChildren {
 /** A sheet for typing a note, or applying a recent one with one tap. `children` go at its top. */
 export function NoteEditor({
   personId,
+  kind,
   title,
   subtitle,
   storedNote,
@@ -40,22 +44,33 @@ export function NoteEditor({
 }: NoteEditorProps): ReactNode {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { submit, hasFailed } = useSubmit();
+  const [discardRequest, setDiscardRequest] = useState<{ onDiscard: () => void } | null>(null);
+  const { submitAction, hasFailed } = useSubmit();
   const storedText = storedNote ?? '';
   const text = draft ?? storedText;
 
   function saveNote(noteText: string): void {
     if (validateText(noteText, NOTE_RULE)) return;
-    void submit(async () => {
+    void submitAction(async () => {
       await onSave(normalizeOptionalText(noteText, NOTE_RULE));
       onClose();
     });
   }
 
+  /** Runs `onDiscard`, after asking if that would drop typed text. */
+  function confirmDiscard(onDiscard: () => void): void {
+    if (text === storedText) onDiscard();
+    else setDiscardRequest({ onDiscard });
+  }
+
+  function discardDraft(): void {
+    setDiscardRequest(null);
+    discardRequest?.onDiscard();
+  }
+
   function requestClose(): void {
-    if (text === storedText) onClose();
-    else setIsConfirmingDiscard(!isConfirmingDiscard);
+    if (discardRequest) setDiscardRequest(null);
+    else confirmDiscard(onClose);
   }
 
   const footer = (
@@ -77,15 +92,19 @@ export function NoteEditor({
         returnKeyType="done"
         onSubmitEditing={() => saveNote(text)}
       />
-      <RecentNotes personId={personId} onSelect={saveNote} />
+      <RecentNotes
+        personId={personId}
+        kind={kind}
+        onSelect={(note) => confirmDiscard(() => saveNote(note))}
+      />
       {secondaryAction}
     </Sheet>
   );
 
   return (
     <Overlay label={title} onClose={requestClose}>
-      {isConfirmingDiscard ? (
-        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      {discardRequest ? (
+        <DiscardDialog onDiscard={discardDraft} onCancel={() => setDiscardRequest(null)} />
       ) : (
         dialog || sheet
       )}

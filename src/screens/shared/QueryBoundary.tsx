@@ -33,7 +33,7 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
             title={t('common.retry')}
             icon={ArrowClockwiseIcon}
             variant="secondary"
-            onPress={query.retry}
+            onPress={query.retryQuery}
           />
         </MessageView>
       ) : (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Field } from '../../components/Field';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
+import type { EntryKind } from '../../domain/entry';
 import { loadRecentNotes } from '../../store/thunks/entries';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles } from '../../theme/layout';
@@ -13,14 +14,18 @@ import { useQuery } from './useQuery';
 
 interface RecentNotesProps {
   personId: string;
+  /** Undefined for notes of both kinds. */
+  kind: EntryKind | undefined;
   onSelect: (note: string) => void;
 }
 
 /** The chips are a shortcut for typing, so nothing renders while they load or if that fails. */
-export function RecentNotes({ personId, onSelect }: RecentNotesProps): ReactNode {
+export function RecentNotes({ personId, kind, onSelect }: RecentNotesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: notes = [] } = useQuery(useMemo(() => loadRecentNotes(personId), [personId]));
+  const { data: notes = [] } = useQuery(
+    useMemo(() => loadRecentNotes(personId, kind), [personId, kind]),
+  );
   if (notes.length === 0) return null;
 
   return (

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectWriteFailures, writeFailuresDismissed } from '../../store/slices/writeFailures';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles } from '../../theme/layout';
-import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 
 export function useWriteFailureMessage(): string | null {
   const { t } = useTranslation();
@@ -22,11 +22,12 @@ export function useWriteFailureMessage(): string | null {
   const sentences = failures.map(({ operation, names, attemptCount }) =>
     t(`errors.write.${operation}`, { names: formatNames(t, names), count: attemptCount }),
   );
-  return [...sentences, t('errors.write.advice')].join(' ');
+  const canRetry = failures.some((failure) => failure.operation !== 'vacuum');
+  return [...sentences, ...(canRetry ? [t('errors.write.advice')] : [])].join(' ');
 }
 
 /** Says what was not saved. It stays until dismissed, so that later taps cannot hide it. */
-export function WriteFailureBanner(): ReactNode {
+export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -34,9 +35,9 @@ export function WriteFailureBanner(): ReactNode {
   if (message === null) return null;
 
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, isFloating && styles.floating]}>
       <Icon glyph={WarningCircleIcon} color="error" />
-      <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.message}>
+      <ScrollView focusable style={styles.scroll} contentContainerStyle={styles.message}>
         <Text variant="caption">{message}</Text>
       </ScrollView>
       <IconButton
@@ -56,6 +57,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: BORDER_WIDTH.thick,
     borderColor: colors.error,
     backgroundColor: colors.surface,
+  },
+  floating: {
+    paddingLeft: SPACING.sm,
+    paddingRight: 0,
+    borderWidth: BORDER_WIDTH.thick,
+    borderRadius: RADIUS.control,
   },
   // The height limit keeps a long message from moving the Board's buttons off a small screen.
   scroll: { flex: 1, maxHeight: 120 },

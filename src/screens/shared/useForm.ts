@@ -36,7 +36,7 @@ export function useForm<Input, Fields>({
   const [input, setInput] = useState(initialInput);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const firstInputRef = useRef<TextInputInstance>(null);
-  const { submit, hasFailed } = useSubmit();
+  const { submitAction, hasFailed } = useSubmit();
   const { errors, fields } = validateInput(input);
 
   function getErrorMessage(): string | undefined {
@@ -60,7 +60,7 @@ export function useForm<Input, Fields>({
     },
     submitForm(saveFields) {
       setHasTriedToSave(true);
-      if (fields) void submit(() => saveFields(fields));
+      if (fields) void submitAction(() => saveFields(fields));
       else if (errors[firstField]) firstInputRef.current?.focus();
     },
   };

@@ -12,7 +12,7 @@ interface QueryResult<Data> {
 }
 
 export interface Query<Data> extends QueryResult<Data> {
-  retry: () => void;
+  retryQuery: () => void;
 }
 
 /**
@@ -38,10 +38,10 @@ export function useQuery<Data>(thunk: AsyncThunk<Data>): Query<Data> {
     };
   }, [dispatch, isFocused, retryCount, revision, thunk]);
 
-  function retry(): void {
+  function retryQuery(): void {
     setResult({ hasFailed: false });
     setRetryCount(retryCount + 1);
   }
 
-  return { ...result, retry };
+  return { ...result, retryQuery };
 }

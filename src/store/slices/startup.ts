@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { dataLoaded } from '../events';
 
-export type StartupFailureReason = 'unreadable' | 'unsupportedSchema';
+export type StartupFailureReason = 'unreadable' | 'unavailable' | 'unsupportedSchema';
 
 type StartupState =
   | { status: 'loading' }

@@ -5,7 +5,7 @@ import { activitiesLoaded } from '../events';
 import { clockRead, selectToday } from '../slices/device';
 import type { AsyncThunk, Thunk } from '../store';
 
-interface ClockReading extends LocalDateTime {
+export interface ClockReading extends LocalDateTime {
   timestamp: Timestamp;
 }
 

@@ -188,3 +188,12 @@ describe('insertBackdatedEntry', () => {
     },
   );
 });
+
+test('a star backdated to the current minute counts toward a goal started in that minute', async () => {
+  const goals = [buildGoal({ startedAt: Date.parse('2026-03-10T16:30:10Z') })];
+  const { store } = await startStore({ people, goals, time: '2026-03-10T16:30:40Z' });
+
+  await store.dispatch(insertBackdatedEntry(buildEntry({ localTime: '16:30' })));
+
+  expect(selectCurrentGoal(store.getState(), 'mia')).toMatchObject({ progress: 1 });
+});

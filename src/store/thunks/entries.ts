@@ -6,9 +6,9 @@ import {
   insertEntry,
   updateEntryNote,
 } from '../../db/entries';
-import { evaluateGoal } from '../../db/timeline';
+import { evaluateGoals } from '../../db/timeline';
 import type { BackdatedEntry } from '../../domain/backdatedEntry';
-import type { Entry } from '../../domain/entry';
+import type { Entry, EntryKind } from '../../domain/entry';
 import { toTimestamp } from '../../domain/localDateTime';
 import type { LocalDay } from '../../domain/localDay';
 import { deduplicateNotes } from '../../domain/note';
@@ -27,11 +27,11 @@ export function loadDayEntries(personId: string, localDay: LocalDay): AsyncThunk
     queue.read((database) => getDayEntries(database, personId, localDay));
 }
 
-/** Returns the person's distinct notes, most recently used first. */
-export function loadRecentNotes(personId: string): AsyncThunk<string[]> {
+/** Returns the person's distinct notes, most recently used first. `kind` defaults to both. */
+export function loadRecentNotes(personId: string, kind?: EntryKind): AsyncThunk<string[]> {
   return async (_dispatch, _getState, { queue }) => {
     const notes = await queue.read((database) =>
-      getLatestNotes(database, personId, RECENT_NOTE_SCAN_LIMIT),
+      getLatestNotes(database, personId, RECENT_NOTE_SCAN_LIMIT, kind),
     );
     return deduplicateNotes(notes).slice(0, MAX_RECENT_NOTE_COUNT);
   };
@@ -61,20 +61,22 @@ export function removeEntries(entries: Entry[]): AsyncThunk {
 /** Inserts an entry at a past time in the clock's zone, without entry feedback or undo. */
 export function insertBackdatedEntry(entry: BackdatedEntry): AsyncThunk {
   return async (dispatch, _getState, { services }) => {
-    const now = dispatch(syncClock()).timestamp;
-    const occurredAt = toTimestamp(entry, services.clock.getTimeZone());
+    const { timestamp: now, localDay, localTime } = dispatch(syncClock());
+    // The current minute means now, so that it is after a goal that started seconds ago.
+    const isCurrentMinute = entry.localDay === localDay && entry.localTime === localTime;
+    const occurredAt = isCurrentMinute ? now : toTimestamp(entry, services.clock.getTimeZone());
     if (occurredAt > now) {
       throw new RangeError(
         `localDay ${entry.localDay} with localTime ${entry.localTime} is in the future`,
       );
     }
 
-    const evaluation = await dispatch(
+    const { achievedGoals } = await dispatch(
       writeActivity([entry.personId], async (database) => {
         await insertEntry(database, { ...entry, id: services.createId(), occurredAt });
-        return evaluateGoal(database, entry.personId, now);
+        return evaluateGoals(database, [entry.personId], now);
       }),
     );
-    dispatch(celebrateAchievedGoals([evaluation]));
+    dispatch(celebrateAchievedGoals(achievedGoals));
   };
 }

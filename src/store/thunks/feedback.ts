@@ -1,6 +1,5 @@
-import type { GoalEvaluation } from '../../db/timeline';
 import type { EntryKind } from '../../domain/entry';
-import { CELEBRATION_DURATION_MS } from '../../domain/goal';
+import { CELEBRATION_DURATION_MS, type Goal } from '../../domain/goal';
 import type { Timestamp } from '../../domain/localDateTime';
 import type { Person } from '../../domain/person';
 import { type Cue, getVolumeKey } from '../../domain/settings';
@@ -36,12 +35,9 @@ export function playEntryFeedback(personIds: string[], kind: EntryKind): Thunk {
   };
 }
 
-/** Starts one celebration for the goals that `evaluations` achieved, if there are any. */
-export function celebrateAchievedGoals(evaluations: GoalEvaluation[]): Thunk {
+/** Starts one celebration for `goals`, if there are any. */
+export function celebrateAchievedGoals(goals: Goal[]): Thunk {
   return (dispatch, getState, { services }) => {
-    const goals = evaluations.flatMap(({ currentGoal, isNewlyAchieved }) =>
-      currentGoal && isNewlyAchieved ? [currentGoal] : [],
-    );
     if (goals.length === 0) return;
 
     dispatch(celebrationStarted({ goals, startedAt: services.clock.getTimestamp() }));

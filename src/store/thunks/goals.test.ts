@@ -162,3 +162,15 @@ test('removeGoals deletes a past goal and keeps its entries', async () => {
   expect(await getRows('Goal')).toEqual([]);
   expect(await getRows('Entry')).toHaveLength(10);
 });
+
+test('deleting the latest goal does not make an earlier achieved goal current', async () => {
+  const goals = [
+    buildGoal({ status: 'achieved', startedAt: 1, endedAt: 2 }),
+    buildGoal({ status: 'abandoned', startedAt: 3, endedAt: 4 }),
+  ];
+  const { store } = await startStore({ people: [buildPerson()], goals });
+
+  await store.dispatch(removeGoals('mia', [goals[1].id]));
+
+  expect(selectCurrentGoal(store.getState(), 'mia')).toBeNull();
+});

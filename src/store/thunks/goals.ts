@@ -1,5 +1,11 @@
-import { deleteGoals, getCurrentGoal, getGoals, updateGoalFields } from '../../db/goals';
-import { abandonActiveGoal, appendGoal, evaluateGoal } from '../../db/timeline';
+import {
+  deleteGoals,
+  getCurrentGoal,
+  getCurrentGoals,
+  getGoals,
+  updateGoalFields,
+} from '../../db/goals';
+import { abandonActiveGoal, appendGoal, evaluateGoals } from '../../db/timeline';
 import type { Goal, GoalFields } from '../../domain/goal';
 import type { AsyncThunk } from '../store';
 import { celebrateAchievedGoals } from './feedback';
@@ -27,15 +33,21 @@ export function startGoal(personIds: string[], fields: GoalFields): AsyncThunk {
   };
 }
 
-/** Starts a copy of an achieved goal at 0. Does nothing if another goal has started since. */
-export function restartGoal({ id, personId }: GoalReference): AsyncThunk<boolean> {
-  return withFailureReport('restartGoal', [personId], (dispatch, _getState, { services }) => {
+/**
+ * Starts a copy of each achieved goal at 0, in one transaction. Skips a goal that is no longer the
+ * person's current one, so that a second tap does nothing.
+ */
+export function restartGoal(...goals: GoalReference[]): AsyncThunk {
+  const personIds = goals.map((goal) => goal.personId);
+  return withFailureReport('restartGoal', personIds, (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
     return dispatch(
-      writeActivity([personId], async (database) => {
-        const goal = await getCurrentGoal(database, personId);
-        if (goal?.id !== id || goal.status !== 'achieved') return;
-        await appendGoal(database, { id: services.createId(), personId, fields: goal }, now);
+      writeActivity(personIds, async (database) => {
+        for (const goal of await getCurrentGoals(database, personIds)) {
+          if (goal.status !== 'achieved' || !goals.some(({ id }) => id === goal.id)) continue;
+          const copy = { id: services.createId(), personId: goal.personId, fields: goal };
+          await appendGoal(database, copy, now);
+        }
       }),
     );
   });
@@ -45,17 +57,17 @@ export function restartGoal({ id, personId }: GoalReference): AsyncThunk<boolean
 export function editGoal({ id, personId }: GoalReference, fields: GoalFields): AsyncThunk {
   return async (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
-    const evaluation = await dispatch(
+    const { achievedGoals } = await dispatch(
       writeActivity([personId], async (database) => {
         const goal = await getCurrentGoal(database, personId);
         if (goal?.id !== id || goal.status !== 'active') {
           throw new Error(`Goal ${id} is not active`);
         }
         await updateGoalFields(database, id, fields);
-        return evaluateGoal(database, personId, now);
+        return evaluateGoals(database, [personId], now);
       }),
     );
-    dispatch(celebrateAchievedGoals([evaluation]));
+    dispatch(celebrateAchievedGoals(achievedGoals));
     await dispatch(eraseDeletedText());
   };
 }
@@ -73,7 +85,9 @@ export function endActiveGoal(personId: string): AsyncThunk {
 /** Deletes goals of one person. Their entries stay. */
 export function removeGoals(personId: string, goalIds: string[]): AsyncThunk {
   return async (dispatch) => {
-    await dispatch(writeActivity([personId], (database) => deleteGoals(database, goalIds)));
+    await dispatch(
+      writeActivity([personId], (database) => deleteGoals(database, personId, goalIds)),
+    );
     await dispatch(eraseDeletedText());
   };
 }

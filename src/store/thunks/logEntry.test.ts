@@ -5,19 +5,18 @@ import { launchStore } from '../../../test/support/launchStore';
 import { recordCelebrations } from '../../../test/support/recordCelebrations';
 import { failSql } from '../../../test/support/sqlInterceptors';
 import { startStore } from '../../../test/support/startStore';
-import { logSetback, logStar } from '../../../test/support/storeActions';
+import { logSetback, logStar, logWithNote } from '../../../test/support/storeActions';
 import { selectCurrentGoal, selectTodayCounts } from '../selectors';
 import { selectCelebration } from '../slices/celebration';
 import { selectUndoableLog } from '../slices/lastLog';
 import { selectWriteFailures } from '../slices/writeFailures';
-import { logEntry } from './logEntry';
 
 const people = ['Mia', 'Leo', 'Ava'].map((name) => buildPerson({ name }));
 
 test('stores the kind, the note and the clock reading', async () => {
   const { store, getRows } = await startStore({ people, timeZone: 'Asia/Singapore' });
 
-  await store.dispatch(logEntry({ personIds: ['mia'], kind: 'setback', note: 'Tired' }));
+  await store.dispatch(logWithNote({ personIds: ['mia'], kind: 'setback', note: 'Tired' }));
 
   expect(await getRows('Entry')).toMatchObject([
     {

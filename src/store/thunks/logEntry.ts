@@ -1,56 +1,58 @@
 import type { Database } from '../../db/database';
-import { getDailyTotals } from '../../db/entryAggregates';
-import { appendEntry, evaluateGoal, type GoalEvaluation } from '../../db/timeline';
-import type { Activity } from '../../domain/activity';
+import { getDailyTotalsOfPeople } from '../../db/entryAggregates';
+import { appendEntry, evaluateGoals } from '../../db/timeline';
+import { type Activity, createActivities } from '../../domain/activity';
 import type { Entry, EntryKind } from '../../domain/entry';
+import type { Goal } from '../../domain/goal';
 import { entriesLogged } from '../events';
 import { entriesDiscarded, logStarted } from '../slices/lastLog';
+import { pendingNotesRestored, selectPendingNote } from '../slices/pendingNotes';
 import type { AsyncThunk } from '../store';
-import { syncClock } from './clock';
+import { type ClockReading, syncClock } from './clock';
 import { celebrateAchievedGoals, dismissFinishedCelebration, playEntryFeedback } from './feedback';
 import { withFailureReport } from './writes';
 
 interface LogRequest {
   personIds: string[];
   kind: EntryKind;
-  note?: string | null;
 }
 
 interface LogResult {
   activities: Activity[];
-  evaluations: GoalEvaluation[];
+  achievedGoals: Goal[];
 }
 
-async function storeEntries(database: Database, entries: Entry[]): Promise<LogResult> {
-  const result: LogResult = { activities: [], evaluations: [] };
-  for (const entry of entries) {
-    const { personId, localDay, occurredAt } = entry;
-    await appendEntry(database, entry);
-    const evaluation = await evaluateGoal(database, personId, occurredAt);
-    const dailyTotals = await getDailyTotals(database, personId, {
-      firstDay: localDay,
-      lastDay: localDay,
-    });
-    result.activities.push({ personId, dailyTotals, currentGoal: evaluation.currentGoal });
-    result.evaluations.push(evaluation);
-  }
-  return result;
+async function storeEntries(
+  database: Database,
+  entries: Entry[],
+  { timestamp, localDay }: ClockReading,
+): Promise<LogResult> {
+  for (const entry of entries) await appendEntry(database, entry);
+
+  const personIds = entries.map((entry) => entry.personId);
+  const { currentGoals, achievedGoals } = await evaluateGoals(database, personIds, timestamp);
+  const totalsByPersonId = await getDailyTotalsOfPeople(database, personIds, {
+    firstDay: localDay,
+    lastDay: localDay,
+  });
+  return { activities: createActivities(personIds, totalsByPersonId, currentGoals), achievedGoals };
 }
 
 /**
- * Logs one entry for each of `personIds` in one transaction. The cue, the haptic and the undo
- * window start synchronously; the counts change only after the commit.
+ * Logs one entry for each of `personIds`, with their pending note, in one transaction. The cue, the
+ * haptic and the undo window start synchronously; the counts change only after the commit.
  */
-export function logEntry({ personIds, kind, note = null }: LogRequest): AsyncThunk<boolean> {
-  return withFailureReport(kind, personIds, async (dispatch, _getState, { services, queue }) => {
+export function logEntry({ personIds, kind }: LogRequest): AsyncThunk {
+  return withFailureReport(kind, personIds, async (dispatch, getState, { services, queue }) => {
     dispatch(playEntryFeedback(personIds, kind));
 
-    const { timestamp, localDay, localTime } = dispatch(syncClock());
+    const reading = dispatch(syncClock());
+    const { timestamp, localDay, localTime } = reading;
     const entries = personIds.map((personId): Entry => ({
       id: services.createId(),
       personId,
       kind,
-      note,
+      note: selectPendingNote(getState(), personId),
       occurredAt: timestamp,
       localDay,
       localTime,
@@ -59,11 +61,12 @@ export function logEntry({ personIds, kind, note = null }: LogRequest): AsyncThu
     dispatch(dismissFinishedCelebration(timestamp));
 
     try {
-      const result = await queue.write((database) => storeEntries(database, entries));
+      const result = await queue.write((database) => storeEntries(database, entries, reading));
       dispatch(entriesLogged(result.activities));
-      dispatch(celebrateAchievedGoals(result.evaluations));
+      dispatch(celebrateAchievedGoals(result.achievedGoals));
     } catch (error) {
       dispatch(entriesDiscarded(entries));
+      dispatch(pendingNotesRestored(entries));
       throw error;
     }
   });

@@ -48,12 +48,12 @@ export function editPerson(personId: string, fields: PersonFields): AsyncThunk {
   };
 }
 
-export function archivePerson(personId: string): AsyncThunk<boolean> {
+export function archivePerson(personId: string): AsyncThunk {
   const write = writePerson(personId, (database) => updatePersonArchived(database, personId, true));
   return withFailureReport('archivePerson', [personId], write);
 }
 
-export function restorePerson(personId: string): AsyncThunk<boolean> {
+export function restorePerson(personId: string): AsyncThunk {
   const write = writePerson(personId, (database) =>
     updatePersonArchived(database, personId, false),
   );
@@ -61,7 +61,7 @@ export function restorePerson(personId: string): AsyncThunk<boolean> {
 }
 
 /** Swaps the person with the active person before (`offset` -1) or after (`offset` 1) them. */
-export function movePerson(personId: string, offset: -1 | 1): AsyncThunk<boolean> {
+export function movePerson(personId: string, offset: -1 | 1): AsyncThunk {
   return withFailureReport('movePerson', [personId], async (dispatch, _getState, { queue }) => {
     const people = await queue.write(async (database) => {
       const activePeople = (await getPeople(database)).filter((person) => !person.archived);

@@ -4,7 +4,7 @@ import { settingsSaved } from '../events';
 import type { AsyncThunk } from '../store';
 import { withFailureReport } from './writes';
 
-export function changeSettings(changes: Partial<Settings>): AsyncThunk<boolean> {
+export function changeSettings(changes: Partial<Settings>): AsyncThunk {
   return withFailureReport('changeSettings', [], async (dispatch, _getState, { queue }) => {
     dispatch(settingsSaved(await queue.write((database) => updateSettings(database, changes))));
   });

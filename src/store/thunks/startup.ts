@@ -1,11 +1,12 @@
 import { getActivities } from '../../db/activity';
 import type { Database } from '../../db/database';
+import { isCorruptionError, isTransientError } from '../../db/errors';
 import { getPeople } from '../../db/people';
 import { recreateSchema, UnsupportedSchemaError } from '../../db/schema';
 import { getSettings } from '../../db/settings';
 import type { LocalDay } from '../../domain/localDay';
 import { dataLoaded, type InitialData } from '../events';
-import { startupFailed } from '../slices/startup';
+import { startupFailed, type StartupFailureReason } from '../slices/startup';
 import type { AsyncThunk } from '../store';
 import { syncClock } from './clock';
 import { eraseDeletedText } from './writes';
@@ -16,6 +17,11 @@ async function getInitialData(database: Database, today: LocalDay): Promise<Init
   return { settings, people, activities: await getActivities(database, people, today) };
 }
 
+function getFailureReason(error: unknown): StartupFailureReason {
+  if (error instanceof UnsupportedSchemaError) return 'unsupportedSchema';
+  return isTransientError(error) ? 'unavailable' : 'unreadable';
+}
+
 /** Opens the database and fills the store. Dispatch it again to retry after a failure. */
 export function startApp(): AsyncThunk {
   return async (dispatch, _getState, { queue, cuePlayer }) => {
@@ -24,9 +30,7 @@ export function startApp(): AsyncThunk {
     try {
       dispatch(dataLoaded(await queue.open((database) => getInitialData(database, localDay))));
     } catch (error) {
-      dispatch(
-        startupFailed(error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : 'unreadable'),
-      );
+      dispatch(startupFailed(getFailureReason(error)));
     }
   };
 }
@@ -35,18 +39,25 @@ export function startApp(): AsyncThunk {
 export function wipeAllData(): AsyncThunk {
   return async (dispatch, _getState, { queue }) => {
     const { localDay } = dispatch(syncClock());
-    const initialData = await queue.write(async (database) => {
-      await recreateSchema(database);
-      return getInitialData(database, localDay);
-    });
-    dispatch(dataLoaded(initialData));
+    try {
+      const initialData = await queue.write(async (database) => {
+        await recreateSchema(database);
+        return getInitialData(database, localDay);
+      });
+      dispatch(dataLoaded(initialData));
+    } catch (error) {
+      if (!isCorruptionError(error)) throw error;
+      // SQLite cannot drop a damaged table.
+      await dispatch(replaceUnreadableDatabase());
+    }
     await dispatch(eraseDeletedText());
   };
 }
 
-/** Deletes a database file that `startApp` could not read, and starts with an empty one. */
+/** Deletes a database file that cannot be read, and starts with an empty one. */
 export function replaceUnreadableDatabase(): AsyncThunk {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services, queue }) => {
+    await queue.close();
     await services.deleteDatabase();
     await dispatch(startApp());
   };

@@ -27,25 +27,23 @@ export function writeActivity<Result>(
   };
 }
 
-/** Runs `write` and resolves to whether it succeeded. A failure is recorded for the error banner. */
+/** Runs `write`. If it rejects, records the failure for the error banner instead of rejecting. */
 export function withFailureReport(
   operation: WriteOperation,
   personIds: string[],
   write: AsyncThunk<unknown>,
-): AsyncThunk<boolean> {
+): AsyncThunk {
   return async (dispatch, getState) => {
     const names = selectPeopleByIds(getState(), personIds).map((person) => person.name);
     try {
       await dispatch(write);
-      return true;
     } catch {
       dispatch(writeFailed({ operation, names }));
-      return false;
     }
   };
 }
 
 /** Removes stale copies of deleted text from the file. Later reads and writes wait for it. */
-export function eraseDeletedText(): AsyncThunk<boolean> {
+export function eraseDeletedText(): AsyncThunk {
   return withFailureReport('vacuum', [], (_dispatch, _getState, { queue }) => queue.vacuum());
 }

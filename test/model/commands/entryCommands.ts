@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { insertBackdatedEntry, removeEntries } from '../../../src/store/thunks/entries';
-import { logEntry } from '../../../src/store/thunks/logEntry';
 import { undoLastLog } from '../../../src/store/thunks/undo';
+import { logWithNote } from '../../support/storeActions';
 import { DAY_MS, formatLocalDateTime, MINUTE_MS } from '../calendar';
 import {
   defineCommand,
@@ -26,7 +26,7 @@ export const ENTRY_COMMANDS = [
       const note = app.createUniqueNote();
 
       model.logEntry(people, kind, note);
-      await app.dispatch(logEntry({ personIds: people.map(({ id }) => id), kind, note }));
+      await app.dispatch(logWithNote({ personIds: people.map(({ id }) => id), kind, note }));
     },
   }),
   defineCommand({

@@ -8,7 +8,7 @@ import {
   restartGoal,
   startGoal,
 } from '../../../src/store/thunks/goals';
-import { findActiveGoal } from '../Model';
+import { findActiveGoal, findCurrentGoal } from '../Model';
 import {
   defineCommand,
   indexArbitrary,
@@ -43,7 +43,7 @@ export const GOAL_COMMANDS = [
     parameters: { personIndex: indexArbitrary, isDoubleTap: fc.boolean() },
     async run({ model, app }, { personIndex, isDoubleTap }) {
       const person = pickItem(model.activePeople, personIndex);
-      if (person?.goals[0]?.status !== 'achieved') return;
+      if (!person || findCurrentGoal(person)?.status !== 'achieved') return;
 
       model.startGoal(person, person.goals[0]);
       const [latestGoal] = await app.dispatch(loadGoals(person.id));

@@ -1,6 +1,6 @@
 /** What the screens should show, derived from the model. */
 import { getNextDay, getWeekday } from './calendar';
-import { calculateProgress, type Model, type ModelPerson } from './Model';
+import { calculateProgress, findCurrentGoal, type Model, type ModelPerson } from './Model';
 
 function countEntries(person: ModelPerson, localDay: string) {
   const entries = person.entries.filter((entry) => entry.localDay === localDay);
@@ -27,7 +27,7 @@ function calculateStreaks(person: ModelPerson, today: string) {
   return { currentStreak, bestStreak };
 }
 
-function getPersonFigures(person: ModelPerson, today: string) {
+function getPersonSnapshot(person: ModelPerson, today: string) {
   const goals = person.goals.map((goal) => ({
     ...goal,
     progress: calculateProgress(person, goal),
@@ -39,15 +39,15 @@ function getPersonFigures(person: ModelPerson, today: string) {
       .map((localDay) => ({ localDay, ...countEntries(person, localDay) })),
     ...calculateStreaks(person, today),
     goals,
-    currentGoal: goals.length > 0 && goals[0].status !== 'abandoned' ? goals[0] : null,
+    currentGoal: findCurrentGoal(person) ? goals[0] : null,
     entries: person.entries,
   };
 }
 
-export function getExpectedFigures(model: Model) {
+export function getExpectedSnapshot(model: Model) {
   return {
     people: model.people.map(({ id, archived, options }) => ({ id, archived, ...options })),
-    activePeople: model.activePeople.map((person) => getPersonFigures(person, model.today)),
+    activePeople: model.activePeople.map((person) => getPersonSnapshot(person, model.today)),
     recordCounts: {
       personCount: model.people.length,
       entryCount: model.people.flatMap((person) => person.entries).length,

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+import { STATES } from './states/allStates';
+import { openState } from './states/appState';
+import { getBox, getButton, getVisibleText } from './support/locators';
+import { sharedPageTest as test } from './support/test';
+import { tapOnce, tapRepeatedly } from './support/touch';
+import { waitUntilStable } from './support/waitUntilStable';
+
+test('a double tap on Save note does not reach Log setback under it', async ({ page }) => {
+  await openState(page, STATES['board-typical']);
+  await tapOnce(getButton(page, 'Note'));
+
+  await tapRepeatedly(getButton(page, 'Save note'), 2);
+
+  await expect(getButton(page, 'Log setback for Mia, today 1')).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeHidden();
+});
+
+test('the celebration on the list leaves the lowest star button free', async ({ page }) => {
+  await openState(page, STATES['people-crowded']);
+
+  await tapRepeatedly(getButton(page, 'Add star for Dara, today 0'), 7);
+
+  await expect(getButton(page, 'Add star for Dara, today 7')).toBeVisible();
+  await expect(getVisibleText(page, 'You did it, Dara.')).toBeVisible();
+});
+
+test('a failed write does not move the star buttons on the list', async ({ page }) => {
+  await openState(page, STATES['people-write-failure']);
+  const button = getButton(page, /^Add star for Leo/);
+  const boxWithBanner = await getBox(button);
+
+  await tapOnce(getButton(page, 'Dismiss'));
+  await waitUntilStable(page);
+
+  expect(await getBox(button)).toEqual(boxWithBanner);
+});
