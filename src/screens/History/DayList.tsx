@@ -104,7 +104,7 @@ export function DayList({ personId, period, dailyTotals, children }: DayListProp
     <>
       <FlatList
         data={items}
-        initialNumToRender={20}
+        initialNumToRender={12}
         windowSize={7}
         contentContainerStyle={bodyStyle}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}

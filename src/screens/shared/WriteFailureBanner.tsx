@@ -11,7 +11,7 @@ import { formatNames } from '../../i18n/phrases';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectWriteFailures, writeFailuresDismissed } from '../../store/slices/writeFailures';
 import { createStyles } from '../../theme/createStyles';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 
 export function useWriteFailureMessage(): string | null {
@@ -31,13 +31,18 @@ export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolea
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
   const message = useWriteFailureMessage();
   if (message === null) return null;
 
   return (
     <View style={[styles.banner, isFloating && styles.floating]}>
-      <Icon glyph={WarningCircleIcon} color="error" />
-      <ScrollView focusable style={styles.scroll} contentContainerStyle={styles.message}>
+      {!isLargeText && <Icon glyph={WarningCircleIcon} color="error" />}
+      <ScrollView
+        focusable
+        style={isFloating ? styles.floatingScroll : styles.scroll}
+        contentContainerStyle={styles.message}
+      >
         <Text variant="caption">{message}</Text>
       </ScrollView>
       <IconButton
@@ -58,7 +63,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.error,
     backgroundColor: colors.surface,
   },
+  floatingScroll: { flex: 1, alignSelf: 'stretch' },
   floating: {
+    flexShrink: 1,
     paddingLeft: SPACING.sm,
     paddingRight: 0,
     borderWidth: BORDER_WIDTH.thick,
