@@ -14,9 +14,7 @@ export interface InitialData {
 /** Replaces all stored data, at start-up and after a wipe. */
 export const dataLoaded = createAction<InitialData>('data/loaded');
 
-export const peopleSaved = createAction<{ people: Person[]; activities: Activity[] }>(
-  'data/peopleSaved',
-);
+export const peopleSaved = createAction<Person[]>('data/peopleSaved');
 
 export const personDeleted = createAction<string>('data/personDeleted');
 

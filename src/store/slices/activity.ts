@@ -1,7 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
 import type { Activity } from '../../domain/activity';
-import { activitiesLoaded, dataLoaded, entriesLogged, peopleSaved, personDeleted } from '../events';
+import { activitiesLoaded, dataLoaded, entriesLogged, personDeleted } from '../events';
 
 type ActivitiesByPersonId = Record<string, Activity>;
 
@@ -23,9 +23,6 @@ export const activitySlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(dataLoaded, (_state, { payload }) => indexByPersonId(payload.activities))
-      .addCase(peopleSaved, (state, { payload }) =>
-        Object.assign(state, indexByPersonId(payload.activities)),
-      )
       .addCase(activitiesLoaded, (state, { payload }) =>
         Object.assign(state, indexByPersonId(payload)),
       )

@@ -14,7 +14,7 @@ export const peopleSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(dataLoaded, (state, { payload }) => adapter.setAll(state, payload.people))
-      .addCase(peopleSaved, (state, { payload }) => adapter.setMany(state, payload.people))
+      .addCase(peopleSaved, (state, { payload }) => adapter.setMany(state, payload))
       .addCase(personDeleted, (state, { payload: personId }) => adapter.removeOne(state, personId));
   },
 });

@@ -1,4 +1,3 @@
-import { getActivities } from '../../db/activity';
 import type { DatabaseTask } from '../../db/database';
 import {
   deletePerson,
@@ -12,19 +11,19 @@ import {
 import type { PersonFields } from '../../domain/person';
 import { peopleSaved, personDeleted } from '../events';
 import { selectPerson } from '../selectors';
-import { selectToday } from '../slices/device';
 import type { AsyncThunk } from '../store';
-import { eraseDeletedText, withFailureReport } from './writes';
+import { eraseDeletedText, withFailureReport, writeActivity } from './writes';
 
 /** Runs `task`, then rereads the person and their activity, which depends on `streakWeekdays`. */
 function writePerson(personId: string, task: DatabaseTask<void>): AsyncThunk {
-  return async (dispatch, getState, { queue }) => {
-    const committed = await queue.write(async (database) => {
-      await task(database);
-      const people = await getPeopleByIds(database, [personId]);
-      return { people, activities: await getActivities(database, people, selectToday(getState())) };
-    });
-    dispatch(peopleSaved(committed));
+  return async (dispatch) => {
+    const people = await dispatch(
+      writeActivity([personId], async (database) => {
+        await task(database);
+        return getPeopleByIds(database, [personId]);
+      }),
+    );
+    dispatch(peopleSaved(people));
   };
 }
 
@@ -72,7 +71,7 @@ export function movePerson(personId: string, offset: -1 | 1): AsyncThunk {
       await swapSortOrders(database, person, adjacentPerson);
       return getPeopleByIds(database, [person.id, adjacentPerson.id]);
     });
-    dispatch(peopleSaved({ people, activities: [] }));
+    dispatch(peopleSaved(people));
   });
 }
 
