@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatList } from '../i18n/phrases';
-import { useUndoMessage } from '../screens/shared/UndoToast';
-import { usePeople } from '../screens/shared/usePerson';
-import { useWriteFailureMessage } from '../screens/shared/WriteFailureBanner';
+import { useUndoMessage } from '../screens/common/UndoToast';
+import { usePeople } from '../screens/common/usePerson';
+import { useWriteFailureMessage } from '../screens/common/WriteFailureBanner';
 import { useAppSelector } from '../store/hooks';
 import { selectCelebration } from '../store/slices/celebration';
 import { selectUndoableLog } from '../store/slices/lastLog';

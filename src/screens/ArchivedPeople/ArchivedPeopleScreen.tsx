@@ -15,8 +15,8 @@ import { selectArchivedPeople } from '../../store/slices/people';
 import { restorePerson } from '../../store/thunks/people';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { WriteFailureBanner } from '../common/WriteFailureBanner';
 
 function ArchivedPersonRow({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();

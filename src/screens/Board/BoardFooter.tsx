@@ -14,7 +14,7 @@ import { pendingNoteChanged, selectPendingNote } from '../../store/slices/pendin
 import { logEntry } from '../../store/thunks/logEntry';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { UndoToast } from '../shared/UndoToast';
+import { UndoToast } from '../common/UndoToast';
 import { NoteChip } from './NoteChip';
 import { NoteSheet } from './NoteSheet';
 import { useLastEntry } from './useLastEntry';

@@ -12,7 +12,7 @@ import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { BackButton } from '../shared/ScreenHeader';
+import { BackButton } from '../common/ScreenHeader';
 
 const LINKS = [
   { route: 'Goals', titleKey: 'board.goals', icon: TargetIcon },

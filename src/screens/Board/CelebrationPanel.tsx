@@ -13,7 +13,7 @@ import { measureText } from '../../domain/text';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
-import { RestartActions } from '../shared/RestartActions';
+import { RestartActions } from '../common/RestartActions';
 import { CelebrationPicture } from './CelebrationPicture';
 
 const MAX_SHORT_NAME_LENGTH = 12;

@@ -6,7 +6,7 @@ import type { Person } from '../../domain/person';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { useAppDispatch } from '../../store/hooks';
 import { saveEntryNote } from '../../store/thunks/entries';
-import { NoteEditor } from '../shared/NoteEditor';
+import { NoteEditor } from '../common/NoteEditor';
 import type { LastEntry } from './useLastEntry';
 
 type NoteTarget = 'last' | 'next';

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../store/hooks';
 import type { StartupFailureReason } from '../../store/slices/startup';
 import { replaceUnreadableDatabase, startApp } from '../../store/thunks/startup';
-import { WipeDialog } from '../shared/WipeDialog';
+import { WipeDialog } from '../common/WipeDialog';
 import { FailureScreen } from './FailureScreen';
 
 interface StartupFailureScreenProps {

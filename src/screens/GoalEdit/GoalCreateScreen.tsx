@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCurrentGoal } from '../../store/selectors';
 import { startGoal } from '../../store/thunks/goals';
-import { usePeople } from '../shared/usePerson';
+import { usePeople } from '../common/usePerson';
 import { type Confirmation, GoalForm } from './GoalForm';
 
 const DEFAULT_INPUT: GoalInput = {

@@ -14,8 +14,8 @@ import {
   TITLE_RULE,
   validateGoalInput,
 } from '../../domain/goal';
-import { FormScreen } from '../shared/FormScreen';
-import { useForm } from '../shared/useForm';
+import { FormScreen } from '../common/FormScreen';
+import { useForm } from '../common/useForm';
 import { TargetField } from './TargetField';
 
 const REWARD_PRESETS = ['🛝', '🧩', '🎮', '🫧', '📚', '🎬', '🍦', '🎵', '🚲', '🧸'];

@@ -9,12 +9,12 @@ import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadGoals } from '../../store/thunks/goals';
-import { CelebrationBanner } from '../shared/CelebrationBanner';
-import { QueryBoundary } from '../shared/QueryBoundary';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { usePerson } from '../shared/usePerson';
-import { useQuery } from '../shared/useQuery';
-import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { CelebrationBanner } from '../common/CelebrationBanner';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { usePerson } from '../common/usePerson';
+import { useQuery } from '../common/useQuery';
+import { WriteFailureBanner } from '../common/WriteFailureBanner';
 import { GoalList } from './GoalList';
 
 export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactNode {

@@ -20,7 +20,7 @@ import { selectToday } from '../../store/slices/device';
 import type { AsyncThunk } from '../../store/store';
 import { loadDayEntries } from '../../store/thunks/entries';
 import { SPACING } from '../../theme/tokens';
-import { useQuery } from '../shared/useQuery';
+import { useQuery } from '../common/useQuery';
 import { createDayListItems, type DayListItem } from './dayListItems';
 import { DayRow } from './DayRow';
 import { type EntryAction, EntryOverlay } from './EntryOverlay';

@@ -9,7 +9,7 @@ import type { Entry } from '../../domain/entry';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { useAppDispatch } from '../../store/hooks';
 import { removeEntries, saveEntryNote } from '../../store/thunks/entries';
-import { NoteEditor } from '../shared/NoteEditor';
+import { NoteEditor } from '../common/NoteEditor';
 
 export interface EntryAction {
   entry: Entry;

@@ -20,10 +20,10 @@ import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { insertBackdatedEntry } from '../../store/thunks/entries';
-import { FormScreen } from '../shared/FormScreen';
-import { RecentNotes } from '../shared/RecentNotes';
-import { useForm } from '../shared/useForm';
-import { usePerson } from '../shared/usePerson';
+import { FormScreen } from '../common/FormScreen';
+import { RecentNotes } from '../common/RecentNotes';
+import { useForm } from '../common/useForm';
+import { usePerson } from '../common/usePerson';
 import { TimeField } from './TimeField';
 
 export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactNode {

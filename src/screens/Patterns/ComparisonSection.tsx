@@ -11,7 +11,7 @@ import type { Period } from '../../domain/period';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
 import type { Comparison } from '../../domain/statistics/periodTotals';
 import { layoutStyles } from '../../theme/layout';
-import { describeMissingComparison } from '../shared/reportSentences';
+import { describeMissingComparison } from '../common/reportSentences';
 import { ValueBar } from './ValueBar';
 
 function ComparisonBars({

@@ -3,9 +3,9 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/tokens';
-import { CelebrationBanner } from '../shared/CelebrationBanner';
-import { UndoToast } from '../shared/UndoToast';
-import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { CelebrationBanner } from '../common/CelebrationBanner';
+import { UndoToast } from '../common/UndoToast';
+import { WriteFailureBanner } from '../common/WriteFailureBanner';
 import { STAR_BUTTON_SIZE } from './CardStarButton';
 
 interface BannerStackProps {

@@ -24,7 +24,7 @@ import { restartGoal } from '../../store/thunks/goals';
 import { archivePerson, movePerson, removePerson } from '../../store/thunks/people';
 import { loadPersonRecordCounts } from '../../store/thunks/recordCounts';
 import { useLayout } from '../../theme/layout';
-import { useQuery } from '../shared/useQuery';
+import { useQuery } from '../common/useQuery';
 
 interface PersonActionsProps {
   person: Person;

@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
-import { WriteFailureBanner } from '../shared/WriteFailureBanner';
+import { WriteFailureBanner } from '../common/WriteFailureBanner';
 import { SettingsButton } from './PeopleHeader';
 import { WelcomeIllustration } from './WelcomeIllustration';
 

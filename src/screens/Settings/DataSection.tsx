@@ -16,8 +16,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectArchivedPeople } from '../../store/slices/people';
 import { loadAllRecordCounts } from '../../store/thunks/recordCounts';
 import { wipeAllData } from '../../store/thunks/startup';
-import { useQuery } from '../shared/useQuery';
-import { WipeDialog } from '../shared/WipeDialog';
+import { useQuery } from '../common/useQuery';
+import { WipeDialog } from '../common/WipeDialog';
 
 /** A separate component, so that the records are counted only while the dialog is open. */
 function WipeConfirmation({ onClose }: { onClose: () => void }): ReactNode {

@@ -10,11 +10,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectDevice } from '../../store/slices/device';
 import { loadPeriodReport } from '../../store/thunks/history';
-import { QueryBoundary } from '../shared/QueryBoundary';
-import { ReportHeading } from '../shared/ReportHeading';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { usePerson } from '../shared/usePerson';
-import { useQuery } from '../shared/useQuery';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { ReportHeading } from '../common/ReportHeading';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { usePerson } from '../common/usePerson';
+import { useQuery } from '../common/useQuery';
 import { createSummaryParagraphs } from './summaryParagraphs';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
