@@ -15,6 +15,8 @@ const ALLOWED_LAYER_IMPORTS = {
   components: ['domain', 'hooks', 'i18n', 'theme'],
   hooks: ['domain', 'services'],
   screens: ['components', 'domain', 'hooks', 'i18n', 'navigation', 'store', 'theme'],
+  navigation: ['components', 'domain', 'screens', 'store', 'theme'],
+  root: ['components', 'domain', 'hooks', 'i18n', 'navigation', 'screens', 'store', 'theme'],
 };
 
 const layerZones = Object.entries(ALLOWED_LAYER_IMPORTS).map(([layer, allowedLayers]) => ({
@@ -123,7 +125,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/{db,domain,store}/**/*.ts'],
-    ignores: [...TEST_FILES, 'src/store/hooks.ts'],
+    ignores: [...TEST_FILES, 'src/store/hooks/**'],
     rules: {
       'no-restricted-imports': [
         'error',

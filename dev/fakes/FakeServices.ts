@@ -14,6 +14,7 @@ export class FakeServices implements Services {
   platform = 'ios';
   readonly audio = new FakeAudio();
   readonly focusedElements: HostInstance[] = [];
+  readonly loggedErrors: string[] = [];
   hapticCount = 0;
   colorScheme: ThemeChoice = 'system';
   isKeepAwakeEnabled = false;
@@ -27,6 +28,10 @@ export class FakeServices implements Services {
 
   createId(): string {
     return randomUUID();
+  }
+
+  logError(message: string): void {
+    this.loggedErrors.push(message);
   }
 
   async openDatabase(): Promise<Database> {

@@ -15,7 +15,6 @@ export function ScrollBody({
     // Focusable, so that a hardware keyboard can scroll a body that has no controls.
     <ScrollView
       {...dividerProps}
-      focusable
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[bodyStyle, { gap: SPACING.xl }]}
     >

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { measureText, type TextRule, validateText } from '../domain/text';
+import { countNormalizedGraphemes, type TextRule, validateText } from '../domain/text';
 import { Field } from './Field';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -22,7 +22,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { maxLength } = rule;
-  const length = measureText(inputProps.value, rule);
+  const length = countNormalizedGraphemes(inputProps.value, rule);
   const counter = Number.isFinite(length)
     ? t('form.counter', { length, maxLength })
     : t('form.counterOverflow', { maxLength });

@@ -1,6 +1,6 @@
 import {
   getFirstGrapheme,
-  measureText,
+  countNormalizedGraphemes,
   normalizeOptionalText,
   normalizeText,
   validateEmoji,
@@ -33,18 +33,18 @@ test.each(['', '  ', '\u200b\u200d'])(
   },
 );
 
-describe('measureText', () => {
+describe('countNormalizedGraphemes', () => {
   test.each(['e\u0301', '👨‍👩‍👧‍👦', '🇬🇧', '👍🏽'])('counts %s as one grapheme', (text) => {
-    expect(measureText(text, RULE)).toBe(1);
+    expect(countNormalizedGraphemes(text, RULE)).toBe(1);
   });
 
   test('stops counting above 32 code units for each allowed grapheme', () => {
-    expect(measureText('e'.padEnd(160, '\u0301'), RULE)).toBe(1);
-    expect(measureText('e'.padEnd(161, '\u0301'), RULE)).toBe(Infinity);
+    expect(countNormalizedGraphemes('e'.padEnd(160, '\u0301'), RULE)).toBe(1);
+    expect(countNormalizedGraphemes('e'.padEnd(161, '\u0301'), RULE)).toBe(Infinity);
   });
 
   test('does not segment a 1 MB paste', () => {
-    expect(measureText('a'.repeat(1_000_000), RULE)).toBe(Infinity);
+    expect(countNormalizedGraphemes('a'.repeat(1_000_000), RULE)).toBe(Infinity);
   });
 });
 

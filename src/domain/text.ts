@@ -35,14 +35,14 @@ export function normalizeOptionalText(text: string, rule: TextRule): string | nu
  * Returns the grapheme count of the normalised `text`. Returns Infinity, without segmenting, if
  * `text` has more code units than `rule.maxLength` graphemes may have.
  */
-export function measureText(text: string, rule: TextRule): number {
+export function countNormalizedGraphemes(text: string, rule: TextRule): number {
   const trimmedText = text.trim();
   if (trimmedText.length > rule.maxLength * MAX_CODE_UNITS_PER_GRAPHEME) return Infinity;
   return countGraphemes(normalizeText(trimmedText, rule));
 }
 
 export function validateText(text: string, rule: TextRule): FieldError | undefined {
-  const length = measureText(text, rule);
+  const length = countNormalizedGraphemes(text, rule);
   if (length > rule.maxLength) return 'tooLong';
   if (length === 0 && rule.isRequired) return 'required';
   return undefined;
@@ -52,7 +52,7 @@ export const EMOJI_RULE: TextRule = { maxLength: 1 };
 
 /** Accepts empty `text` or exactly one emoji. */
 export function validateEmoji(text: string): FieldError | undefined {
-  const length = measureText(text, EMOJI_RULE);
+  const length = countNormalizedGraphemes(text, EMOJI_RULE);
   if (length === 0) return undefined;
   const isOneEmoji = length === 1 && EMOJI_START.test(normalizeText(text, EMOJI_RULE));
   return isOneEmoji ? undefined : 'notOneEmoji';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch } from '../store/hooks/redux';
 import { systemReduceMotionChanged } from '../store/slices/device';
 import { syncClock } from '../store/thunks/clock';
 import { stopCues } from '../store/thunks/feedback';

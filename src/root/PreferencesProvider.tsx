@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 
 import { useServices } from '../hooks/useServices';
 import { createDateFormats, DateFormatsContext } from '../i18n/dateFormats';
-import { useAppSelector } from '../store/hooks';
+import { useAppSelector } from '../store/hooks/redux';
 import { selectIsMotionReduced } from '../store/selectors';
 import { selectDevice } from '../store/slices/device';
 import { selectSettings } from '../store/slices/settings';

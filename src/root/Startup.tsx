@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { RenderErrorBoundary } from '../screens/Failure/RenderErrorBoundary';
 import { StartupFailureScreen } from '../screens/Failure/StartupFailureScreen';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks/redux';
 import { selectStartup } from '../store/slices/startup';
 import { startApp } from '../store/thunks/startup';
 import { FONT_ASSETS } from '../theme/fonts';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatList } from '../i18n/phrases';
-import { useUndoMessage } from '../screens/common/UndoToast';
-import { usePeople } from '../screens/common/usePerson';
-import { useWriteFailureMessage } from '../screens/common/WriteFailureBanner';
-import { useAppSelector } from '../store/hooks';
+import { useUndoMessage } from '../screens/common/undo/UndoToast';
+import { usePeople } from '../store/hooks/usePerson';
+import { useWriteFailureMessage } from '../screens/common/failure/WriteFailureBanner';
+import { useAppSelector } from '../store/hooks/redux';
 import { selectCelebration } from '../store/slices/celebration';
-import { selectUndoableLog } from '../store/slices/lastLog';
+import { selectUndoableBatch } from '../store/slices/entryBatch';
 
 /**
  * Announces entries, celebrations and failed writes. Several mounted screens can show the same
@@ -15,7 +15,7 @@ import { selectUndoableLog } from '../store/slices/lastLog';
  */
 export function StoreAnnouncer(): null {
   const { t } = useTranslation();
-  const log = useAppSelector(selectUndoableLog);
+  const log = useAppSelector(selectUndoableBatch);
   const celebration = useAppSelector(selectCelebration);
   const achievers = usePeople(celebration?.goals.map((goal) => goal.personId) ?? []);
   const names = formatList(

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
 import { UNDO_TIMEOUT_MS } from '../domain/entry';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectUndoableLog, undoExpired } from '../store/slices/lastLog';
+import { useAppDispatch, useAppSelector } from '../store/hooks/redux';
+import { selectUndoableBatch, undoExpired } from '../store/slices/entryBatch';
 
 /** Closes the undo window `UNDO_TIMEOUT_MS` after the latest tap. */
 export function UndoTimer(): null {
   const dispatch = useAppDispatch();
-  const logId = useAppSelector((state) => selectUndoableLog(state)?.id);
+  const logId = useAppSelector((state) => selectUndoableBatch(state)?.id);
 
   useEffect(() => {
     if (logId === undefined) return undefined;

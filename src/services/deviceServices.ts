@@ -37,6 +37,7 @@ export function createDeviceServices(): Services {
     platform: Platform.OS,
     clock: deviceClock,
     createId: () => uuid.v4(),
+    logError: (message) => console.error(message),
     // Without useNewConnection, a retry would receive the cached connection that failed.
     openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),

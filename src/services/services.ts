@@ -34,6 +34,8 @@ export interface Services {
   platform: string;
   clock: Clock;
   createId(): string;
+  /** Writes `message` to the local console. */
+  logError(message: string): void;
   /** Opens a new connection to the app's database, and creates the file if it is missing. */
   openDatabase(): Promise<Database>;
   deleteDatabase(): Promise<void>;

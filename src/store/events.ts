@@ -1,14 +1,14 @@
 /** Actions that report committed data. Several slices respond to each. */
 import { createAction } from '@reduxjs/toolkit';
 
-import type { Activity } from '../domain/activity';
+import type { PersonProgress } from '../domain/personProgress';
 import type { Person } from '../domain/person';
 import type { Settings } from '../domain/settings';
 
 export interface InitialData {
   settings: Settings;
   people: Person[];
-  activities: Activity[];
+  activities: PersonProgress[];
 }
 
 /** Replaces all stored data, at start-up and after a wipe. */
@@ -19,10 +19,10 @@ export const peopleSaved = createAction<Person[]>('data/peopleSaved');
 export const personDeleted = createAction<string>('data/personDeleted');
 
 /** Replaces the whole activity of each person in the payload. */
-export const activitiesLoaded = createAction<Activity[]>('data/activitiesLoaded');
+export const progressLoaded = createAction<PersonProgress[]>('data/progressLoaded');
 
 /** Each activity in the payload has only the daily total that changed. */
-export const entriesLogged = createAction<Activity[]>('data/entriesLogged');
+export const entriesLogged = createAction<PersonProgress[]>('data/entriesLogged');
 
 export const noteSaved = createAction<{ entryId: string; note: string | null }>('data/noteSaved');
 

@@ -5,7 +5,7 @@ import { type EntryCounts, ZERO_COUNTS } from '../domain/dailyTotal';
 import type { Goal } from '../domain/goal';
 import type { Person } from '../domain/person';
 import { calculateCurrentStreak } from '../domain/streak';
-import { selectActivity } from './slices/activity';
+import { selectPersonProgress } from './slices/progress';
 import { selectDevice, selectToday } from './slices/device';
 import { selectPeopleById } from './slices/people';
 import { selectSettings } from './slices/settings';
@@ -22,16 +22,16 @@ export function selectPeopleByIds(state: RootState, personIds: string[]): Person
 
 export function selectTodayCounts(state: RootState, personId: string): EntryCounts {
   const today = selectToday(state);
-  const dailyTotals = selectActivity(state, personId)?.dailyTotals;
+  const dailyTotals = selectPersonProgress(state, personId)?.dailyTotals;
   return dailyTotals?.find((total) => total.localDay === today) ?? ZERO_COUNTS;
 }
 
 export function selectCurrentGoal(state: RootState, personId: string): Goal | null {
-  return selectActivity(state, personId)?.currentGoal ?? null;
+  return selectPersonProgress(state, personId)?.currentGoal ?? null;
 }
 
 export const selectCurrentStreak = createSelector(
-  [selectPerson, selectActivity, selectToday],
+  [selectPerson, selectPersonProgress, selectToday],
   (person, activity, today): number => {
     if (!person || !activity) return 0;
     return calculateCurrentStreak(activity.dailyTotals, {

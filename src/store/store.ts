@@ -10,25 +10,25 @@ import {
 import { TransactionQueue } from '../db/TransactionQueue';
 import { CuePlayer } from '../services/CuePlayer';
 import type { Services } from '../services/services';
-import { activitySlice } from './slices/activity';
+import { progressSlice } from './slices/progress';
 import { celebrationSlice } from './slices/celebration';
 import { deviceSlice } from './slices/device';
-import { lastLogSlice } from './slices/lastLog';
+import { entryBatchSlice } from './slices/entryBatch';
 import { pendingNotesSlice } from './slices/pendingNotes';
 import { peopleSlice } from './slices/people';
-import { revisionSlice } from './slices/revision';
+import { dataVersionSlice } from './slices/dataVersion';
 import { settingsSlice } from './slices/settings';
 import { startupSlice } from './slices/startup';
 import { writeFailuresSlice } from './slices/writeFailures';
 
 const rootReducer = combineSlices(
-  activitySlice,
+  progressSlice,
   celebrationSlice,
   deviceSlice,
-  lastLogSlice,
+  entryBatchSlice,
   pendingNotesSlice,
   peopleSlice,
-  revisionSlice,
+  dataVersionSlice,
   settingsSlice,
   startupSlice,
   writeFailuresSlice,
@@ -43,8 +43,13 @@ interface ThunkDependencies {
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-export type Thunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
-export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppAsyncThunk<Result = void> = AppThunk<Promise<Result>>;
 
 export function createStore(services: Services): AppStore {
   const extraArgument: ThunkDependencies = {

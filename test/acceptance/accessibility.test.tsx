@@ -107,25 +107,40 @@ function getFocusedName({ focusedElements }: FakeServices) {
 interface OverlayCase {
   title: string;
   path: Name[];
-  /** A field to fill in before `opener` is pressed. */
+  /** A field to fill in before `openButtonLabel` is pressed. */
   fieldLabel?: string;
-  opener: RegExp;
-  /** The accessibility action of `opener` that opens the overlay. Defaults to a press. */
+  openButtonLabel: RegExp;
+  /** The accessibility action of `openButtonLabel` that opens the overlay. Defaults to a press. */
   actionName?: string;
   closer: string;
 }
 
 describe.each<OverlayCase>([
-  { title: 'Mia', path: [], opener: MIA_CARD, actionName: 'longpress', closer: 'Close' },
-  { title: 'Note', path: [MIA_CARD], opener: /^Note$/, closer: 'Close' },
-  { title: 'Sharing', path: [MIA_CARD, 'Goals'], opener: /^Sharing, /, closer: 'Close' },
-  { title: 'End this goal?', path: [MIA_CARD, 'Goals'], opener: /^End goal$/, closer: 'Cancel' },
-  { title: 'Star at 12:00', path: [MIA_CARD, 'History'], opener: /, Waited$/, closer: 'Close' },
-  { title: 'Delete all data?', path: ['Settings'], opener: /^Delete all data$/, closer: 'Cancel' },
+  { title: 'Mia', path: [], openButtonLabel: MIA_CARD, actionName: 'longpress', closer: 'Close' },
+  { title: 'Note', path: [MIA_CARD], openButtonLabel: /^Note$/, closer: 'Close' },
+  { title: 'Sharing', path: [MIA_CARD, 'Goals'], openButtonLabel: /^Sharing, /, closer: 'Close' },
+  {
+    title: 'End this goal?',
+    path: [MIA_CARD, 'Goals'],
+    openButtonLabel: /^End goal$/,
+    closer: 'Cancel',
+  },
+  {
+    title: 'Star at 12:00',
+    path: [MIA_CARD, 'History'],
+    openButtonLabel: /, Waited$/,
+    closer: 'Close',
+  },
+  {
+    title: 'Delete all data?',
+    path: ['Settings'],
+    openButtonLabel: /^Delete all data$/,
+    closer: 'Cancel',
+  },
   {
     title: 'Delete this entry?',
     path: [MIA_CARD, 'History'],
-    opener: ENTRY_ROW,
+    openButtonLabel: ENTRY_ROW,
     actionName: 'delete',
     closer: 'Cancel',
   },
@@ -133,48 +148,51 @@ describe.each<OverlayCase>([
     title: 'Replace the active goal?',
     path: [MIA_CARD, 'Goals', 'New goal'],
     fieldLabel: 'Title',
-    opener: /^Save goal$/,
+    openButtonLabel: /^Save goal$/,
     closer: 'Cancel',
   },
   {
     title: 'Achieve the goal now?',
     path: [MIA_CARD, 'Goals', 'Edit goal', 'Fewer stars'],
-    opener: /^Save goal$/,
+    openButtonLabel: /^Save goal$/,
     closer: 'Cancel',
   },
   {
     title: 'Discard changes?',
     path: ['Add person'],
     fieldLabel: 'Name',
-    opener: /^Back$/,
+    openButtonLabel: /^Back$/,
     closer: 'Keep editing',
   },
-])('the sheet or dialog $title', ({ title, path, fieldLabel, opener, actionName, closer }) => {
-  async function renderOverlay() {
-    const app = await renderPath(path);
-    if (fieldLabel) await enterText(fieldLabel, 'Sam');
-    if (actionName) await performAction(getButton(opener), actionName);
-    else await pressButton(opener);
-    await finishModalTransition();
-    return app;
-  }
+])(
+  'the sheet or dialog $title',
+  ({ title, path, fieldLabel, openButtonLabel, actionName, closer }) => {
+    async function renderOverlay() {
+      const app = await renderPath(path);
+      if (fieldLabel) await enterText(fieldLabel, 'Sam');
+      if (actionName) await performAction(getButton(openButtonLabel), actionName);
+      else await pressButton(openButtonLabel);
+      await finishModalTransition();
+      return app;
+    }
 
-  test('gives every control a role, a name and a state', async () => {
-    await renderOverlay();
+    test('gives every control a role, a name and a state', async () => {
+      await renderOverlay();
 
-    expect(auditControls(getModal())).toEqual([]);
-  });
+      expect(auditControls(getModal())).toEqual([]);
+    });
 
-  test('takes focus, and returns it to the control that opened it', async () => {
-    const { services } = await renderOverlay();
-    expect(getFocusedName(services)).toBe(title);
+    test('takes focus, and returns it to the control that opened it', async () => {
+      const { services } = await renderOverlay();
+      expect(getFocusedName(services)).toBe(title);
 
-    await pressButton(closer);
-    await advanceTime(TRANSITION_TIMEOUT_MS);
+      await pressButton(closer);
+      await advanceTime(TRANSITION_TIMEOUT_MS);
 
-    expect(getFocusedName(services)).toMatch(opener);
-  });
-});
+      expect(getFocusedName(services)).toMatch(openButtonLabel);
+    });
+  },
+);
 
 describe('a dialog that replaces a sheet takes focus and has accessible controls', () => {
   test.each<[string, Name[], () => Promise<void>, string]>([

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import type { TestOptions } from '../support/createTestServices';
-import { layOutList } from '../support/device';
+import { fireListLayoutEvent } from '../support/device';
 import {
   getButton,
   getCard,
@@ -42,7 +42,7 @@ describe('the star button on a card', () => {
 
   test('re-renders its own card and no other of 30', async () => {
     await renderPeople({ people: buildPupils(30) });
-    await layOutList();
+    await fireListLayoutEvent();
     const cardButtons = screen.getAllByRole('button', { name: /Pupil \d+, / });
     expect(cardButtons).toHaveLength(2 * 30);
     // React gives an element a new props object each time it is rendered.

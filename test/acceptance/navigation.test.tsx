@@ -29,7 +29,7 @@ describe('a render error', () => {
       throw new Error('getTimeZone failed');
     });
     await pressButton(/^Add missed entry/);
-    return { repairClock: () => getTimeZone.mockRestore() };
+    return { restoreClockMock: () => getTimeZone.mockRestore() };
   }
 
   test('shows the error screen', async () => {
@@ -39,8 +39,8 @@ describe('a render error', () => {
   });
 
   test('clears on Retry once the cause is gone', async () => {
-    const { repairClock } = await renderFailingScreen();
-    repairClock();
+    const { restoreClockMock } = await renderFailingScreen();
+    restoreClockMock();
 
     await pressButton('Retry');
 

@@ -1,8 +1,8 @@
 import { buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import { selectCurrentGoal, selectTodayCounts } from '../../src/store/selectors';
-import { selectActivity } from '../../src/store/slices/activity';
+import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectCelebration } from '../../src/store/slices/celebration';
-import { selectLastLog } from '../../src/store/slices/lastLog';
+import { selectEntryBatch } from '../../src/store/slices/entryBatch';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
 import { removePerson } from '../../src/store/thunks/people';
 import { wipeAllData } from '../../src/store/thunks/startup';
@@ -57,8 +57,8 @@ describe.each([
   test('leave no count, undo or celebration in the store', async () => {
     const { store } = await tapAroundDeletion();
 
-    expect(selectActivity(store.getState(), 'mia')).toBeUndefined();
-    expect(selectLastLog(store.getState())).toBeNull();
+    expect(selectPersonProgress(store.getState(), 'mia')).toBeUndefined();
+    expect(selectEntryBatch(store.getState())).toBeNull();
     expect(selectCelebration(store.getState())).toBeNull();
   });
 

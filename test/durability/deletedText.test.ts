@@ -6,7 +6,7 @@ import { editGoal, removeGoals } from '../../src/store/thunks/goals';
 import { logEntry } from '../../src/store/thunks/logEntry';
 import { editPerson, removePerson } from '../../src/store/thunks/people';
 import { wipeAllData } from '../../src/store/thunks/startup';
-import { undoLastLog } from '../../src/store/thunks/undo';
+import { undoEntryBatch } from '../../src/store/thunks/undo';
 import { createDatabasePath, readDatabaseFiles } from '../support/databaseFiles';
 import { readTables } from '../support/readTables';
 import { failSql } from '../support/sqlInterceptors';
@@ -104,7 +104,7 @@ test('an undo leaves no deleted text, wherever its rows fall in the last page', 
   for (let index = 0; index < 30; index += 1) {
     await store.dispatch(logEntry({ personIds, kind: 'star' }));
     await store.dispatch(logWithNote({ personIds, kind: 'star', note: `<undone-${index}>` }));
-    await store.dispatch(undoLastLog());
+    await store.dispatch(undoEntryBatch());
 
     expect(readFileMarkers()).not.toContain(`<undone-${index}>`);
   }

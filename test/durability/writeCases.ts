@@ -19,7 +19,7 @@ import {
 } from '../../src/store/thunks/people';
 import { changeSettings } from '../../src/store/thunks/settings';
 import { wipeAllData } from '../../src/store/thunks/startup';
-import { undoLastLog } from '../../src/store/thunks/undo';
+import { undoEntryBatch } from '../../src/store/thunks/undo';
 import { logWithNote } from '../support/storeActions';
 
 const entry = buildEntry({ note: 'Shared a toy' });
@@ -48,7 +48,7 @@ export const WRITE_CASES = [
   { name: 'a star that achieves a goal', write: logEntry({ personIds: ['mia'], kind: 'star' }) },
   { name: 'a setback', write: logWithNote({ personIds: ['mia'], kind: 'setback', note: 'Tired' }) },
   { name: 'a group star', write: groupStar },
-  { name: 'undoLastLog', arrange: groupStar, write: undoLastLog() },
+  { name: 'undoEntryBatch', arrange: groupStar, write: undoEntryBatch() },
   { name: 'saveEntryNote', write: saveEntryNote(entry.id, 'Tidied up') },
   { name: 'removeEntries', write: removeEntries([entry]) },
   { name: 'insertBackdatedEntry', write: insertBackdatedEntry(buildEntry({ localTime: '09:00' })) },

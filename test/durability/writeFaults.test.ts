@@ -1,5 +1,5 @@
 import { createInMemoryStorage } from '../../dev/fakes/nodeDatabase';
-import { selectActivity } from '../../src/store/slices/activity';
+import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectActivePeople, selectPeople } from '../../src/store/slices/people';
 import { selectSettings } from '../../src/store/slices/settings';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
@@ -24,7 +24,7 @@ function selectStoredData(state) {
   return {
     settings: selectSettings(state),
     people: selectPeople(state),
-    activities: selectActivePeople(state).map((person) => selectActivity(state, person.id)),
+    activities: selectActivePeople(state).map((person) => selectPersonProgress(state, person.id)),
   };
 }
 

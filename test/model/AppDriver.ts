@@ -7,10 +7,10 @@ import {
   selectTodayCounts,
 } from '../../src/store/selectors';
 import { selectToday } from '../../src/store/slices/device';
-import { selectUndoableLog } from '../../src/store/slices/lastLog';
+import { selectUndoableBatch } from '../../src/store/slices/entryBatch';
 import { selectActivePeople, selectPeople } from '../../src/store/slices/people';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
-import type { AppStore, Thunk } from '../../src/store/store';
+import type { AppStore, AppThunk } from '../../src/store/store';
 import { syncClock } from '../../src/store/thunks/clock';
 import { loadHistory } from '../../src/store/thunks/history';
 import { loadAllRecordCounts } from '../../src/store/thunks/recordCounts';
@@ -30,7 +30,7 @@ export class AppDriver {
     this.celebrations = recordCelebrations(this.store);
   }
 
-  dispatch<Result>(thunk: Thunk<Result>) {
+  dispatch<Result>(thunk: AppThunk<Result>) {
     return this.store.dispatch(thunk);
   }
 
@@ -69,7 +69,7 @@ export class AppDriver {
       recordCounts,
       celebrations: this.celebrations,
       hapticCount: this.context.services.hapticCount,
-      canUndo: selectUndoableLog(state) !== null,
+      canUndo: selectUndoableBatch(state) !== null,
       writeFailures: selectWriteFailures(state),
     };
   }

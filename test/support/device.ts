@@ -58,7 +58,7 @@ export function finishModalTransition() {
 }
 
 /** Measures the screen's virtualised list, which renders only its first rows until then. */
-export async function layOutList() {
+export async function fireListLayoutEvent() {
   const [list] = screen.container.queryAll(
     (element) => 'renderItem' in element.props && !isHiddenFromAccessibility(element),
   );

@@ -21,8 +21,10 @@ interface ConfirmDialogProps extends PropsWithChildren {
   confirmVariant?: 'destructive' | 'primary';
   isConfirmDisabled?: boolean;
   cancelTitle?: string;
-  /** Shown if `onConfirm` rejects. Defaults to a message that nothing was saved. */
-  failureMessage?: string;
+  /** Names `onConfirm` in the error log. */
+  operation: string;
+  /** The group of messages from which one is shown if `onConfirm` rejects. */
+  failureMessageKey?: 'errors.notSaved' | 'errors.notDeleted';
   onConfirm: () => Promise<void> | void;
   onCancel: () => void;
 }
@@ -35,14 +37,15 @@ export function ConfirmDialog({
   confirmVariant = 'destructive',
   isConfirmDisabled = false,
   cancelTitle,
-  failureMessage,
+  operation,
+  failureMessageKey = 'errors.notSaved',
   onConfirm,
   onCancel,
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { submitAction, isPending, hasFailed } = useSubmit();
+  const { submitAction, isPending, failureReason } = useSubmit(operation);
   const { isLandscapePhone, isNarrow } = useLayout();
   const dividerProps = useOverflowDivider({ hasFooter: true });
   const paddingHorizontal = isNarrow ? SPACING.md : SPACING.xl;
@@ -52,7 +55,6 @@ export function ConfirmDialog({
       <Card style={[styles.dialog, isLandscapePhone && layoutStyles.readableWidth]}>
         <ScrollView
           {...dividerProps}
-          focusable
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, { paddingHorizontal }]}
@@ -62,7 +64,7 @@ export function ConfirmDialog({
           {children}
         </ScrollView>
         <View style={[styles.footer, { paddingHorizontal }]}>
-          {hasFailed && <ErrorMessage message={failureMessage ?? t('errors.notSaved')} />}
+          {failureReason && <ErrorMessage message={t(`${failureMessageKey}.${failureReason}`)} />}
           <Grid columnCount={isLandscapePhone ? 2 : 1}>
             <Button
               title={confirmTitle}

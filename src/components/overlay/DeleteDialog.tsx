@@ -6,6 +6,8 @@ import { ConfirmDialog } from './ConfirmDialog';
 interface DeleteDialogProps {
   title: string;
   message: string;
+  /** Names `onConfirm` in the error log. */
+  operation: string;
   onConfirm: () => Promise<void>;
   onCancel: () => void;
 }
@@ -16,7 +18,7 @@ export function DeleteDialog(props: DeleteDialogProps): ReactNode {
     <ConfirmDialog
       {...props}
       confirmTitle={t('common.delete')}
-      failureMessage={t('errors.notDeleted')}
+      failureMessageKey="errors.notDeleted"
     />
   );
 }

@@ -15,7 +15,6 @@ import { OverlayShownContext } from './OverlayTitle';
 const FOCUS_RETURN_DELAY_MS = 400;
 
 interface OverlayProps extends PropsWithChildren {
-  label: string;
   /** Called for a tap on the scrim, Android Back and the VoiceOver escape gesture. */
   onClose: () => void;
 }
@@ -24,7 +23,7 @@ interface OverlayProps extends PropsWithChildren {
  * The native modal around a `Sheet` or `ConfirmDialog`, open while mounted. To go from one to the
  * other, swap the children: iOS cannot present a modal while another is being dismissed.
  */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   const services = useServices();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -42,7 +41,6 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
 
   return (
     <Modal
-      aria-label={label}
       transparent
       animationType="fade"
       statusBarTranslucent

@@ -7,7 +7,7 @@ import {
   calculateDailyAverages,
   calculateStarsPerSetback,
   comparePeriods,
-  type Comparison,
+  type PeriodComparison,
   filterByPeriod,
   type PeriodTotals,
   sumByWeekday,
@@ -29,7 +29,7 @@ export interface PeriodStatistics {
   totals: PeriodTotals;
   previousTotals: PeriodTotals;
   dailyAverages: EntryCounts | null;
-  comparison: Comparison | null;
+  comparison: PeriodComparison | null;
   starsPerSetback: number | null;
   hourlyTotals: HourlyTotal[];
   weekdayTotals: WeekdayTotals[];

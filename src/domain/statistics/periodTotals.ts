@@ -14,7 +14,7 @@ export interface WeekdayTotals extends PeriodTotals {
 }
 
 /** The daily averages of a period and of the period before it. */
-export interface Comparison {
+export interface PeriodComparison {
   current: EntryCounts;
   previous: EntryCounts;
 }
@@ -64,7 +64,7 @@ export function calculateStarsPerSetback({ starCount, setbackCount }: EntryCount
 export function comparePeriods(
   currentTotals: PeriodTotals,
   previousTotals: PeriodTotals,
-): Comparison | null {
+): PeriodComparison | null {
   const dayCount = Math.min(currentTotals.recordedDayCount, previousTotals.recordedDayCount);
   const current = calculateDailyAverages(currentTotals);
   const previous = calculateDailyAverages(previousTotals);

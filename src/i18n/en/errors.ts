@@ -1,6 +1,14 @@
 export const errors = {
-  notSaved: 'This was not saved. Check that your phone has free space, then try again.',
-  notDeleted: 'Nothing was deleted. Check that your phone has free space, then try again.',
+  notSaved: {
+    storage: 'This was not saved. Check that your phone has free space, then try again.',
+    damage: 'This was not saved, because your data is damaged.',
+    unknown: 'This was not saved. Try again.',
+  },
+  notDeleted: {
+    storage: 'Nothing was deleted. Check that your phone has free space, then try again.',
+    damage: 'Nothing was deleted, because your data is damaged.',
+    unknown: 'Nothing was deleted. Try again.',
+  },
   load: {
     title: 'This could not be loaded',
     message: 'Nothing has been deleted. Try again.',

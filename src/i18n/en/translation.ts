@@ -1,31 +1,23 @@
-import { board, celebration, note, undo } from './board';
-import { common } from './common';
-import { errors } from './errors';
-import { form } from './form';
-import { goalEdit, goals } from './goals';
-import { history, missedEntry } from './history';
-import { people, personEdit, welcome } from './people';
-import { patterns, summary } from './reports';
-import { archive, settings, wipe } from './settings';
+import * as behaviors from './behaviors';
+import * as board from './board';
+import * as common from './common';
+import * as errors from './errors';
+import * as form from './form';
+import * as goals from './goals';
+import * as history from './history';
+import * as people from './people';
+import * as reports from './reports';
+import * as settings from './settings';
 
 export const translation = {
-  archive,
-  board,
-  celebration,
-  common,
-  errors,
-  form,
-  goalEdit,
-  goals,
-  history,
-  missedEntry,
-  note,
-  patterns,
-  people,
-  personEdit,
-  settings,
-  summary,
-  undo,
-  welcome,
-  wipe,
-} as const;
+  ...behaviors,
+  ...board,
+  ...common,
+  ...errors,
+  ...form,
+  ...goals,
+  ...history,
+  ...people,
+  ...reports,
+  ...settings,
+};

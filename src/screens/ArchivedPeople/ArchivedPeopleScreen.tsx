@@ -10,13 +10,13 @@ import { MessageView } from '../../components/MessageView';
 import { Screen, useBodyStyle } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { Person } from '../../domain/person';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectArchivedPeople } from '../../store/slices/people';
 import { restorePerson } from '../../store/thunks/people';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { WriteFailureBanner } from '../common/WriteFailureBanner';
+import { ScreenHeader } from '../common/header/ScreenHeader';
+import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 
 function ArchivedPersonRow({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +51,6 @@ export function ArchivedPeopleScreen(): ReactNode {
       <WriteFailureBanner />
       <FlatList
         data={people}
-        focusable
         contentContainerStyle={bodyStyle}
         ListHeaderComponent={
           people.length > 0 ? (

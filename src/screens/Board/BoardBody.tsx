@@ -34,7 +34,6 @@ export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): Reac
       <View style={styles.columns}>
         <View style={styles.countsColumn}>{todayCounts}</View>
         <ScrollView
-          focusable
           alwaysBounceVertical={false}
           style={layoutStyles.fill}
           contentContainerStyle={styles.goalColumn}
@@ -47,7 +46,6 @@ export function BoardBody({ person, counts, goal, burst }: BoardBodyProps): Reac
   return (
     <ScrollView
       {...dividerProps}
-      focusable
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.body, styles[sizeClass]]}
     >

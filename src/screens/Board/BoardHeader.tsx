@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { HeaderBand } from '../../components/HeaderBand';
+import { HeaderContainer } from '../../components/HeaderContainer';
 import { Icon } from '../../components/Icon';
 import { Pressable } from '../../components/Pressable';
 import { Emoji, Text } from '../../components/Text';
@@ -12,7 +12,7 @@ import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { BackButton } from '../common/ScreenHeader';
+import { BackButton } from '../common/header/ScreenHeader';
 
 const LINKS = [
   { route: 'Goals', titleKey: 'board.goals', icon: TargetIcon },
@@ -26,7 +26,7 @@ export function BoardHeader({ person }: { person: Person }): ReactNode {
   const emoji = isNarrow && isLargeText ? null : person.avatarEmoji;
 
   return (
-    <HeaderBand colorKey={person.colorKey}>
+    <HeaderContainer colorKey={person.colorKey}>
       <BackButton color="onPerson" />
       {emoji !== null && <Emoji emoji={emoji} size={28} />}
       <Text
@@ -51,7 +51,7 @@ export function BoardHeader({ person }: { person: Person }): ReactNode {
           </Text>
         </Pressable>
       ))}
-    </HeaderBand>
+    </HeaderContainer>
   );
 }
 

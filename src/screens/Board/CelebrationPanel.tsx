@@ -9,11 +9,11 @@ import type { Burst } from '../../components/motion/useBurst';
 import { Text } from '../../components/Text';
 import type { Goal } from '../../domain/goal';
 import { NAME_RULE, type Person } from '../../domain/person';
-import { measureText } from '../../domain/text';
+import { countNormalizedGraphemes } from '../../domain/text';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
-import { RestartActions } from '../common/RestartActions';
+import { RestartActions } from '../common/celebration/RestartActions';
 import { CelebrationPicture } from './CelebrationPicture';
 
 const MAX_SHORT_NAME_LENGTH = 12;
@@ -43,9 +43,8 @@ export function CelebrationPanel({
   return (
     <CelebrationSurface style={[styles.panel, isLandscapePhone && styles.besideFooter]}>
       <ScrollView
-        focusable
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, !isCompact && styles.spacious]}
+        contentContainerStyle={[styles.content, !isCompact && styles.largeGap]}
       >
         <CelebrationPicture
           rewardEmoji={goal.rewardEmoji}
@@ -56,7 +55,7 @@ export function CelebrationPanel({
         <Text
           role="heading"
           variant={
-            measureText(person.name, NAME_RULE) > MAX_SHORT_NAME_LENGTH
+            countNormalizedGraphemes(person.name, NAME_RULE) > MAX_SHORT_NAME_LENGTH
               ? 'heading'
               : shortHeadlineVariant
           }
@@ -78,7 +77,7 @@ export function CelebrationPanel({
           {t('celebration.overline', { title: goal.title, target: goal.targetStars })}
         </Text>
       </ScrollView>
-      <View style={[styles.actions, !isCompact && styles.spaciousActions]}>
+      <View style={[styles.actions, !isCompact && styles.largeActionPadding]}>
         <RestartActions
           goals={[goal]}
           size={isCompact || isLargeText ? 'small' : 'medium'}
@@ -101,7 +100,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  spacious: { gap: SPACING.md },
+  largeGap: { gap: SPACING.md },
   text: { maxWidth: '100%' },
   actions: {
     ...layoutStyles.readableWidth,
@@ -109,5 +108,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  spaciousActions: { paddingBottom: SPACING.xxl },
+  largeActionPadding: { paddingBottom: SPACING.xxl },
 }));

@@ -11,7 +11,7 @@ import type { Goal } from '../../domain/goal';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { RestartActions } from '../common/RestartActions';
+import { RestartActions } from '../common/celebration/RestartActions';
 import { MAX_TOKEN_SLOT_COUNT, TokenSlots } from './TokenSlots';
 
 const REWARD_EMOJI_SIZES = { compact: 32, regular: 40, expanded: 80 };

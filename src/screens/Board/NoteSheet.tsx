@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Person } from '../../domain/person';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import { saveEntryNote } from '../../store/thunks/entries';
-import { NoteEditor } from '../common/NoteEditor';
+import { NoteEditor } from '../common/note/NoteEditor';
 import type { LastEntry } from './useLastEntry';
 
 type NoteTarget = 'last' | 'next';

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import type { Entry } from '../../domain/entry';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { expiredLogCleared, selectLastLog } from '../../store/slices/lastLog';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
+import { expiredLogCleared, selectEntryBatch } from '../../store/slices/entryBatch';
 
 export interface LastEntry extends Entry {
   isUndoable: boolean;
@@ -12,7 +12,7 @@ export interface LastEntry extends Entry {
 /** Returns the person's last entry of this visit to the Board, or one that is still undoable. */
 export function useLastEntry(personId: string): LastEntry | null {
   const dispatch = useAppDispatch();
-  const log = useAppSelector(selectLastLog);
+  const log = useAppSelector(selectEntryBatch);
   useFocusEffect(useCallback(() => void dispatch(expiredLogCleared()), [dispatch]));
 
   const entry = log?.entries.find((logged) => logged.personId === personId);

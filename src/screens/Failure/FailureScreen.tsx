@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { HeaderBand } from '../../components/HeaderBand';
+import { HeaderContainer } from '../../components/HeaderContainer';
 import type { IconGlyph } from '../../components/Icon';
 import { MessageView } from '../../components/MessageView';
 import { Screen, ScreenFooter } from '../../components/Screen';
@@ -30,15 +30,15 @@ export function FailureScreen({
   children,
 }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { submitAction, isPending } = useSubmit();
+  const { submitAction, isPending } = useSubmit('retry');
   useAnnouncement(`${title}. ${message}`);
 
   const header = (
-    <HeaderBand>
+    <HeaderContainer>
       <Text variant="heading" color="onHeader" style={styles.appName}>
         {t('common.appName')}
       </Text>
-    </HeaderBand>
+    </HeaderContainer>
   );
   return (
     <Screen header={header}>

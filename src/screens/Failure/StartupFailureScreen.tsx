@@ -5,10 +5,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import type { StartupFailureReason } from '../../store/slices/startup';
 import { replaceUnreadableDatabase, startApp } from '../../store/thunks/startup';
-import { WipeDialog } from '../common/WipeDialog';
+import { WipeDialog } from '../common/failure/WipeDialog';
 import { FailureScreen } from './FailureScreen';
 
 interface StartupFailureScreenProps {

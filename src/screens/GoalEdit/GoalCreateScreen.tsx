@@ -7,10 +7,10 @@ import { Notice } from '../../components/Notice';
 import { type GoalInput, toGoalInput } from '../../domain/goal';
 import { formatList, formatNames } from '../../i18n/phrases';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectCurrentGoal } from '../../store/selectors';
 import { startGoal } from '../../store/thunks/goals';
-import { usePeople } from '../common/usePerson';
+import { usePeople } from '../../store/hooks/usePerson';
 import { type Confirmation, GoalForm } from './GoalForm';
 
 const DEFAULT_INPUT: GoalInput = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type GoalFields, isTargetReached, toGoalInput } from '../../domain/goal';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import { editGoal } from '../../store/thunks/goals';
 import { type Confirmation, GoalForm } from './GoalForm';
 

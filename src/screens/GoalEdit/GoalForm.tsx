@@ -14,8 +14,8 @@ import {
   TITLE_RULE,
   validateGoalInput,
 } from '../../domain/goal';
-import { FormScreen } from '../common/FormScreen';
-import { useForm } from '../common/useForm';
+import { FormScreen } from '../common/form/FormScreen';
+import { useForm } from '../common/form/useForm';
 import { TargetField } from './TargetField';
 
 const REWARD_PRESETS = ['🛝', '🧩', '🎮', '🫧', '📚', '🎬', '🍦', '🎵', '🚲', '🧸'];
@@ -49,6 +49,7 @@ export function GoalForm({
     confirmation: Confirmation;
   } | null>(null);
   const { firstInputRef, input, changeInput, ...form } = useForm({
+    operation: 'saveGoal',
     initialInput,
     validateInput: validateGoalInput,
     firstField: 'title',
@@ -110,8 +111,9 @@ export function GoalForm({
         onChangeText={(description) => changeInput({ description })}
       />
       {pendingSave && (
-        <Overlay label={pendingSave.confirmation.title} onClose={() => setPendingSave(null)}>
+        <Overlay onClose={() => setPendingSave(null)}>
           <ConfirmDialog
+            operation="saveGoal"
             {...pendingSave.confirmation}
             confirmVariant="primary"
             onConfirm={() => saveAndClose(pendingSave.fields)}

@@ -18,7 +18,7 @@ import { toLocalDateTime } from '../../domain/localDateTime';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { formatProgress } from '../../i18n/phrases';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectDevice } from '../../store/slices/device';
 import { endActiveGoal } from '../../store/thunks/goals';
 import { layoutStyles } from '../../theme/layout';
@@ -74,8 +74,9 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
         />
       </Grid>
       {isConfirmingEnd && (
-        <Overlay label={t('goals.end.title')} onClose={() => setIsConfirmingEnd(false)}>
+        <Overlay onClose={() => setIsConfirmingEnd(false)}>
           <ConfirmDialog
+            operation="endActiveGoal"
             title={t('goals.end.title')}
             message={t('goals.end.message', {
               title: goal.title,

@@ -1,6 +1,6 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -9,19 +9,19 @@ import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadGoals } from '../../store/thunks/goals';
-import { CelebrationBanner } from '../common/CelebrationBanner';
-import { QueryBoundary } from '../common/QueryBoundary';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { usePerson } from '../common/usePerson';
-import { useQuery } from '../common/useQuery';
-import { WriteFailureBanner } from '../common/WriteFailureBanner';
+import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
+import { QueryBoundary } from '../common/failure/QueryBoundary';
+import { ScreenHeader } from '../common/header/ScreenHeader';
+import { usePerson } from '../../store/hooks/usePerson';
+import { useQuery } from '../../store/hooks/useQuery';
+import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { GoalList } from './GoalList';
 
 export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactNode {
   const { t } = useTranslation();
   const { personId } = route.params;
   const { name } = usePerson(personId);
-  const query = useQuery(useMemo(() => loadGoals(personId), [personId]));
+  const query = useQuery(loadGoals, personId);
 
   const emptyState = (
     <ScrollBody hasFooter>

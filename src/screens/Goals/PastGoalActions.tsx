@@ -10,7 +10,7 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
 import type { GoalGroup } from '../../domain/goalHistory';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import { removeGoals } from '../../store/thunks/goals';
 import { useGroupDetail } from './useGroupDetail';
 
@@ -33,9 +33,10 @@ export function PastGoalActions({ group, onClose }: PastGoalActionsProps): React
   }
 
   return (
-    <Overlay label={goal.title} onClose={onClose}>
+    <Overlay onClose={onClose}>
       {isConfirmingDelete ? (
         <DeleteDialog
+          operation="removeGoals"
           title={t('goals.remove.title', { count: goalIds.length })}
           message={t('goals.remove.message', { title: goal.title })}
           onConfirm={() => dispatch(removeGoals(goal.personId, goalIds)).then(onClose)}

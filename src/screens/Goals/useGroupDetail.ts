@@ -4,7 +4,7 @@ import type { GoalGroup } from '../../domain/goalHistory';
 import { toLocalDateTime } from '../../domain/localDateTime';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { formatProgress } from '../../i18n/phrases';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectTimeZone } from '../../store/slices/device';
 import { useLayout } from '../../theme/layout';
 

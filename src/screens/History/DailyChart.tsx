@@ -15,11 +15,11 @@ import { listDays, type Period } from '../../domain/period';
 import { filterByPeriod, sumDailyTotals } from '../../domain/statistics/periodTotals';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { describeCounts } from '../../i18n/phrases';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectTimeZone } from '../../store/slices/device';
 import { SPACING } from '../../theme/tokens';
 import { EmptyChart } from './EmptyChart';
-import { GoalChangeKey } from './GoalChangeKey';
+import { GoalChangeLegend } from './GoalChangeLegend';
 
 const DATE_LABEL_COUNT = 4;
 
@@ -102,7 +102,7 @@ export function DailyChart({ period, dailyTotals, goals, children }: DailyChartP
             )}
           </>
         )}
-        <GoalChangeKey goalChanges={goalChanges} selectedDay={selectedDay} />
+        <GoalChangeLegend goalChanges={goalChanges} selectedDay={selectedDay} />
       </View>
     </Card>
   );

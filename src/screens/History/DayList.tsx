@@ -1,6 +1,6 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -15,12 +15,12 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToggleSet } from '../../hooks/useToggleSet';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectToday } from '../../store/slices/device';
-import type { AsyncThunk } from '../../store/store';
+import type { AppAsyncThunk } from '../../store/store';
 import { loadDayEntries } from '../../store/thunks/entries';
 import { SPACING } from '../../theme/tokens';
-import { useQuery } from '../common/useQuery';
+import { useQuery } from '../../store/hooks/useQuery';
 import { createDayListItems, type DayListItem } from './dayListItems';
 import { DayRow } from './DayRow';
 import { type EntryAction, EntryOverlay } from './EntryOverlay';
@@ -32,7 +32,7 @@ interface DayListProps extends PropsWithChildren {
   dailyTotals: DailyTotal[];
 }
 
-function loadEntries(personId: string, localDays: LocalDay[]): AsyncThunk<Entry[]> {
+function loadEntries(personId: string, localDays: LocalDay[]): AppAsyncThunk<Entry[]> {
   return async (dispatch) => {
     const requests = localDays.map((localDay) => dispatch(loadDayEntries(personId, localDay)));
     return (await Promise.all(requests)).flat();
@@ -52,7 +52,7 @@ export function DayList({ personId, period, dailyTotals, children }: DayListProp
     data: entries = [],
     hasFailed,
     retryQuery,
-  } = useQuery(useMemo(() => loadEntries(personId, expandedDays), [personId, expandedDays]));
+  } = useQuery(loadEntries, personId, expandedDays);
   useAnnouncement(hasFailed ? t('history.entry.loadFailed') : null);
 
   const items = createDayListItems({

@@ -7,9 +7,9 @@ import { DeleteDialog } from '../../components/overlay/DeleteDialog';
 import { Overlay } from '../../components/overlay/Overlay';
 import type { Entry } from '../../domain/entry';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import { removeEntries, saveEntryNote } from '../../store/thunks/entries';
-import { NoteEditor } from '../common/NoteEditor';
+import { NoteEditor } from '../common/note/NoteEditor';
 
 export interface EntryAction {
   entry: Entry;
@@ -34,6 +34,7 @@ export function EntryOverlay({ entry, type, onClose }: EntryOverlayProps): React
 
   const deleteDialog = (
     <DeleteDialog
+      operation="removeEntries"
       title={t('history.entry.deleteTitle')}
       message={t('history.entry.deleteMessage', details)}
       onConfirm={() => dispatch(removeEntries([entry])).then(onClose)}
@@ -42,11 +43,7 @@ export function EntryOverlay({ entry, type, onClose }: EntryOverlayProps): React
   );
 
   if (type === 'delete') {
-    return (
-      <Overlay label={t('history.entry.deleteTitle')} onClose={onClose}>
-        {deleteDialog}
-      </Overlay>
-    );
+    return <Overlay onClose={onClose}>{deleteDialog}</Overlay>;
   }
   return (
     <NoteEditor

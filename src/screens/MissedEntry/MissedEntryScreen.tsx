@@ -18,12 +18,12 @@ import { NOTE_RULE } from '../../domain/note';
 import { useServices } from '../../hooks/useServices';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import { insertBackdatedEntry } from '../../store/thunks/entries';
-import { FormScreen } from '../common/FormScreen';
-import { RecentNotes } from '../common/RecentNotes';
-import { useForm } from '../common/useForm';
-import { usePerson } from '../common/usePerson';
+import { FormScreen } from '../common/form/FormScreen';
+import { RecentNotes } from '../common/note/RecentNotes';
+import { useForm } from '../common/form/useForm';
+import { usePerson } from '../../store/hooks/usePerson';
 import { TimeField } from './TimeField';
 
 export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactNode {
@@ -35,6 +35,7 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
   const person = usePerson(personId);
   const [isSaved, setIsSaved] = useState(false);
   const { firstInputRef, input, changeInput, ...form } = useForm({
+    operation: 'insertBackdatedEntry',
     initialInput: createBackdatedEntryInput(
       route.params,
       clock.getTimestamp(),

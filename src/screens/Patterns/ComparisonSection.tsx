@@ -9,16 +9,16 @@ import { getKindCount } from '../../domain/dailyTotal';
 import { ENTRY_KINDS } from '../../domain/entry';
 import type { Period } from '../../domain/period';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
-import type { Comparison } from '../../domain/statistics/periodTotals';
+import type { PeriodComparison } from '../../domain/statistics/periodTotals';
 import { layoutStyles } from '../../theme/layout';
-import { describeMissingComparison } from '../common/reportSentences';
+import { describeMissingComparison } from '../common/report/reportSentences';
 import { ValueBar } from './ValueBar';
 
 function ComparisonBars({
   comparison: { current, previous },
   period,
 }: {
-  comparison: Comparison;
+  comparison: PeriodComparison;
   period: Period;
 }): ReactNode {
   const { t } = useTranslation();

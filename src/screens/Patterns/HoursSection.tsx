@@ -8,7 +8,7 @@ import { getKindCount } from '../../domain/dailyTotal';
 import { ENTRY_KINDS } from '../../domain/entry';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { describeBusiestHours } from '../common/reportSentences';
+import { describeBusiestHours } from '../common/report/reportSentences';
 import { PatternChart } from './PatternChart';
 
 // The chart always spans these hours, and widens to include any entry outside them.

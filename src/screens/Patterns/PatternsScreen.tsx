@@ -1,5 +1,5 @@
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageView } from '../../components/MessageView';
@@ -8,11 +8,11 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { ENTRY_KINDS } from '../../domain/entry';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadPeriodReport } from '../../store/thunks/history';
-import { QueryBoundary } from '../common/QueryBoundary';
-import { ReportHeading } from '../common/ReportHeading';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { usePerson } from '../common/usePerson';
-import { useQuery } from '../common/useQuery';
+import { QueryBoundary } from '../common/failure/QueryBoundary';
+import { ReportHeading } from '../common/report/ReportHeading';
+import { ScreenHeader } from '../common/header/ScreenHeader';
+import { usePerson } from '../../store/hooks/usePerson';
+import { useQuery } from '../../store/hooks/useQuery';
 import { ComparisonSection } from './ComparisonSection';
 import { HoursSection } from './HoursSection';
 import { NotesSection } from './NotesSection';
@@ -23,7 +23,7 @@ export function PatternsScreen({ route }: ScreenProps<'Patterns'>): ReactNode {
   const { t } = useTranslation();
   const { personId, period } = route.params;
   const { name } = usePerson(personId);
-  const query = useQuery(useMemo(() => loadPeriodReport(personId, period), [personId, period]));
+  const query = useQuery(loadPeriodReport, personId, period);
 
   return (
     <Screen header={<ScreenHeader title={t('patterns.title')} />}>

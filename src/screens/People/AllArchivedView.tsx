@@ -7,7 +7,7 @@ import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { WriteFailureBanner } from '../common/WriteFailureBanner';
+import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { PeopleHeader } from './PeopleHeader';
 
 export function AllArchivedView(): ReactNode {

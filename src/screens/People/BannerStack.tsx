@@ -3,9 +3,9 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/tokens';
-import { CelebrationBanner } from '../common/CelebrationBanner';
-import { UndoToast } from '../common/UndoToast';
-import { WriteFailureBanner } from '../common/WriteFailureBanner';
+import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
+import { UndoToast } from '../common/undo/UndoToast';
+import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { STAR_BUTTON_SIZE } from './CardStarButton';
 
 interface BannerStackProps {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderBand } from '../../components/HeaderBand';
+import { HeaderContainer } from '../../components/HeaderContainer';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -32,7 +32,7 @@ export function PeopleHeader({ onSelect }: { onSelect?: () => void }): ReactNode
   const { isNarrow } = useLayout();
 
   return (
-    <HeaderBand>
+    <HeaderContainer>
       <Text
         role="heading"
         variant={isNarrow ? 'headline' : 'display'}
@@ -59,7 +59,7 @@ export function PeopleHeader({ onSelect }: { onSelect?: () => void }): ReactNode
           onPress={() => navigation.navigate('PersonEdit')}
         />
       </View>
-    </HeaderBand>
+    </HeaderContainer>
   );
 }
 

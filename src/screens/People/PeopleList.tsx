@@ -10,7 +10,7 @@ import { TOAST_HEIGHT } from '../../components/Toast';
 import { useOverflowDivider } from '../../components/useOverflowDivider';
 import type { Person } from '../../domain/person';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectToday } from '../../store/slices/device';
 import { useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';

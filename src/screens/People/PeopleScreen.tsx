@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectActivePeople, selectArchivedPeople } from '../../store/slices/people';
 import { AllArchivedView } from './AllArchivedView';
 import { PeopleView } from './PeopleView';

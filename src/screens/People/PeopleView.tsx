@@ -7,7 +7,7 @@ import { filterPeopleByName } from '../../domain/personSearch';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { layoutStyles } from '../../theme/layout';
-import { CelebrationBanner } from '../common/CelebrationBanner';
+import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
 import { BannerStack } from './BannerStack';
 import { PeopleHeader } from './PeopleHeader';
 import { PeopleList } from './PeopleList';

@@ -4,7 +4,7 @@ import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../components/ActionRow';
@@ -18,13 +18,13 @@ import { RowGroup } from '../../components/RowGroup';
 import type { Goal } from '../../domain/goal';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectCurrentGoal } from '../../store/selectors';
 import { restartGoal } from '../../store/thunks/goals';
 import { archivePerson, movePerson, removePerson } from '../../store/thunks/people';
 import { loadPersonRecordCounts } from '../../store/thunks/recordCounts';
 import { useLayout } from '../../theme/layout';
-import { useQuery } from '../common/useQuery';
+import { useQuery } from '../../store/hooks/useQuery';
 
 interface PersonActionsProps {
   person: Person;
@@ -41,9 +41,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
   const { isNarrow, isLargeText } = useLayout();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id: personId, name } = person;
-  const { data: recordCounts } = useQuery(
-    useMemo(() => loadPersonRecordCounts(personId), [personId]),
-  );
+  const { data: recordCounts } = useQuery(loadPersonRecordCounts, personId);
 
   const goal = useAppSelector((state) => selectCurrentGoal(state, personId));
   const position = people.indexOf(person) + 1;
@@ -70,9 +68,10 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
   }
 
   return (
-    <Overlay label={name} onClose={onClose}>
+    <Overlay onClose={onClose}>
       {isConfirmingDelete ? (
         <DeleteDialog
+          operation="removePerson"
           title={t('people.actions.deleteTitle', { name })}
           message={t('people.actions.deleteMessage', { name, records })}
           onConfirm={() => dispatch(removePerson(personId)).then(onClose)}

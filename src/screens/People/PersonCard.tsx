@@ -11,9 +11,9 @@ import { Pressable, type PressableProps } from '../../components/Pressable';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { NAME_RULE, type Person } from '../../domain/person';
-import { measureText } from '../../domain/text';
+import { countNormalizedGraphemes } from '../../domain/text';
 import { describeGoal, formatNet } from '../../i18n/phrases';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectCurrentGoal, selectCurrentStreak, selectTodayCounts } from '../../store/selectors';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
@@ -70,7 +70,7 @@ export const PersonCard = memo(function PersonCard({
 
   const isConstrained = isNarrow || isLargeText;
   const isNameLong =
-    measureText(person.name, NAME_RULE) >
+    countNormalizedGraphemes(person.name, NAME_RULE) >
     MAX_HEADING_NAME_LENGTHS[isConstrained ? 'constrained' : 'regular'];
   const isNameStacked = isNameLong && isLargeText;
   const name = <Text variant={isNameLong ? 'title' : 'heading'}>{person.name}</Text>;

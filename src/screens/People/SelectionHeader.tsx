@@ -2,7 +2,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderBand } from '../../components/HeaderBand';
+import { HeaderContainer } from '../../components/HeaderContainer';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -27,7 +27,7 @@ export function SelectionHeader({
   const areAllSelected = unselectedIds.length === 0;
 
   return (
-    <HeaderBand>
+    <HeaderContainer>
       <IconButton
         icon={XIcon}
         label={t('people.selection.stop')}
@@ -48,6 +48,6 @@ export function SelectionHeader({
         color="onHeader"
         onPress={() => setPersonIds(areAllSelected ? [] : [...personIds, ...unselectedIds])}
       />
-    </HeaderBand>
+    </HeaderContainer>
   );
 }

@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { HeaderBand } from '../../components/HeaderBand';
+import { HeaderContainer } from '../../components/HeaderContainer';
 import { Icon } from '../../components/Icon';
 import { Screen, ScreenFooter, useFullBleedStyle } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
-import { WriteFailureBanner } from '../common/WriteFailureBanner';
+import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { SettingsButton } from './PeopleHeader';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
@@ -38,19 +38,19 @@ export function WelcomeView(): ReactNode {
   const dividerProps = useOverflowDivider({ hasFooter: true });
 
   const header = (
-    <HeaderBand style={styles.header}>
+    <HeaderContainer style={styles.header}>
       <Text variant="heading" color="onHeader" style={styles.appName}>
         {t('common.appName')}
       </Text>
       <SettingsButton />
-    </HeaderBand>
+    </HeaderContainer>
   );
 
   return (
     <Screen header={header}>
       <WriteFailureBanner />
       <View style={[layoutStyles.fill, fullBleedStyle]}>
-        <ScrollView {...dividerProps} focusable bounces={false} contentContainerStyle={styles.body}>
+        <ScrollView {...dividerProps} bounces={false} contentContainerStyle={styles.body}>
           <View style={[styles.hero, isLandscape && styles.heroRow]}>
             <WelcomeIllustration height={ILLUSTRATION_HEIGHTS[sizeClass]} />
             <Text

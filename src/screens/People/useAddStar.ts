@@ -1,5 +1,5 @@
 import { type Burst, useBurst } from '../../components/motion/useBurst';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks/redux';
 import { logEntry } from '../../store/thunks/logEntry';
 
 /** Returns a press handler that starts `burst` and logs a star for each of `personIds`. */

@@ -16,13 +16,13 @@ import {
 } from '../../domain/person';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectActivePeople } from '../../store/slices/people';
 import { addPerson, editPerson } from '../../store/thunks/people';
 import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { FormScreen } from '../common/FormScreen';
-import { useForm } from '../common/useForm';
+import { FormScreen } from '../common/form/FormScreen';
+import { useForm } from '../common/form/useForm';
 import { AvatarPreview } from './AvatarPreview';
 import { ColorField } from './ColorField';
 import { PersonOptions } from './PersonOptions';
@@ -37,6 +37,7 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
   const [isSaved, setIsSaved] = useState(false);
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const { firstInputRef, input, changeInput, ...form } = useForm({
+    operation: 'savePerson',
     initialInput: person ? toPersonInput(person) : createPersonInput(people),
     validateInput: validatePersonInput,
     firstField: 'name',

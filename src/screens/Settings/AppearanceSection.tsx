@@ -10,7 +10,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { FONT_CHOICES, PALETTE_CHOICES, THEME_CHOICES } from '../../domain/settings';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectDevice } from '../../store/slices/device';
 import { selectSettings } from '../../store/slices/settings';
 import { changeSettings } from '../../store/thunks/settings';

@@ -1,7 +1,7 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../components/ActionRow';
@@ -12,18 +12,18 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectArchivedPeople } from '../../store/slices/people';
 import { loadAllRecordCounts } from '../../store/thunks/recordCounts';
 import { wipeAllData } from '../../store/thunks/startup';
-import { useQuery } from '../common/useQuery';
-import { WipeDialog } from '../common/WipeDialog';
+import { useQuery } from '../../store/hooks/useQuery';
+import { WipeDialog } from '../common/failure/WipeDialog';
 
 /** A separate component, so that the records are counted only while the dialog is open. */
 function WipeConfirmation({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { data: recordCounts } = useQuery(useMemo(() => loadAllRecordCounts(), []));
+  const { data: recordCounts } = useQuery(loadAllRecordCounts);
 
   async function wipeAndLeave(): Promise<void> {
     await dispatch(wipeAllData());

@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { type Cue, CUES, getVolumeKey } from '../../domain/settings';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectSettings } from '../../store/slices/settings';
 import { playCue } from '../../store/thunks/feedback';
 import { changeSettings } from '../../store/thunks/settings';

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -7,14 +7,14 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks/redux';
 import { selectDevice } from '../../store/slices/device';
 import { loadPeriodReport } from '../../store/thunks/history';
-import { QueryBoundary } from '../common/QueryBoundary';
-import { ReportHeading } from '../common/ReportHeading';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { usePerson } from '../common/usePerson';
-import { useQuery } from '../common/useQuery';
+import { QueryBoundary } from '../common/failure/QueryBoundary';
+import { ReportHeading } from '../common/report/ReportHeading';
+import { ScreenHeader } from '../common/header/ScreenHeader';
+import { usePerson } from '../../store/hooks/usePerson';
+import { useQuery } from '../../store/hooks/useQuery';
 import { createSummaryParagraphs } from './summaryParagraphs';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
@@ -23,7 +23,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const { personId, period } = route.params;
   const { name, streakWeekdays } = usePerson(personId);
   const { today, timeZone } = useAppSelector(selectDevice);
-  const query = useQuery(useMemo(() => loadPeriodReport(personId, period), [personId, period]));
+  const query = useQuery(loadPeriodReport, personId, period);
 
   return (
     <Screen header={<ScreenHeader title={t('summary.title')} />}>

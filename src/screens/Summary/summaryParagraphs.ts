@@ -12,7 +12,7 @@ import {
 import type { DateFormats } from '../../i18n/dateFormats';
 import { formatList } from '../../i18n/phrases';
 import type { PeriodReport } from '../../store/thunks/history';
-import { describeBusiestHours, describeMissingComparison } from '../common/reportSentences';
+import { describeBusiestHours, describeMissingComparison } from '../common/report/reportSentences';
 
 interface SummaryContext extends PeriodReport, StreakOptions {
   t: TFunction;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Goal } from '../../domain/goal';
 import type { Timestamp } from '../../domain/localDateTime';
-import { activitiesLoaded, dataLoaded, personDeleted } from '../events';
+import { progressLoaded, dataLoaded, personDeleted } from '../events';
 
 export interface Celebration {
   /** The achieved goals, at most one for each person. Never empty. */
@@ -37,7 +37,7 @@ export const celebrationSlice = createSlice({
         removeGoals(state, (goal) => goal.personId === personId),
       )
       // A goal that was restarted, replaced or deleted is no longer celebrated.
-      .addCase(activitiesLoaded, (state, { payload: activities }) =>
+      .addCase(progressLoaded, (state, { payload: activities }) =>
         removeGoals(state, (goal) =>
           activities.some(
             ({ personId, currentGoal }) =>

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Entry } from '../../domain/entry';
 import { dataLoaded, personDeleted } from '../events';
-import { logStarted } from './lastLog';
+import { entryBatchStarted } from './entryBatch';
 
 type PendingNote = Pick<Entry, 'note' | 'personId'>;
 
@@ -25,7 +25,7 @@ export const pendingNotesSlice = createSlice({
       .addCase(personDeleted, (state, { payload: personId }) => {
         delete state[personId];
       })
-      .addCase(logStarted, (state, { payload }) => {
+      .addCase(entryBatchStarted, (state, { payload }) => {
         for (const { personId } of payload.entries) delete state[personId];
       });
   },

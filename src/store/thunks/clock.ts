@@ -1,21 +1,21 @@
-import { getActivities } from '../../db/activity';
+import { getProgressOfPeople } from '../../db/personProgress';
 import { getPeople } from '../../db/people';
 import { type LocalDateTime, type Timestamp, toLocalDateTime } from '../../domain/localDateTime';
-import { activitiesLoaded } from '../events';
+import { progressLoaded } from '../events';
 import { clockRead, selectToday } from '../slices/device';
-import type { AsyncThunk, Thunk } from '../store';
+import type { AppAsyncThunk, AppThunk } from '../store';
 
 export interface ClockReading extends LocalDateTime {
   timestamp: Timestamp;
 }
 
-function reloadActivities(): AsyncThunk {
+function reloadActivities(): AppAsyncThunk {
   return async (dispatch, getState, { queue }) => {
     try {
       const activities = await queue.read(async (database) =>
-        getActivities(database, await getPeople(database), selectToday(getState())),
+        getProgressOfPeople(database, await getPeople(database), selectToday(getState())),
       );
-      dispatch(activitiesLoaded(activities));
+      dispatch(progressLoaded(activities));
     } catch {
       // The store keeps the totals that it has. The next write or start-up reports the fault.
     }
@@ -23,7 +23,7 @@ function reloadActivities(): AsyncThunk {
 }
 
 /** Reads the clock, copies its date, zone and locale into the store, and returns the reading. */
-export function syncClock(): Thunk<ClockReading> {
+export function syncClock(): AppThunk<ClockReading> {
   return (dispatch, getState, { services: { clock } }) => {
     const timestamp = clock.getTimestamp();
     const timeZone = clock.getTimeZone();

@@ -3,7 +3,7 @@ import { recordCelebrations } from '../../../test/support/recordCelebrations';
 import { startStore } from '../../../test/support/startStore';
 import { logStar } from '../../../test/support/storeActions';
 import { selectCurrentGoal, selectCurrentStreak } from '../selectors';
-import { selectLastLog } from '../slices/lastLog';
+import { selectEntryBatch } from '../slices/entryBatch';
 import { insertBackdatedEntry, loadRecentNotes, removeEntries, saveEntryNote } from './entries';
 import { loadGoals } from './goals';
 
@@ -36,12 +36,12 @@ describe('saveEntryNote', () => {
   test('updates the row and the last log while the insert is still queued', async () => {
     const { store, getRows } = await startStore({ people });
     void logStar(store);
-    const [entry] = selectLastLog(store.getState()).entries;
+    const [entry] = selectEntryBatch(store.getState()).entries;
 
     await store.dispatch(saveEntryNote(entry.id, 'Shared'));
 
     expect(await getRows('Entry')).toMatchObject([{ note: 'Shared' }]);
-    expect(selectLastLog(store.getState()).entries).toMatchObject([{ note: 'Shared' }]);
+    expect(selectEntryBatch(store.getState()).entries).toMatchObject([{ note: 'Shared' }]);
   });
 
   test('rejects if the entry does not exist', async () => {
@@ -76,9 +76,9 @@ describe('removeEntries', () => {
     const { store } = await startStore({ people });
     await logStar(store);
 
-    await store.dispatch(removeEntries(selectLastLog(store.getState()).entries));
+    await store.dispatch(removeEntries(selectEntryBatch(store.getState()).entries));
 
-    expect(selectLastLog(store.getState())).toBeNull();
+    expect(selectEntryBatch(store.getState())).toBeNull();
   });
 });
 
@@ -113,7 +113,7 @@ describe('insertBackdatedEntry', () => {
 
     expect(audio.playedCues).toEqual([]);
     expect(services.hapticCount).toBe(0);
-    expect(selectLastLog(store.getState())).toBeNull();
+    expect(selectEntryBatch(store.getState())).toBeNull();
   });
 
   test('accepts the current minute and rejects the next', async () => {

@@ -13,22 +13,22 @@ import { toTimestamp } from '../../domain/localDateTime';
 import type { LocalDay } from '../../domain/localDay';
 import { deduplicateNotes } from '../../domain/note';
 import { noteSaved } from '../events';
-import { entriesDiscarded } from '../slices/lastLog';
-import type { AsyncThunk } from '../store';
+import { entriesDiscarded } from '../slices/entryBatch';
+import type { AppAsyncThunk } from '../store';
 import { syncClock } from './clock';
 import { celebrateAchievedGoals } from './feedback';
-import { eraseDeletedText, writeActivity } from './writes';
+import { eraseDeletedText, writeAndReloadProgress } from './writes';
 
 const MAX_RECENT_NOTE_COUNT = 8;
 const RECENT_NOTE_SCAN_LIMIT = 500;
 
-export function loadDayEntries(personId: string, localDay: LocalDay): AsyncThunk<Entry[]> {
+export function loadDayEntries(personId: string, localDay: LocalDay): AppAsyncThunk<Entry[]> {
   return (_dispatch, _getState, { queue }) =>
     queue.read((database) => getDayEntries(database, personId, localDay));
 }
 
 /** Returns the person's distinct notes, most recently used first. `kind` defaults to both. */
-export function loadRecentNotes(personId: string, kind?: EntryKind): AsyncThunk<string[]> {
+export function loadRecentNotes(personId: string, kind?: EntryKind): AppAsyncThunk<string[]> {
   return async (_dispatch, _getState, { queue }) => {
     const notes = await queue.read((database) =>
       getLatestNotes(database, personId, RECENT_NOTE_SCAN_LIMIT, kind),
@@ -37,7 +37,7 @@ export function loadRecentNotes(personId: string, kind?: EntryKind): AsyncThunk<
   };
 }
 
-export function saveEntryNote(entryId: string, note: string | null): AsyncThunk {
+export function saveEntryNote(entryId: string, note: string | null): AppAsyncThunk {
   return async (dispatch, _getState, { queue }) => {
     const previousNote = await queue.write((database) => updateEntryNote(database, entryId, note));
     dispatch(noteSaved({ entryId, note }));
@@ -46,12 +46,12 @@ export function saveEntryNote(entryId: string, note: string | null): AsyncThunk 
 }
 
 /** Deletes `entries` in one transaction. An achieved goal stays achieved. */
-export function removeEntries(entries: Entry[]): AsyncThunk {
+export function removeEntries(entries: Entry[]): AppAsyncThunk {
   return async (dispatch) => {
     const personIds = entries.map((entry) => entry.personId);
     const entryIds = entries.map((entry) => entry.id);
     const deletedNotes = await dispatch(
-      writeActivity(personIds, (database) => deleteEntries(database, entryIds)),
+      writeAndReloadProgress(personIds, (database) => deleteEntries(database, entryIds)),
     );
     dispatch(entriesDiscarded(entries));
     if (deletedNotes.length > 0) await dispatch(eraseDeletedText());
@@ -59,7 +59,7 @@ export function removeEntries(entries: Entry[]): AsyncThunk {
 }
 
 /** Inserts an entry at a past time in the clock's zone, without entry feedback or undo. */
-export function insertBackdatedEntry(entry: BackdatedEntry): AsyncThunk {
+export function insertBackdatedEntry(entry: BackdatedEntry): AppAsyncThunk {
   return async (dispatch, _getState, { services }) => {
     const { timestamp: now, localDay, localTime } = dispatch(syncClock());
     // The current minute means now, so that it is after a goal that started seconds ago.
@@ -72,7 +72,7 @@ export function insertBackdatedEntry(entry: BackdatedEntry): AsyncThunk {
     }
 
     const { achievedGoals } = await dispatch(
-      writeActivity([entry.personId], async (database) => {
+      writeAndReloadProgress([entry.personId], async (database) => {
         await insertEntry(database, { ...entry, id: services.createId(), occurredAt });
         return evaluateGoals(database, [entry.personId], now);
       }),

@@ -7,16 +7,16 @@ import { runBestEffort } from '../../services/runBestEffort';
 import { selectIsMotionReduced, selectPeopleByIds } from '../selectors';
 import { celebrationDismissed, celebrationStarted, selectCelebration } from '../slices/celebration';
 import { selectSettings } from '../slices/settings';
-import type { Thunk } from '../store';
+import type { AppThunk } from '../store';
 
 /** Plays `cue` at `volume`, which defaults to the cue's stored volume. */
-export function playCue(cue: Cue, volume?: number): Thunk {
+export function playCue(cue: Cue, volume?: number): AppThunk {
   return (_dispatch, getState, { cuePlayer }) => {
     cuePlayer.playCue(cue, volume ?? selectSettings(getState())[getVolumeKey(cue)]);
   };
 }
 
-export function stopCues(): Thunk {
+export function stopCues(): AppThunk {
   return (_dispatch, _getState, { cuePlayer }) => cuePlayer.stopCues();
 }
 
@@ -25,7 +25,7 @@ function isEntrySilent(person: Person, kind: EntryKind): boolean {
 }
 
 /** Plays one cue and one haptic, unless `kind` is silent for all of `personIds`. */
-export function playEntryFeedback(personIds: string[], kind: EntryKind): Thunk {
+export function playEntryFeedback(personIds: string[], kind: EntryKind): AppThunk {
   return (dispatch, getState, { services }) => {
     const people = selectPeopleByIds(getState(), personIds);
     if (people.every((person) => isEntrySilent(person, kind))) return;
@@ -36,7 +36,7 @@ export function playEntryFeedback(personIds: string[], kind: EntryKind): Thunk {
 }
 
 /** Starts one celebration for `goals`, if there are any. */
-export function celebrateAchievedGoals(goals: Goal[]): Thunk {
+export function celebrateAchievedGoals(goals: Goal[]): AppThunk {
   return (dispatch, getState, { services }) => {
     if (goals.length === 0) return;
 
@@ -48,7 +48,7 @@ export function celebrateAchievedGoals(goals: Goal[]): Thunk {
 }
 
 /** Dismisses the celebration if its animation has ended by `now`, or the clock was set back. */
-export function dismissFinishedCelebration(now: Timestamp): Thunk {
+export function dismissFinishedCelebration(now: Timestamp): AppThunk {
   return (dispatch, getState) => {
     const celebration = selectCelebration(getState());
     if (celebration && Math.abs(now - celebration.startedAt) >= CELEBRATION_DURATION_MS) {

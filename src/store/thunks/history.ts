@@ -8,7 +8,7 @@ import {
   calculatePeriodStatistics,
   type PeriodStatistics,
 } from '../../domain/statistics/periodStatistics';
-import type { AsyncThunk } from '../store';
+import type { AppAsyncThunk } from '../store';
 
 /** All of a person's daily totals and goals, each newest first. */
 export interface History {
@@ -27,12 +27,12 @@ async function getHistory(database: Database, personId: string): Promise<History
   };
 }
 
-export function loadHistory(personId: string): AsyncThunk<History> {
+export function loadHistory(personId: string): AppAsyncThunk<History> {
   return (_dispatch, _getState, { queue }) =>
     queue.read((database) => getHistory(database, personId));
 }
 
-export function loadPeriodReport(personId: string, period: Period): AsyncThunk<PeriodReport> {
+export function loadPeriodReport(personId: string, period: Period): AppAsyncThunk<PeriodReport> {
   return (_dispatch, _getState, { queue }) =>
     queue.read(async (database) => {
       const history = await getHistory(database, personId);

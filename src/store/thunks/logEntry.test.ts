@@ -8,7 +8,7 @@ import { startStore } from '../../../test/support/startStore';
 import { logSetback, logStar, logWithNote } from '../../../test/support/storeActions';
 import { selectCurrentGoal, selectTodayCounts } from '../selectors';
 import { selectCelebration } from '../slices/celebration';
-import { selectUndoableLog } from '../slices/lastLog';
+import { selectUndoableBatch } from '../slices/entryBatch';
 import { selectWriteFailures } from '../slices/writeFailures';
 
 const people = ['Mia', 'Leo', 'Ava'].map((name) => buildPerson({ name }));
@@ -153,7 +153,7 @@ describe('a failed write', () => {
 
     await logStar(store);
 
-    expect(selectUndoableLog(store.getState())).toBeNull();
+    expect(selectUndoableBatch(store.getState())).toBeNull();
   });
 
   test('leaves a later tap undoable', async () => {
@@ -161,6 +161,6 @@ describe('a failed write', () => {
 
     await Promise.all([logStar(store, ['unknown']), logSetback(store)]);
 
-    expect(selectUndoableLog(store.getState())).toMatchObject({ kind: 'setback' });
+    expect(selectUndoableBatch(store.getState())).toMatchObject({ kind: 'setback' });
   });
 });

@@ -1,13 +1,13 @@
 import type { Database } from '../../db/database';
 import { getDailyTotalsOfPeople } from '../../db/entryAggregates';
 import { appendEntry, evaluateGoals } from '../../db/timeline';
-import { type Activity, createActivities } from '../../domain/activity';
+import { type PersonProgress, createActivities } from '../../domain/personProgress';
 import type { Entry, EntryKind } from '../../domain/entry';
 import type { Goal } from '../../domain/goal';
 import { entriesLogged } from '../events';
-import { entriesDiscarded, logStarted } from '../slices/lastLog';
+import { entriesDiscarded, entryBatchStarted } from '../slices/entryBatch';
 import { pendingNotesRestored, selectPendingNote } from '../slices/pendingNotes';
-import type { AsyncThunk } from '../store';
+import type { AppAsyncThunk } from '../store';
 import { type ClockReading, syncClock } from './clock';
 import { celebrateAchievedGoals, dismissFinishedCelebration, playEntryFeedback } from './feedback';
 import { withFailureReport } from './writes';
@@ -18,7 +18,7 @@ interface LogRequest {
 }
 
 interface LogResult {
-  activities: Activity[];
+  activities: PersonProgress[];
   achievedGoals: Goal[];
 }
 
@@ -42,7 +42,7 @@ async function storeEntries(
  * Logs one entry for each of `personIds`, with their pending note, in one transaction. The cue, the
  * haptic and the undo window start synchronously; the counts change only after the commit.
  */
-export function logEntry({ personIds, kind }: LogRequest): AsyncThunk {
+export function logEntry({ personIds, kind }: LogRequest): AppAsyncThunk {
   return withFailureReport(kind, personIds, async (dispatch, getState, { services, queue }) => {
     dispatch(playEntryFeedback(personIds, kind));
 
@@ -57,7 +57,7 @@ export function logEntry({ personIds, kind }: LogRequest): AsyncThunk {
       localDay,
       localTime,
     }));
-    dispatch(logStarted({ id: services.createId(), kind, entries, loggedAt: timestamp }));
+    dispatch(entryBatchStarted({ id: services.createId(), kind, entries, loggedAt: timestamp }));
     dispatch(dismissFinishedCelebration(timestamp));
 
     try {

@@ -11,14 +11,14 @@ import {
 import type { PersonFields } from '../../domain/person';
 import { peopleSaved, personDeleted } from '../events';
 import { selectPerson } from '../selectors';
-import type { AsyncThunk } from '../store';
-import { eraseDeletedText, withFailureReport, writeActivity } from './writes';
+import type { AppAsyncThunk } from '../store';
+import { eraseDeletedText, withFailureReport, writeAndReloadProgress } from './writes';
 
 /** Runs `task`, then rereads the person and their activity, which depends on `streakWeekdays`. */
-function writePerson(personId: string, task: DatabaseTask<void>): AsyncThunk {
+function writePerson(personId: string, task: DatabaseTask<void>): AppAsyncThunk {
   return async (dispatch) => {
     const people = await dispatch(
-      writeActivity([personId], async (database) => {
+      writeAndReloadProgress([personId], async (database) => {
         await task(database);
         return getPeopleByIds(database, [personId]);
       }),
@@ -28,7 +28,7 @@ function writePerson(personId: string, task: DatabaseTask<void>): AsyncThunk {
 }
 
 /** Adds a person at the end of the list and returns the new id. */
-export function addPerson(fields: PersonFields): AsyncThunk<string> {
+export function addPerson(fields: PersonFields): AppAsyncThunk<string> {
   return async (dispatch, _getState, { services }) => {
     const id = services.createId();
     const person = { ...fields, id, archived: false, createdAt: services.clock.getTimestamp() };
@@ -37,7 +37,7 @@ export function addPerson(fields: PersonFields): AsyncThunk<string> {
   };
 }
 
-export function editPerson(personId: string, fields: PersonFields): AsyncThunk {
+export function editPerson(personId: string, fields: PersonFields): AppAsyncThunk {
   return async (dispatch, getState) => {
     const isRenamed = selectPerson(getState(), personId)?.name !== fields.name;
     await dispatch(
@@ -47,12 +47,12 @@ export function editPerson(personId: string, fields: PersonFields): AsyncThunk {
   };
 }
 
-export function archivePerson(personId: string): AsyncThunk {
+export function archivePerson(personId: string): AppAsyncThunk {
   const write = writePerson(personId, (database) => updatePersonArchived(database, personId, true));
   return withFailureReport('archivePerson', [personId], write);
 }
 
-export function restorePerson(personId: string): AsyncThunk {
+export function restorePerson(personId: string): AppAsyncThunk {
   const write = writePerson(personId, (database) =>
     updatePersonArchived(database, personId, false),
   );
@@ -60,7 +60,7 @@ export function restorePerson(personId: string): AsyncThunk {
 }
 
 /** Swaps the person with the active person before (`offset` -1) or after (`offset` 1) them. */
-export function movePerson(personId: string, offset: -1 | 1): AsyncThunk {
+export function movePerson(personId: string, offset: -1 | 1): AppAsyncThunk {
   return withFailureReport('movePerson', [personId], async (dispatch, _getState, { queue }) => {
     const people = await queue.write(async (database) => {
       const activePeople = (await getPeople(database)).filter((person) => !person.archived);
@@ -76,7 +76,7 @@ export function movePerson(personId: string, offset: -1 | 1): AsyncThunk {
 }
 
 /** Deletes the person with their entries and goals. */
-export function removePerson(personId: string): AsyncThunk {
+export function removePerson(personId: string): AppAsyncThunk {
   return async (dispatch, _getState, { queue }) => {
     await queue.write((database) => deletePerson(database, personId));
     dispatch(personDeleted(personId));

@@ -67,7 +67,7 @@ describe('wipeAllData', () => {
 
     expect(store.getState()).toEqual({
       ...freshInstall.store.getState(),
-      revision: expect.any(Number),
+      dataVersion: expect.any(Number),
     });
   });
 });

@@ -1,4 +1,4 @@
-import { getActivities } from '../../db/activity';
+import { getProgressOfPeople } from '../../db/personProgress';
 import type { Database } from '../../db/database';
 import { isCorruptionError, isTransientError } from '../../db/errors';
 import { getPeople } from '../../db/people';
@@ -7,14 +7,14 @@ import { getSettings } from '../../db/settings';
 import type { LocalDay } from '../../domain/localDay';
 import { dataLoaded, type InitialData } from '../events';
 import { startupFailed, type StartupFailureReason } from '../slices/startup';
-import type { AsyncThunk } from '../store';
+import type { AppAsyncThunk } from '../store';
 import { syncClock } from './clock';
 import { eraseDeletedText } from './writes';
 
 async function getInitialData(database: Database, today: LocalDay): Promise<InitialData> {
   const settings = await getSettings(database);
   const people = await getPeople(database);
-  return { settings, people, activities: await getActivities(database, people, today) };
+  return { settings, people, activities: await getProgressOfPeople(database, people, today) };
 }
 
 function getFailureReason(error: unknown): StartupFailureReason {
@@ -23,7 +23,7 @@ function getFailureReason(error: unknown): StartupFailureReason {
 }
 
 /** Opens the database and fills the store. Dispatch it again to retry after a failure. */
-export function startApp(): AsyncThunk {
+export function startApp(): AppAsyncThunk {
   return async (dispatch, _getState, { queue, cuePlayer }) => {
     const { localDay } = dispatch(syncClock());
     cuePlayer.preloadCues();
@@ -36,7 +36,7 @@ export function startApp(): AsyncThunk {
 }
 
 /** Deletes all data and resets the settings. Rejects, with nothing deleted, on failure. */
-export function wipeAllData(): AsyncThunk {
+export function wipeAllData(): AppAsyncThunk {
   return async (dispatch, _getState, { queue }) => {
     const { localDay } = dispatch(syncClock());
     try {
@@ -55,7 +55,7 @@ export function wipeAllData(): AsyncThunk {
 }
 
 /** Deletes a database file that cannot be read, and starts with an empty one. */
-export function replaceUnreadableDatabase(): AsyncThunk {
+export function replaceUnreadableDatabase(): AppAsyncThunk {
   return async (dispatch, _getState, { services, queue }) => {
     await queue.close();
     await services.deleteDatabase();

@@ -4,12 +4,12 @@ import { recordCelebrations } from '../../../test/support/recordCelebrations';
 import { startStore } from '../../../test/support/startStore';
 import { logSetback, logStar } from '../../../test/support/storeActions';
 import { selectCurrentGoal, selectTodayCounts } from '../selectors';
-import { expiredLogCleared, selectLastLog, selectUndoableLog } from '../slices/lastLog';
-import { expireOverdueUndo, undoLastLog } from './undo';
+import { expiredLogCleared, selectEntryBatch, selectUndoableBatch } from '../slices/entryBatch';
+import { expireOverdueUndo, undoEntryBatch } from './undo';
 
 const people = [buildPerson(), buildPerson({ name: 'Leo' })];
 
-describe('undoLastLog', () => {
+describe('undoEntryBatch', () => {
   test.each([
     [4999, 0],
     [5000, 1],
@@ -18,7 +18,7 @@ describe('undoLastLog', () => {
     await logStar(store);
     clock.advanceTime(elapsedMs);
 
-    await store.dispatch(undoLastLog());
+    await store.dispatch(undoEntryBatch());
 
     expect(await getRows('Entry')).toHaveLength(expectedCount);
     expect(selectTodayCounts(store.getState(), 'mia').starCount).toBe(expectedCount);
@@ -31,7 +31,7 @@ describe('undoLastLog', () => {
     await logSetback(store);
     clock.advanceTime(4000);
 
-    await store.dispatch(undoLastLog());
+    await store.dispatch(undoEntryBatch());
 
     expect(await getRows('Entry')).toMatchObject([{ kind: 'star' }]);
   });
@@ -41,7 +41,7 @@ describe('undoLastLog', () => {
     await logStar(store);
     await logSetback(store);
 
-    await Promise.all([store.dispatch(undoLastLog()), store.dispatch(undoLastLog())]);
+    await Promise.all([store.dispatch(undoEntryBatch()), store.dispatch(undoEntryBatch())]);
 
     expect(await getRows('Entry')).toMatchObject([{ kind: 'star' }]);
   });
@@ -51,17 +51,17 @@ describe('undoLastLog', () => {
     services.interceptSql = deferSql();
     await logStar(store);
 
-    await Promise.all([logSetback(store), store.dispatch(undoLastLog())]);
+    await Promise.all([logSetback(store), store.dispatch(undoEntryBatch())]);
 
     expect(await getRows('Entry')).toMatchObject([{ kind: 'star' }]);
-    expect(selectUndoableLog(store.getState())).toBeNull();
+    expect(selectUndoableBatch(store.getState())).toBeNull();
   });
 
   test('deletes every entry of a group star', async () => {
     const { store, getRows } = await startStore({ people });
     await logStar(store, ['mia', 'leo']);
 
-    await store.dispatch(undoLastLog());
+    await store.dispatch(undoEntryBatch());
 
     expect(await getRows('Entry')).toEqual([]);
   });
@@ -70,7 +70,7 @@ describe('undoLastLog', () => {
     const { store } = await startStore({ people, goals: [buildGoal({ targetStars: 1 })] });
     await logStar(store);
 
-    await store.dispatch(undoLastLog());
+    await store.dispatch(undoEntryBatch());
 
     expect(selectCurrentGoal(store.getState(), 'mia')).toMatchObject({
       status: 'achieved',
@@ -83,7 +83,7 @@ describe('undoLastLog', () => {
     const celebrations = recordCelebrations(store);
     await logStar(store);
 
-    await store.dispatch(undoLastLog());
+    await store.dispatch(undoEntryBatch());
     await logStar(store);
 
     expect(celebrations).toHaveLength(1);
@@ -100,7 +100,7 @@ test.each([
 
   store.dispatch(expireOverdueUndo());
 
-  expect(selectUndoableLog(store.getState())).toBeNull();
+  expect(selectUndoableBatch(store.getState())).toBeNull();
 });
 
 test('expiredLogCleared clears the last log only after its undo window', async () => {
@@ -108,10 +108,10 @@ test('expiredLogCleared clears the last log only after its undo window', async (
   await logStar(store);
 
   store.dispatch(expiredLogCleared());
-  expect(selectLastLog(store.getState())).not.toBeNull();
+  expect(selectEntryBatch(store.getState())).not.toBeNull();
 
   clock.advanceTime(5000);
   store.dispatch(expireOverdueUndo());
   store.dispatch(expiredLogCleared());
-  expect(selectLastLog(store.getState())).toBeNull();
+  expect(selectEntryBatch(store.getState())).toBeNull();
 });

@@ -1,28 +1,31 @@
 /** The steps that write thunks share. */
-import { getActivities } from '../../db/activity';
+import { getProgressOfPeople } from '../../db/personProgress';
 import type { DatabaseTask } from '../../db/database';
 import { getPeopleByIds } from '../../db/people';
-import { activitiesLoaded } from '../events';
+import { progressLoaded } from '../events';
 import { selectPeopleByIds } from '../selectors';
 import { selectToday } from '../slices/device';
 import { writeFailed, type WriteOperation } from '../slices/writeFailures';
-import type { AsyncThunk } from '../store';
+import type { AppAsyncThunk } from '../store';
 
 /**
  * Runs `task` and rereads the activity of `personIds` in one transaction, so the store receives
  * exactly what was committed.
  */
-export function writeActivity<Result>(
+export function writeAndReloadProgress<Result>(
   personIds: string[],
   task: DatabaseTask<Result>,
-): AsyncThunk<Result> {
+): AppAsyncThunk<Result> {
   return async (dispatch, getState, { queue }) => {
     const committed = await queue.write(async (database) => {
       const result = await task(database);
       const people = await getPeopleByIds(database, personIds);
-      return { result, activities: await getActivities(database, people, selectToday(getState())) };
+      return {
+        result,
+        activities: await getProgressOfPeople(database, people, selectToday(getState())),
+      };
     });
-    dispatch(activitiesLoaded(committed.activities));
+    dispatch(progressLoaded(committed.activities));
     return committed.result;
   };
 }
@@ -31,8 +34,8 @@ export function writeActivity<Result>(
 export function withFailureReport(
   operation: WriteOperation,
   personIds: string[],
-  write: AsyncThunk<unknown>,
-): AsyncThunk {
+  write: AppAsyncThunk<unknown>,
+): AppAsyncThunk {
   return async (dispatch, getState) => {
     const names = selectPeopleByIds(getState(), personIds).map((person) => person.name);
     try {
@@ -44,6 +47,6 @@ export function withFailureReport(
 }
 
 /** Removes stale copies of deleted text from the file. Later reads and writes wait for it. */
-export function eraseDeletedText(): AsyncThunk {
+export function eraseDeletedText(): AppAsyncThunk {
   return withFailureReport('vacuum', [], (_dispatch, _getState, { queue }) => queue.vacuum());
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { insertBackdatedEntry, removeEntries } from '../../../src/store/thunks/entries';
-import { undoLastLog } from '../../../src/store/thunks/undo';
+import { undoEntryBatch } from '../../../src/store/thunks/undo';
 import { logWithNote } from '../../support/storeActions';
 import { DAY_MS, formatLocalDateTime, MINUTE_MS } from '../calendar';
 import {
@@ -30,11 +30,11 @@ export const ENTRY_COMMANDS = [
     },
   }),
   defineCommand({
-    name: 'undoLastLog',
+    name: 'undoEntryBatch',
     weight: 14,
     async run({ model, app }) {
       model.undoLastTap();
-      await app.dispatch(undoLastLog());
+      await app.dispatch(undoEntryBatch());
     },
   }),
   defineCommand({

@@ -1,0 +1,3 @@
+export const behaviors = {
+  title: '{{name}}’s behaviours',
+} as const;

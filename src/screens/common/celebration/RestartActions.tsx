@@ -1,0 +1,57 @@
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import type { Goal } from '../../../domain/goal';
+import { useAppDispatch } from '../../../store/hooks/redux';
+import { restartGoal } from '../../../store/thunks/goals';
+import { SPACING } from '../../../theme/tokens';
+
+interface RestartActionsProps {
+  goals: Goal[];
+  size: 'small' | 'medium';
+  secondaryTitle: string;
+  onSecondaryPress: () => void;
+}
+
+/** "Start again" for the achieved `goals`, beside a second button. */
+export function RestartActions({
+  goals,
+  size,
+  secondaryTitle,
+  onSecondaryPress,
+}: RestartActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  function restartGoals(): void {
+    for (const goal of goals) void dispatch(restartGoal(goal));
+  }
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        title={t('goals.startAgain')}
+        icon={ArrowCounterClockwiseIcon}
+        size={size}
+        onPress={restartGoals}
+        style={styles.primary}
+      />
+      <Button
+        title={secondaryTitle}
+        variant="secondary"
+        size={size}
+        onPress={onSecondaryPress}
+        style={styles.secondary}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: SPACING.md },
+  primary: { flexGrow: 2 },
+  secondary: { flexGrow: 1 },
+});

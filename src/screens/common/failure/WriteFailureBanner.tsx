@@ -1,0 +1,76 @@
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { formatNames } from '../../../i18n/phrases';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks/redux';
+import { selectWriteFailures, writeFailuresDismissed } from '../../../store/slices/writeFailures';
+import { createStyles } from '../../../theme/createStyles';
+import { layoutStyles, useLayout } from '../../../theme/layout';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/tokens';
+
+export function useWriteFailureMessage(): string | null {
+  const { t } = useTranslation();
+  const failures = useAppSelector(selectWriteFailures);
+  if (failures.length === 0) return null;
+
+  const sentences = failures.map(({ operation, names, attemptCount }) =>
+    t(`errors.write.${operation}`, { names: formatNames(t, names), count: attemptCount }),
+  );
+  const canRetry = failures.some((failure) => failure.operation !== 'vacuum');
+  return [...sentences, ...(canRetry ? [t('errors.write.advice')] : [])].join(' ');
+}
+
+/** Says what was not saved. It stays until dismissed, so that later taps cannot hide it. */
+export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
+  const message = useWriteFailureMessage();
+  if (message === null) return null;
+
+  return (
+    <View style={[styles.banner, isFloating && styles.floating]}>
+      {!isLargeText && <Icon glyph={WarningCircleIcon} color="error" />}
+      <ScrollView
+        style={isFloating ? styles.floatingScroll : styles.scroll}
+        contentContainerStyle={styles.message}
+      >
+        <Text variant="caption">{message}</Text>
+      </ScrollView>
+      <IconButton
+        icon={XIcon}
+        label={t('common.dismiss')}
+        onPress={() => dispatch(writeFailuresDismissed())}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    ...layoutStyles.row,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderBottomWidth: BORDER_WIDTH.thick,
+    borderColor: colors.error,
+    backgroundColor: colors.surface,
+  },
+  floatingScroll: { flex: 1, alignSelf: 'stretch' },
+  floating: {
+    flexShrink: 1,
+    paddingLeft: SPACING.sm,
+    paddingRight: 0,
+    borderWidth: BORDER_WIDTH.thick,
+    borderRadius: RADIUS.control,
+  },
+  // The height limit keeps a long message from moving the Board's buttons off a small screen.
+  scroll: { flex: 1, maxHeight: 120 },
+  message: { paddingVertical: SPACING.sm },
+}));
