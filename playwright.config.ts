@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/findChromium';
 
-const PORT = 8095;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8095);
 const BASE_URL = `http://localhost:${PORT}`;
 
 export default defineConfig({

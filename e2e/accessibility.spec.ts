@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { SCENARIOS } from '../dev/preview/scenarios';
+import { SCENARIOS } from '../dev/preview/scenarios/allScenarios';
 import { STATES } from './states/allStates';
 import { openState } from './states/appState';
 import { BOARD_STATES } from './states/boardStates';

@@ -1,5 +1,5 @@
 import type { Timestamp } from '../../src/domain/localDateTime';
-import type { Clock } from '../../src/services/services';
+import type { Clock } from '../../src/services/clock';
 
 /** A clock with a settable time. It advances only as far as `readElapsedMs` does. */
 export class FakeClock implements Clock {

@@ -7,7 +7,8 @@ import { useQueryParameter } from './useQueryParameter';
 
 function ScenarioApp(): ReactNode {
   const scenarioName = useQueryParameter('scenario');
-  const [services] = useState(() => createPreviewServices(scenarioName));
+  const locale = useQueryParameter('locale');
+  const [services] = useState(() => createPreviewServices(scenarioName, locale));
   return <App services={services} />;
 }
 

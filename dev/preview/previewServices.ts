@@ -7,7 +7,8 @@ import { FakeClock } from '../fakes/FakeClock';
 import { interceptDatabase } from '../fakes/interceptDatabase';
 import { DEFAULT_TIME } from '../fixtures/builders';
 import { seedDatabase } from '../fixtures/seedDatabase';
-import { type Scenario, SCENARIOS } from './scenarios';
+import { SCENARIOS } from './scenarios/allScenarios';
+import type { Scenario } from './scenarios/scenario';
 
 async function openScenarioDatabase({
   createFixture,
@@ -20,7 +21,7 @@ async function openScenarioDatabase({
   return interceptSql ? interceptDatabase(database, interceptSql) : database;
 }
 
-function createScenarioServices(scenarioName: string): Partial<Services> {
+function createScenarioServices(scenarioName: string, locale: string | null): Partial<Services> {
   const scenario = SCENARIOS[scenarioName];
   if (!scenario) {
     throw new Error(
@@ -29,7 +30,7 @@ function createScenarioServices(scenarioName: string): Partial<Services> {
   }
   const clock = new FakeClock(DEFAULT_TIME, Date.now);
   clock.is24Hour = false;
-  clock.locale = scenario.locale ?? clock.locale;
+  clock.locale = scenario.locale ?? locale ?? clock.locale;
   return {
     clock,
     openDatabase: () => openScenarioDatabase(scenario),
@@ -38,7 +39,10 @@ function createScenarioServices(scenarioName: string): Partial<Services> {
 }
 
 /** The device services, with stand-ins for the calls that react-native-web does not have. */
-export function createPreviewServices(scenarioName: string | null): Services {
+export function createPreviewServices(
+  scenarioName: string | null,
+  locale: string | null,
+): Services {
   return {
     ...createDeviceServices(),
     setColorScheme(theme) {
@@ -46,6 +50,6 @@ export function createPreviewServices(scenarioName: string | null): Services {
     },
     // The Modal of react-native-web moves and restores focus itself.
     setAccessibilityFocus: () => undefined,
-    ...(scenarioName !== null && createScenarioServices(scenarioName)),
+    ...(scenarioName !== null && createScenarioServices(scenarioName, locale)),
   };
 }

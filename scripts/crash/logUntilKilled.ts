@@ -9,7 +9,7 @@ import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeServices } from '../../dev/fakes/FakeServices';
 import { createFileStorage } from '../../dev/fakes/nodeDatabase';
 import { DEFAULT_TIME } from '../../dev/fixtures/builders';
-import { selectEntryBatch } from '../../src/store/slices/entryBatch';
+import { selectUndoableBatch } from '../../src/store/slices/entryBatch';
 import { selectPeople } from '../../src/store/slices/people';
 import { selectStartup } from '../../src/store/slices/startup';
 import { createStore } from '../../src/store/store';
@@ -27,7 +27,7 @@ async function logUntilKilled(databasePath: string): Promise<never> {
 
   while (true) {
     await store.dispatch(logEntry({ personIds, kind: 'star' }));
-    const log = selectEntryBatch(store.getState());
+    const log = selectUndoableBatch(store.getState());
     assert(log, 'logEntry discarded its entries');
     // A synchronous write reaches the pipe before the next transaction starts.
     writeSync(STDOUT_DESCRIPTOR, log.entries.map((entry) => `${entry.id}\n`).join(''));

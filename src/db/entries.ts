@@ -1,60 +1,84 @@
-import type { Entry, EntryKind } from '../domain/entry';
+import type { Entry, EntryEdit, EntryKind, NewEntry } from '../domain/entry';
+import type { LocalDateTime } from '../domain/localDateTime';
 import type { LocalDay } from '../domain/localDay';
 import { type Database, getRequiredRow } from './database';
+import { extractJsonColumns, JSON_VALUES } from './jsonSql';
 
-type NoteRow = Pick<Entry, 'note'>;
+type EntryRow = Omit<Entry, 'isTimeKnown'> & { isTimeKnown: number };
 
-export async function insertEntry(database: Database, entry: Entry): Promise<void> {
+const COLUMNS: (keyof NewEntry)[] = [
+  'id',
+  'personId',
+  'kind',
+  'behaviorId',
+  'note',
+  'occurredAt',
+  'localDay',
+  'localTime',
+  'isTimeKnown',
+];
+
+/** Inserts `entries`. If `joinsActiveGoal` is true, each star joins its person's active goal. */
+export async function insertEntries(
+  database: Database,
+  entries: NewEntry[],
+  joinsActiveGoal: boolean,
+): Promise<void> {
   await database.runAsync(
-    `INSERT INTO Entry (id, personId, kind, note, occurredAt, localDay, localTime)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [
-      entry.id,
-      entry.personId,
-      entry.kind,
-      entry.note,
-      entry.occurredAt,
-      entry.localDay,
-      entry.localTime,
-    ],
+    `INSERT INTO Entry (${COLUMNS.join()}, goalId)
+     SELECT ${extractJsonColumns(COLUMNS)}, (
+       SELECT Goal.id FROM Goal
+       WHERE personId = value ->> 'personId' AND status = 'active'
+         AND value ->> 'kind' = 'star' AND ?
+     ) FROM json_each(?)`,
+    [Number(joinsActiveGoal), JSON.stringify(entries)],
   );
 }
 
-/** Returns the replaced note. Throws if `entryId` does not exist, so `note` is never lost silently. */
-export async function updateEntryNote(
+/** Throws if `entryId` does not exist, so that `note` is never lost silently. */
+export async function updateEntry(
   database: Database,
   entryId: string,
-  note: string | null,
-): Promise<string | null> {
-  const row = await getRequiredRow<NoteRow>(database, 'SELECT note FROM Entry WHERE id = ?', [
-    entryId,
-  ]);
-  await database.runAsync('UPDATE Entry SET note = ? WHERE id = ?', [note, entryId]);
-  return row.note;
-}
-
-/** Returns the notes of the deleted entries that had one. */
-export async function deleteEntries(database: Database, entryIds: string[]): Promise<string[]> {
-  const rows = await database.getAllAsync<NoteRow>(
-    'DELETE FROM Entry WHERE id IN (SELECT value FROM json_each(?)) RETURNING note',
-    [JSON.stringify(entryIds)],
+  { note, behaviorId }: EntryEdit,
+): Promise<void> {
+  await getRequiredRow(
+    database,
+    'UPDATE Entry SET note = ?, behaviorId = ? WHERE id = ? RETURNING id',
+    [note, behaviorId, entryId],
   );
-  return rows.flatMap((row) => row.note ?? []);
 }
 
-/** Returns the entries of `localDay`, newest first. */
-export function getDayEntries(
+export async function deleteEntries(database: Database, entryIds: string[]): Promise<void> {
+  await database.runAsync(`DELETE FROM Entry WHERE id IN ${JSON_VALUES}`, [
+    JSON.stringify(entryIds),
+  ]);
+}
+
+/** Returns the entries of `localDay`, newest first. Without `limit`, returns all of them. */
+export async function getDayEntries(
   database: Database,
   personId: string,
   localDay: LocalDay,
+  limit = -1,
 ): Promise<Entry[]> {
-  // Without INDEXED BY, the planner may scan all of the person's entries to avoid the sort.
-  return database.getAllAsync(
-    `SELECT id, personId, kind, note, occurredAt, localDay, localTime
-     FROM Entry INDEXED BY EntryByDay WHERE personId = ? AND localDay = ?
-     ORDER BY occurredAt DESC`,
-    [personId, localDay],
+  const rows = await database.getAllAsync<EntryRow>(
+    `SELECT ${COLUMNS.join()}, goalId FROM Entry
+     WHERE personId = ? AND localDay = ? ORDER BY occurredAt DESC, rowid DESC LIMIT ?`,
+    [personId, localDay, limit],
   );
+  return rows.map((row) => ({ ...row, isTimeKnown: row.isTimeKnown === 1 }));
+}
+
+/** Returns the local date and time of the earliest star of `goalId`, or null if it has none. */
+export async function getFirstStarDateTime(
+  database: Database,
+  goalId: string,
+): Promise<LocalDateTime | null> {
+  const [dateTime = null] = await database.getAllAsync<LocalDateTime>(
+    'SELECT localDay, localTime FROM Entry WHERE goalId = ? ORDER BY localDay, localTime LIMIT 1',
+    [goalId],
+  );
+  return dateTime;
 }
 
 /** Returns the notes of the person's `limit` latest entries that have one, newest first. */
@@ -66,7 +90,7 @@ export async function getLatestNotes(
 ): Promise<string[]> {
   const rows = await database.getAllAsync<{ note: string }>(
     `SELECT note FROM Entry WHERE personId = ? AND note IS NOT NULL AND kind = coalesce(?, kind)
-     ORDER BY occurredAt DESC LIMIT ?`,
+     ORDER BY occurredAt DESC, rowid DESC LIMIT ?`,
     [personId, kind ?? null, limit],
   );
   return rows.map((row) => row.note);

@@ -1,64 +1,89 @@
-import { calculateGoalProgress, type Goal, type GoalFields, type StoredGoal } from '../domain/goal';
-import type { Database, SqlValue } from './database';
+import {
+  calculateGoalProgress,
+  type Goal,
+  type GoalFields,
+  type GoalStatus,
+  isTargetReached,
+  type StoredGoal,
+} from '../domain/goal';
+import type { Timestamp } from '../domain/localDateTime';
+import type { Database } from './database';
+import { extractJsonColumns, JSON_VALUES } from './jsonSql';
 
-interface GoalRow extends StoredGoal {
-  starCount: number;
-}
+type GoalRow = Omit<Goal, 'progress'> & { starCount: number };
 
-const FIELD_COLUMNS = 'title, description, rewardText, rewardEmoji, targetStars';
+const FIELD_COLUMNS: (keyof GoalFields)[] = [
+  'title',
+  'description',
+  'rewardText',
+  'rewardEmoji',
+  'targetStars',
+  'milestoneInterval',
+  'milestoneRewardText',
+  'milestoneRewardEmoji',
+];
+const COLUMNS = ['id', 'personId', 'status', 'startedAt', 'endedAt', ...FIELD_COLUMNS];
 
 const SELECT_GOALS = `
-  SELECT id, personId, status, startedAt, endedAt, ${FIELD_COLUMNS}, (
-    SELECT count(*) FROM Entry
-    WHERE Entry.personId = Goal.personId AND kind = 'star'
-      AND occurredAt BETWEEN startedAt AND coalesce(endedAt, ${Number.MAX_SAFE_INTEGER})
-  ) AS starCount
+  SELECT ${COLUMNS.join()},
+    (SELECT count(*) FROM Entry WHERE goalId = Goal.id) AS starCount,
+    (SELECT min(localDay) FROM Entry WHERE goalId = Goal.id) AS firstStarDay,
+    (SELECT max(localDay) FROM Entry WHERE goalId = Goal.id) AS lastStarDay
   FROM Goal`;
 
 function toGoal({ starCount, ...goal }: GoalRow): Goal {
   return { ...goal, progress: calculateGoalProgress(goal, starCount) };
 }
 
-function toFieldValues(fields: GoalFields): SqlValue[] {
-  return [
-    fields.title,
-    fields.description,
-    fields.rewardText,
-    fields.rewardEmoji,
-    fields.targetStars,
-  ];
-}
-
-/** Returns all of the person's goals, newest first. */
+/** Returns all of the person's goals, the last created first. */
 export async function getGoals(database: Database, personId: string): Promise<Goal[]> {
   const rows = await database.getAllAsync<GoalRow>(
-    `${SELECT_GOALS} WHERE personId = ? ORDER BY startedAt DESC`,
+    `${SELECT_GOALS} WHERE personId = ? ORDER BY sequenceNumber DESC`,
     [personId],
   );
   return rows.map(toGoal);
 }
 
-/** Returns the latest goal of each of `personIds`, if it is active or achieved. */
+/** Returns the goal on the Board of each of `personIds` who has one, in no particular order. */
 export async function getCurrentGoals(database: Database, personIds: string[]): Promise<Goal[]> {
   const rows = await database.getAllAsync<GoalRow>(
-    `${SELECT_GOALS} WHERE status <> 'abandoned' AND NOT hasDeletedSuccessor AND rowid IN (
-       SELECT (SELECT rowid FROM Goal WHERE personId = value ORDER BY startedAt DESC LIMIT 1)
-       FROM json_each(?))`,
+    `${SELECT_GOALS} WHERE isCurrent = 1 AND personId IN ${JSON_VALUES}`,
     [JSON.stringify(personIds)],
   );
-  return personIds.flatMap((id) => rows.filter((row) => row.personId === id)).map(toGoal);
+  return rows.map(toGoal);
 }
 
-export async function getCurrentGoal(database: Database, personId: string): Promise<Goal | null> {
-  const [goal = null] = await getCurrentGoals(database, [personId]);
-  return goal;
+export async function getActiveGoal(database: Database, personId: string): Promise<Goal | null> {
+  const [goal] = await getCurrentGoals(database, [personId]);
+  return goal?.status === 'active' ? goal : null;
 }
 
-export async function insertGoal(database: Database, goal: StoredGoal): Promise<void> {
+/** An achieved goal stays on the Board, and an abandoned one leaves it. */
+export async function endActiveGoals(
+  database: Database,
+  personIds: string[],
+  status: Exclude<GoalStatus, 'active'>,
+  now: Timestamp,
+): Promise<void> {
   await database.runAsync(
-    `INSERT INTO Goal (id, personId, status, startedAt, endedAt, ${FIELD_COLUMNS})
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [goal.id, goal.personId, goal.status, goal.startedAt, goal.endedAt, ...toFieldValues(goal)],
+    `UPDATE Goal SET status = ?, endedAt = ?, isCurrent = ?
+     WHERE status = 'active' AND personId IN ${JSON_VALUES}`,
+    [status, now, Number(status === 'achieved'), JSON.stringify(personIds)],
+  );
+}
+
+/** Inserts each of `goals`, at most one for each person, in place of that person's current goal. */
+export async function insertGoals(database: Database, goals: StoredGoal[]): Promise<void> {
+  await database.runAsync(
+    `UPDATE Goal SET isCurrent = 0 WHERE isCurrent = 1 AND personId IN ${JSON_VALUES}`,
+    [JSON.stringify(goals.map((goal) => goal.personId))],
+  );
+  await database.runAsync(
+    `INSERT INTO Goal (${COLUMNS.join()}, isCurrent, sequenceNumber)
+     SELECT ${extractJsonColumns(COLUMNS)}, value ->> 'status' <> 'abandoned', (
+       SELECT coalesce(max(sequenceNumber), 0) + 1 FROM Goal WHERE personId = value ->> 'personId'
+     ) FROM json_each(?)`,
+    [JSON.stringify(goals)],
   );
 }
 
@@ -67,35 +92,31 @@ export async function updateGoalFields(
   goalId: string,
   fields: GoalFields,
 ): Promise<void> {
-  await database.runAsync(`UPDATE Goal SET (${FIELD_COLUMNS}) = (?, ?, ?, ?, ?) WHERE id = ?`, [
-    ...toFieldValues(fields),
-    goalId,
-  ]);
-}
-
-export async function updateGoalStatus(
-  database: Database,
-  { id, status, endedAt }: StoredGoal,
-): Promise<void> {
-  await database.runAsync('UPDATE Goal SET status = ?, endedAt = ? WHERE id = ?', [
-    status,
-    endedAt,
-    id,
-  ]);
-}
-
-/** Marks the earlier goals, so that none of them becomes the current goal again. */
-export async function deleteGoals(
-  database: Database,
-  personId: string,
-  goalIds: string[],
-): Promise<void> {
   await database.runAsync(
-    `UPDATE Goal SET hasDeletedSuccessor = 1 WHERE personId = ? AND startedAt <
-       (SELECT max(startedAt) FROM Goal WHERE id IN (SELECT value FROM json_each(?)))`,
-    [personId, JSON.stringify(goalIds)],
+    `UPDATE Goal SET ${FIELD_COLUMNS.map((column) => `${column} = ?`).join()} WHERE id = ?`,
+    [...FIELD_COLUMNS.map((column) => fields[column]), goalId],
   );
-  await database.runAsync('DELETE FROM Goal WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(goalIds),
-  ]);
+}
+
+/**
+ * Marks each active goal of `personIds` as achieved if it has reached its target. Returns all of
+ * the goals that were active, with their new status.
+ */
+export async function evaluateActiveGoals(
+  database: Database,
+  personIds: string[],
+  now: Timestamp,
+): Promise<Goal[]> {
+  const currentGoals = await getCurrentGoals(database, personIds);
+  const activeGoals = currentGoals.filter((goal) => goal.status === 'active');
+  const achieverIds = activeGoals.filter(isTargetReached).map((goal) => goal.personId);
+  if (achieverIds.length > 0) await endActiveGoals(database, achieverIds, 'achieved', now);
+  return activeGoals.map((goal) =>
+    isTargetReached(goal) ? { ...goal, status: 'achieved', endedAt: now } : goal,
+  );
+}
+
+/** The foreign key keeps the goals' stars and clears their `goalId`. */
+export async function deleteGoals(database: Database, goalIds: string[]): Promise<void> {
+  await database.runAsync(`DELETE FROM Goal WHERE id IN ${JSON_VALUES}`, [JSON.stringify(goalIds)]);
 }

@@ -1,9 +1,22 @@
-import { type Weekday, WEEKDAYS } from '../domain/localDay';
+import { WEEKDAYS, type Weekday } from '../domain/localDay';
 import type { Person, PersonFields } from '../domain/person';
-import type { Database, SqlValue } from './database';
+import type { Database } from './database';
+import { extractJsonColumns, JSON_VALUES } from './jsonSql';
 
 type EncodedColumn = 'archived' | 'hideSetbacks' | 'isFeedbackMuted' | 'streakWeekdays';
 type PersonRow = Omit<Person, EncodedColumn> & Record<EncodedColumn, number>;
+type PersonChanges = Partial<PersonFields & Pick<Person, 'archived'>>;
+
+const EDITABLE_COLUMNS: (keyof PersonChanges)[] = [
+  'name',
+  'colorKey',
+  'avatarEmoji',
+  'tokenEmoji',
+  'hideSetbacks',
+  'isFeedbackMuted',
+  'streakWeekdays',
+  'archived',
+];
 
 /** `streakWeekdays` is stored as a bit mask, with Monday in bit 0. */
 function getWeekdayBit(weekday: Weekday): number {
@@ -20,17 +33,13 @@ function toPerson(row: PersonRow): Person {
   };
 }
 
-const FIELD_COLUMNS = 'name, colorKey, avatarEmoji, hideSetbacks, isFeedbackMuted, streakWeekdays';
-
-function toFieldValues(fields: PersonFields): SqlValue[] {
-  return [
-    fields.name,
-    fields.colorKey,
-    fields.avatarEmoji,
-    Number(fields.hideSetbacks),
-    Number(fields.isFeedbackMuted),
-    fields.streakWeekdays.reduce<number>((mask, weekday) => mask | getWeekdayBit(weekday), 0),
-  ];
+/** Returns a JSON array that holds `person` with its column values. */
+function toJsonRows(person: PersonChanges): string {
+  const streakWeekdays = person.streakWeekdays?.reduce<number>(
+    (mask, weekday) => mask | getWeekdayBit(weekday),
+    0,
+  );
+  return JSON.stringify([{ ...person, streakWeekdays }]);
 }
 
 /** Returns every person, archived or not, in `sortOrder`. */
@@ -39,9 +48,10 @@ export async function getPeople(database: Database): Promise<Person[]> {
   return rows.map(toPerson);
 }
 
+/** Returns the people in `sortOrder`. */
 export async function getPeopleByIds(database: Database, personIds: string[]): Promise<Person[]> {
   const rows = await database.getAllAsync<PersonRow>(
-    'SELECT * FROM Person WHERE id IN (SELECT value FROM json_each(?))',
+    `SELECT * FROM Person WHERE id IN ${JSON_VALUES} ORDER BY sortOrder`,
     [JSON.stringify(personIds)],
   );
   return rows.map(toPerson);
@@ -52,46 +62,33 @@ export async function insertPerson(
   database: Database,
   person: Omit<Person, 'sortOrder'>,
 ): Promise<void> {
+  const columns = ['id', 'createdAt', ...EDITABLE_COLUMNS];
   await database.runAsync(
-    `INSERT INTO Person (id, archived, createdAt, ${FIELD_COLUMNS}, sortOrder)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, (SELECT coalesce(max(sortOrder) + 1, 0) FROM Person))`,
-    [person.id, Number(person.archived), person.createdAt, ...toFieldValues(person)],
+    `INSERT INTO Person (${columns.join()}, sortOrder)
+     SELECT ${extractJsonColumns(columns)}, (SELECT coalesce(max(sortOrder) + 1, 0) FROM Person)
+     FROM json_each(?)`,
+    [toJsonRows(person)],
   );
 }
 
-export async function updatePersonFields(
+/** Sets the columns that `changes` defines for each of `personIds`, and leaves the others. */
+export async function updatePeople(
   database: Database,
-  personId: string,
-  fields: PersonFields,
+  personIds: string[],
+  changes: PersonChanges,
 ): Promise<void> {
+  const columns = EDITABLE_COLUMNS.filter((column) => changes[column] !== undefined);
+  if (columns.length === 0) return;
   await database.runAsync(
-    `UPDATE Person SET (${FIELD_COLUMNS}) = (?, ?, ?, ?, ?, ?) WHERE id = ?`,
-    [...toFieldValues(fields), personId],
+    `UPDATE Person SET (${columns.join()}) = (SELECT ${extractJsonColumns(columns)} FROM json_each(?))
+     WHERE id IN ${JSON_VALUES}`,
+    [toJsonRows(changes), JSON.stringify(personIds)],
   );
 }
 
-export async function updatePersonArchived(
-  database: Database,
-  personId: string,
-  archived: boolean,
-): Promise<void> {
-  await database.runAsync('UPDATE Person SET archived = ? WHERE id = ?', [
-    Number(archived),
-    personId,
-  ]);
-}
-
-export async function swapSortOrders(
-  database: Database,
-  first: Person,
-  second: Person,
-): Promise<void> {
-  const sql = 'UPDATE Person SET sortOrder = ? WHERE id = ?';
-  await database.runAsync(sql, [second.sortOrder, first.id]);
-  await database.runAsync(sql, [first.sortOrder, second.id]);
-}
-
-/** The foreign keys cascade the deletion to the person's entries and goals. */
+/** The foreign keys cascade the deletion to the person's other rows. */
 export async function deletePerson(database: Database, personId: string): Promise<void> {
+  // First, or deleting each goal and behaviour would update its entries before they are deleted.
+  await database.runAsync('DELETE FROM Entry WHERE personId = ?', [personId]);
   await database.runAsync('DELETE FROM Person WHERE id = ?', [personId]);
 }

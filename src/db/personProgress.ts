@@ -1,10 +1,11 @@
-import { type PersonProgress, createActivities } from '../domain/personProgress';
 import type { DailyTotal } from '../domain/dailyTotal';
+import type { Goal } from '../domain/goal';
 import { addLocalDays, type LocalDay } from '../domain/localDay';
 import type { Person } from '../domain/person';
+import type { DayChange, PersonProgress } from '../domain/personProgress';
 import { findStreakBreakDay } from '../domain/streak';
+import { getBehaviorTotalsOfPeople, getDailyTotalsOfPeople } from './dailyTotals';
 import type { Database } from './database';
-import { getDailyTotalsOfPeople } from './entryAggregates';
 import { getCurrentGoals } from './goals';
 
 const PAGE_DAY_COUNT = 16;
@@ -40,7 +41,15 @@ async function getRecentDailyTotals(
   return totalsByPersonId;
 }
 
-/** Returns the activity of each of `people` who is not archived. */
+async function getGoalsByPersonId(
+  database: Database,
+  personIds: string[],
+): Promise<Map<string, Goal>> {
+  const goals = await getCurrentGoals(database, personIds);
+  return new Map(goals.map((goal) => [goal.personId, goal]));
+}
+
+/** Returns the progress of each of `people` who is not archived. */
 export async function getProgressOfPeople(
   database: Database,
   people: Person[],
@@ -48,7 +57,31 @@ export async function getProgressOfPeople(
 ): Promise<PersonProgress[]> {
   const activePeople = people.filter((person) => !person.archived);
   const personIds = activePeople.map((person) => person.id);
-  const totalsByPersonId = await getRecentDailyTotals(database, activePeople, today);
-  const currentGoals = await getCurrentGoals(database, personIds);
-  return createActivities(personIds, totalsByPersonId, currentGoals);
+  const dailyTotals = await getRecentDailyTotals(database, activePeople, today);
+  const behaviorTotals = await getBehaviorTotalsOfPeople(database, personIds, { firstDay: today });
+  const goals = await getGoalsByPersonId(database, personIds);
+  return personIds.map((personId) => ({
+    personId,
+    dailyTotals: dailyTotals.get(personId) ?? [],
+    behaviorTotals: behaviorTotals.get(personId) ?? [],
+    currentGoal: goals.get(personId) ?? null,
+  }));
+}
+
+export async function getDayChanges(
+  database: Database,
+  personIds: string[],
+  localDay: LocalDay,
+): Promise<DayChange[]> {
+  const bounds = { firstDay: localDay, lastDay: localDay };
+  const dailyTotals = await getDailyTotalsOfPeople(database, personIds, bounds);
+  const behaviorTotals = await getBehaviorTotalsOfPeople(database, personIds, bounds);
+  const goals = await getGoalsByPersonId(database, personIds);
+  return personIds.map((personId) => ({
+    personId,
+    localDay,
+    counts: dailyTotals.get(personId)?.[0] ?? null,
+    behaviorTotals: behaviorTotals.get(personId) ?? [],
+    currentGoal: goals.get(personId) ?? null,
+  }));
 }

@@ -1,8 +1,8 @@
 import { type Database, getRequiredRow, runTransaction } from './database';
 import { checkIntegrity } from './maintenance';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS } from './migrations/migrations';
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+export const SCHEMA_VERSION = Math.max(...MIGRATIONS.map((migration) => migration.schemaVersion));
 
 export class UnsupportedSchemaError extends Error {
   constructor(schemaVersion: number) {
@@ -23,7 +23,9 @@ async function getSchemaVersion(database: Database): Promise<number> {
 }
 
 async function applyMigrations(database: Database, fromVersion: number): Promise<void> {
-  for (const migration of MIGRATIONS.slice(fromVersion)) await database.execAsync(migration);
+  for (const { schemaVersion, sql } of MIGRATIONS) {
+    if (schemaVersion > fromVersion) await database.execAsync(sql);
+  }
   await database.runAsync('UPDATE Settings SET schemaVersion = ?', [SCHEMA_VERSION]);
 
   const violations = await database.getAllAsync('PRAGMA foreign_key_check', []);
@@ -49,8 +51,11 @@ export async function initializeDatabase(database: Database): Promise<void> {
 
 /** Drops every table and creates the empty schema with default settings. */
 export async function recreateSchema(database: Database): Promise<void> {
-  await database.execAsync(
-    'DROP TABLE Entry; DROP TABLE Goal; DROP TABLE Person; DROP TABLE Settings;',
+  const tables = await database.getAllAsync<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name",
+    [],
   );
+  for (const { name } of tables) await database.execAsync(`DELETE FROM ${name}`);
+  for (const { name } of tables) await database.execAsync(`DROP TABLE ${name}`);
   await applyMigrations(database, 0);
 }

@@ -1,24 +1,18 @@
-import { parseUnsignedInteger } from './integer';
 import type { Timestamp } from './localDateTime';
-import {
-  EMOJI_RULE,
-  normalizeOptionalText,
-  normalizeText,
-  type TextRule,
-  validateEmoji,
-  validateText,
-} from './text';
-import { type FieldErrors, hasFieldErrors, type ValidationResult } from './validation';
-
-export const TITLE_RULE: TextRule = { maxLength: 60, isRequired: true };
-export const REWARD_TEXT_RULE: TextRule = { maxLength: 80 };
-export const DESCRIPTION_RULE: TextRule = { maxLength: 200, isMultiline: true };
-export const MIN_TARGET_STARS = 1;
-export const MAX_TARGET_STARS = 500;
+import type { LocalDay } from './localDay';
+import { createReward, type Reward } from './reward';
 
 export const CELEBRATION_DURATION_MS = 3000;
 
+/** A goal with a larger target is a long goal, which can have a milestone. */
+export const MAX_SHORT_TARGET_STARS = 20;
+export const MILESTONE_INTERVALS = [5, 10, 20] as const;
+export type MilestoneInterval = (typeof MILESTONE_INTERVALS)[number];
+
 export type GoalStatus = 'active' | 'achieved' | 'abandoned';
+
+/** `main` is earned at the target, and `milestone` every `milestoneInterval` stars. */
+export type RewardRole = 'main' | 'milestone';
 
 /** The fields of a goal that the caregiver edits. */
 export interface GoalFields {
@@ -27,8 +21,13 @@ export interface GoalFields {
   rewardText: string | null;
   rewardEmoji: string | null;
   targetStars: number;
+  /** Null exactly if both milestone reward fields are null. */
+  milestoneInterval: MilestoneInterval | null;
+  milestoneRewardText: string | null;
+  milestoneRewardEmoji: string | null;
 }
 
+/** `startedAt` and `endedAt` are unaltered clock readings. Show the dates of `getGoalDates`. */
 export interface StoredGoal extends GoalFields {
   id: string;
   personId: string;
@@ -37,15 +36,14 @@ export interface StoredGoal extends GoalFields {
   endedAt: Timestamp | null;
 }
 
+/** A goal with the values that each read derives from its stars. */
 export interface Goal extends StoredGoal {
-  /** Derived by `calculateGoalProgress` on every read. */
   progress: number;
+  firstStarDay: LocalDay | null;
+  lastStarDay: LocalDay | null;
 }
 
-/** The unvalidated form values. */
-export type GoalInput = Record<keyof GoalFields, string>;
-
-/** `starCount` is the number of stars from `startedAt` to `endedAt`. An achieved goal is full. */
+/** `starCount` is the number of stars with the goal's id. An achieved goal is always full. */
 export function calculateGoalProgress(goal: StoredGoal, starCount: number): number {
   return goal.status === 'achieved' ? goal.targetStars : Math.min(starCount, goal.targetStars);
 }
@@ -54,39 +52,29 @@ export function isTargetReached(goal: Pick<Goal, 'progress' | 'targetStars'>): b
   return goal.progress >= goal.targetStars;
 }
 
-/** Returns the integer in `text`, or null if there is none or it is outside the allowed range. */
-export function parseTargetStars(text: string): number | null {
-  const value = parseUnsignedInteger(text);
-  return value !== null && value >= MIN_TARGET_STARS && value <= MAX_TARGET_STARS ? value : null;
+export function isLongTarget(targetStars: number): boolean {
+  return targetStars > MAX_SHORT_TARGET_STARS;
 }
 
-export function validateGoalInput(input: GoalInput): ValidationResult<GoalInput, GoalFields> {
-  const targetStars = parseTargetStars(input.targetStars);
-  const errors: FieldErrors<GoalInput> = {
-    title: validateText(input.title, TITLE_RULE),
-    description: validateText(input.description, DESCRIPTION_RULE),
-    rewardText: validateText(input.rewardText, REWARD_TEXT_RULE),
-    rewardEmoji: validateEmoji(input.rewardEmoji),
-    targetStars: targetStars === null ? 'outOfRange' : undefined,
-  };
-  if (targetStars === null || hasFieldErrors(errors)) return { errors, fields: null };
-
-  const fields: GoalFields = {
-    title: normalizeText(input.title, TITLE_RULE),
-    description: normalizeOptionalText(input.description, DESCRIPTION_RULE),
-    rewardText: normalizeOptionalText(input.rewardText, REWARD_TEXT_RULE),
-    rewardEmoji: normalizeOptionalText(input.rewardEmoji, EMOJI_RULE),
-    targetStars,
-  };
-  return { errors, fields };
+export function getGoalReward(goal: GoalFields, role: RewardRole): Reward | null {
+  return role === 'main'
+    ? createReward(goal.rewardText, goal.rewardEmoji)
+    : createReward(goal.milestoneRewardText, goal.milestoneRewardEmoji);
 }
 
-export function toGoalInput(goal: GoalFields): GoalInput {
-  return {
-    title: goal.title,
-    description: goal.description ?? '',
-    rewardText: goal.rewardText ?? '',
-    rewardEmoji: goal.rewardEmoji ?? '',
-    targetStars: String(goal.targetStars),
-  };
+/** Returns the main reward and the milestone reward, each only if `goal` has it. */
+export function listGoalRewards(goal: GoalFields): Reward[] {
+  return [getGoalReward(goal, 'main'), getGoalReward(goal, 'milestone')].filter(
+    (reward) => reward !== null,
+  );
+}
+
+export function replaceGoalReward(
+  goal: GoalFields,
+  role: RewardRole,
+  { text, emoji }: Reward,
+): GoalFields {
+  return role === 'main'
+    ? { ...goal, rewardText: text, rewardEmoji: emoji }
+    : { ...goal, milestoneRewardText: text, milestoneRewardEmoji: emoji };
 }

@@ -1,8 +1,8 @@
 /** Views of one person's goals. Each function takes `goals` newest first. */
 import type { Goal } from './goal';
-import { type Timestamp, toLocalDateTime, toTimestamp } from './localDateTime';
-import { addLocalDays, type LocalDay } from './localDay';
-import type { Period } from './period';
+import { type CalendarContext, getGoalDates } from './goalDates';
+import type { LocalDay } from './localDay';
+import { containsDay, type Period } from './period';
 
 /** Consecutive achieved repeats of one goal, or a single goal. */
 export interface GoalGroup {
@@ -34,14 +34,6 @@ function isRepeat(goal: Goal, otherGoal: Goal | undefined): boolean {
   return otherGoal !== undefined && getRepeatKey(goal) === getRepeatKey(otherGoal);
 }
 
-/** Returns the first instant of `period` and the first instant after it. */
-function getPeriodBounds(period: Period, timeZone: string): { start: Timestamp; end: Timestamp } {
-  return {
-    start: toTimestamp({ localDay: period.firstDay, localTime: '00:00' }, timeZone),
-    end: toTimestamp({ localDay: addLocalDays(period.lastDay, 1), localTime: '00:00' }, timeZone),
-  };
-}
-
 export function groupRepeatedGoals(goals: Goal[]): GoalGroup[] {
   const groups: GoalGroup[] = [];
   for (const goal of goals) {
@@ -58,26 +50,32 @@ export function groupRepeatedGoals(goals: Goal[]): GoalGroup[] {
 }
 
 /** Returns the last change of each day of `period`, oldest first. */
-export function findGoalChanges(goals: Goal[], period: Period, timeZone: string): GoalChange[] {
-  const { start, end } = getPeriodBounds(period, timeZone);
+export function findGoalChanges(
+  goals: Goal[],
+  period: Period,
+  context: CalendarContext,
+): GoalChange[] {
   return goals
     .filter((goal, index) => !isRepeat(goal, goals[index + 1]))
-    .filter((goal) => goal.startedAt >= start && goal.startedAt < end)
-    .map((goal) => ({ goal, localDay: toLocalDateTime(goal.startedAt, timeZone).localDay }))
+    .map((goal) => ({ goal, localDay: getGoalDates(goal, context).startDay }))
+    .filter((change) => containsDay(period, change.localDay))
     .filter((change, index, changes) => change.localDay !== changes[index - 1]?.localDay)
     .reverse();
 }
 
 /** Returns one outcome for each title and target that was active during `period`, latest first. */
-export function summarizeGoals(goals: Goal[], period: Period, timeZone: string): GoalOutcome[] {
-  const { start, end } = getPeriodBounds(period, timeZone);
+export function summarizeGoals(
+  goals: Goal[],
+  period: Period,
+  context: CalendarContext,
+): GoalOutcome[] {
   const outcomesByKey = new Map<string, GoalOutcome>();
   for (const goal of goals) {
-    const endedAt = goal.endedAt ?? Infinity;
-    if (goal.startedAt >= end || endedAt < start) continue;
+    const { startDay, endDay } = getGoalDates(goal, context);
+    if (startDay > period.lastDay || (endDay !== null && endDay < period.firstDay)) continue;
 
     const key = getRepeatKey(goal);
-    const hasEnded = endedAt < end;
+    const hasEnded = endDay !== null && endDay <= period.lastDay;
     const outcome = outcomesByKey.get(key) ?? {
       latestGoal: goal,
       hasEnded,

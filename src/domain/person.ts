@@ -29,6 +29,8 @@ export interface PersonFields {
   name: string;
   colorKey: ColorKey;
   avatarEmoji: string | null;
+  /** The picture in the token slots, in place of a star. */
+  tokenEmoji: string | null;
   /** Hides the setback count and the net outside History, and silences setbacks. */
   hideSetbacks: boolean;
   /** Disables sound and haptics, and reduces animations to fades. */
@@ -45,8 +47,9 @@ export interface Person extends PersonFields {
 }
 
 /** The unvalidated form values. */
-export interface PersonInput extends Omit<PersonFields, 'avatarEmoji'> {
+export interface PersonInput extends Omit<PersonFields, 'avatarEmoji' | 'tokenEmoji'> {
   avatarEmoji: string;
+  tokenEmoji: string;
 }
 
 export function validatePersonInput(
@@ -55,13 +58,15 @@ export function validatePersonInput(
   const errors: FieldErrors<PersonInput> = {
     name: validateText(input.name, NAME_RULE),
     avatarEmoji: validateEmoji(input.avatarEmoji),
+    tokenEmoji: validateEmoji(input.tokenEmoji),
     streakWeekdays: input.streakWeekdays.length === 0 ? 'required' : undefined,
   };
   if (hasFieldErrors(errors)) return { errors, fields: null };
 
   const name = normalizeText(input.name, NAME_RULE);
   const avatarEmoji = normalizeOptionalText(input.avatarEmoji, EMOJI_RULE);
-  return { errors, fields: { ...input, name, avatarEmoji } };
+  const tokenEmoji = normalizeOptionalText(input.tokenEmoji, EMOJI_RULE);
+  return { errors, fields: { ...input, name, avatarEmoji, tokenEmoji } };
 }
 
 export function toPersonInput(person: PersonFields): PersonInput {
@@ -69,6 +74,7 @@ export function toPersonInput(person: PersonFields): PersonInput {
     name: person.name,
     colorKey: person.colorKey,
     avatarEmoji: person.avatarEmoji ?? '',
+    tokenEmoji: person.tokenEmoji ?? '',
     hideSetbacks: person.hideSetbacks,
     isFeedbackMuted: person.isFeedbackMuted,
     streakWeekdays: person.streakWeekdays,
@@ -89,6 +95,7 @@ export function createPersonInput(people: PersonFields[]): PersonInput {
     name: '',
     colorKey: findLeastUsedColorKey(people),
     avatarEmoji: '',
+    tokenEmoji: '',
     hideSetbacks: false,
     isFeedbackMuted: false,
     streakWeekdays: [...WEEKDAYS],

@@ -11,7 +11,8 @@ export interface TextRule {
 
 const MAX_CODE_UNITS_PER_GRAPHEME = 32;
 const LINE_BREAKS = /\r\n?|[\n\u2028\u2029]/;
-const CONTROL_CHARACTERS = /\p{Cc}/gu;
+// Cs matches half of a surrogate pair, which has no UTF-8 form.
+const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
 // The listed code points are the Hangul fillers and the blank Braille pattern.
 const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 const EMOJI_START = /^(\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]{2}|[#*0-9]\uFE0F?\u20E3)/u;
@@ -46,6 +47,23 @@ export function validateText(text: string, rule: TextRule): FieldError | undefin
   if (length > rule.maxLength) return 'tooLong';
   if (length === 0 && rule.isRequired) return 'required';
   return undefined;
+}
+
+/** Returns a key that is equal for texts that differ only in case, spacing or apostrophe style. */
+export function toComparisonKey(text: string): string {
+  return text.normalize('NFC').toLowerCase().replace(/\s/g, '').replace(/[‘’]/g, "'");
+}
+
+/** Validates `text`, which must also differ from each of `otherTexts`. */
+export function validateUniqueText(
+  text: string,
+  rule: TextRule,
+  otherTexts: string[],
+): FieldError | undefined {
+  const error = validateText(text, rule);
+  if (error) return error;
+  const key = toComparisonKey(normalizeText(text, rule));
+  return otherTexts.some((other) => toComparisonKey(other) === key) ? 'duplicate' : undefined;
 }
 
 export const EMOJI_RULE: TextRule = { maxLength: 1 };

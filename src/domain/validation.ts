@@ -1,4 +1,4 @@
-export type FieldError = 'required' | 'tooLong' | 'notOneEmoji' | 'outOfRange';
+export type FieldError = 'required' | 'tooLong' | 'notOneEmoji' | 'outOfRange' | 'duplicate';
 
 export type FieldErrors<Input> = Partial<Record<keyof Input, FieldError>>;
 

@@ -10,8 +10,8 @@ import { selectStartup } from '../store/slices/startup';
 import { startApp } from '../store/thunks/startup';
 import { FONT_ASSETS } from '../theme/fonts';
 import { DeviceListener } from './DeviceListener';
+import { FeedbackTimers } from './FeedbackTimers';
 import { StoreAnnouncer } from './StoreAnnouncer';
-import { UndoTimer } from './UndoTimer';
 
 /** Holds the splash screen until the data and the fonts have loaded, so that nothing flashes. */
 export function Startup(): ReactNode {
@@ -32,7 +32,7 @@ export function Startup(): ReactNode {
   return (
     <RenderErrorBoundary>
       <DeviceListener />
-      <UndoTimer />
+      <FeedbackTimers />
       <StoreAnnouncer />
       <RootNavigator />
     </RenderErrorBoundary>

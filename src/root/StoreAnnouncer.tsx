@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatList } from '../i18n/phrases';
-import { useUndoMessage } from '../screens/common/undo/UndoToast';
-import { usePeople } from '../store/hooks/usePerson';
 import { useWriteFailureMessage } from '../screens/common/failure/WriteFailureBanner';
+import { useUndoMessage } from '../screens/common/undo/UndoToast';
 import { useAppSelector } from '../store/hooks/redux';
+import { usePeople } from '../store/hooks/usePerson';
 import { selectCelebration } from '../store/slices/celebration';
 import { selectUndoableBatch } from '../store/slices/entryBatch';
 

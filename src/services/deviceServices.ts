@@ -2,12 +2,12 @@ import { uuid } from 'expo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getCalendars, getLocales } from 'expo-localization';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 
 import type { Cue } from '../domain/settings';
-import type { Clock, Services } from './services';
+import { deviceClock } from './deviceClock';
+import type { Services } from './services';
 
 const DATABASE_NAME = 'starnook.db';
 
@@ -15,14 +15,6 @@ const CUE_ASSETS: Record<Cue, number> = {
   star: require('../../assets/sounds/star.wav'),
   setback: require('../../assets/sounds/setback.wav'),
   celebration: require('../../assets/sounds/celebration.wav'),
-};
-
-// Hermes keeps the launch time zone in Date, so the zone comes from expo-localization.
-const deviceClock: Clock = {
-  getTimestamp: () => Date.now(),
-  getTimeZone: () => getCalendars()[0].timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
-  getLocale: () => getLocales()[0].languageTag,
-  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
 };
 
 function playHaptic(): Promise<void> {

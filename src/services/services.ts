@@ -1,18 +1,8 @@
 import type { HostInstance } from 'react-native';
 
 import type { Database } from '../db/database';
-import type { Timestamp } from '../domain/localDateTime';
 import type { Cue, ThemeChoice } from '../domain/settings';
-
-/** Every method reads the device at call time; none of these values is constant. */
-export interface Clock {
-  getTimestamp(): Timestamp;
-  /** An IANA zone name, such as Europe/Berlin. */
-  getTimeZone(): string;
-  /** A BCP 47 language tag, such as en-GB. */
-  getLocale(): string;
-  uses24HourClock(): boolean;
-}
+import type { Clock } from './clock';
 
 /** The subset of expo-audio's `AudioPlayer` that the app uses. */
 export interface AudioPlayer {

@@ -1,29 +1,33 @@
-/** Actions that report committed data. Several slices respond to each. */
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { PersonProgress } from '../domain/personProgress';
+import type { PeopleData } from '../db/peopleData';
 import type { Person } from '../domain/person';
+import type { PersonGroup } from '../domain/personGroup';
+import type { DayChange } from '../domain/personProgress';
 import type { Settings } from '../domain/settings';
 
-export interface InitialData {
+/** Actions that report committed data. Several slices respond to each. */
+
+const DATA_PREFIX = 'data/';
+
+export interface InitialData extends PeopleData {
   settings: Settings;
-  people: Person[];
-  activities: PersonProgress[];
+  groups: PersonGroup[];
 }
 
 /** Replaces all stored data, at start-up and after a wipe. */
-export const dataLoaded = createAction<InitialData>('data/loaded');
+export const dataLoaded = createAction<InitialData>(`${DATA_PREFIX}loaded`);
+/** Replaces everything that the store holds about the people in the payload. */
+export const peopleLoaded = createAction<PeopleData>(`${DATA_PREFIX}peopleLoaded`);
+export const peopleReordered = createAction<Person[]>(`${DATA_PREFIX}peopleReordered`);
+export const personDeleted = createAction<string>(`${DATA_PREFIX}personDeleted`);
+export const daysChanged = createAction<DayChange[]>(`${DATA_PREFIX}daysChanged`);
+/** The store holds no day event, so this only makes focused queries run again. */
+export const dayEventsChanged = createAction(`${DATA_PREFIX}dayEventsChanged`);
+export const groupsLoaded = createAction<PersonGroup[]>(`${DATA_PREFIX}groupsLoaded`);
+/** It has no `DATA_PREFIX`, because no query depends on the settings. */
+export const settingsSaved = createAction<Settings>('settings/saved');
 
-export const peopleSaved = createAction<Person[]>('data/peopleSaved');
-
-export const personDeleted = createAction<string>('data/personDeleted');
-
-/** Replaces the whole activity of each person in the payload. */
-export const progressLoaded = createAction<PersonProgress[]>('data/progressLoaded');
-
-/** Each activity in the payload has only the daily total that changed. */
-export const entriesLogged = createAction<PersonProgress[]>('data/entriesLogged');
-
-export const noteSaved = createAction<{ entryId: string; note: string | null }>('data/noteSaved');
-
-export const settingsSaved = createAction<Settings>('data/settingsSaved');
+export function isDataEvent(action: UnknownAction): boolean {
+  return action.type.startsWith(DATA_PREFIX);
+}

@@ -10,25 +10,27 @@ import {
 import { TransactionQueue } from '../db/TransactionQueue';
 import { CuePlayer } from '../services/CuePlayer';
 import type { Services } from '../services/services';
-import { progressSlice } from './slices/progress';
+import { boardSetupsSlice } from './slices/boardSetups';
 import { celebrationSlice } from './slices/celebration';
+import { dataVersionSlice } from './slices/dataVersion';
 import { deviceSlice } from './slices/device';
 import { entryBatchSlice } from './slices/entryBatch';
-import { pendingNotesSlice } from './slices/pendingNotes';
+import { groupsSlice } from './slices/groups';
 import { peopleSlice } from './slices/people';
-import { dataVersionSlice } from './slices/dataVersion';
+import { progressSlice } from './slices/progress';
 import { settingsSlice } from './slices/settings';
 import { startupSlice } from './slices/startup';
 import { writeFailuresSlice } from './slices/writeFailures';
 
 const rootReducer = combineSlices(
-  progressSlice,
+  boardSetupsSlice,
   celebrationSlice,
+  dataVersionSlice,
   deviceSlice,
   entryBatchSlice,
-  pendingNotesSlice,
+  groupsSlice,
   peopleSlice,
-  dataVersionSlice,
+  progressSlice,
   settingsSlice,
   startupSlice,
   writeFailuresSlice,

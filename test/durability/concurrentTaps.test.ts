@@ -1,8 +1,8 @@
 import { buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import { selectCurrentGoal, selectTodayCounts } from '../../src/store/selectors';
-import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectCelebration } from '../../src/store/slices/celebration';
 import { selectEntryBatch } from '../../src/store/slices/entryBatch';
+import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
 import { removePerson } from '../../src/store/thunks/people';
 import { wipeAllData } from '../../src/store/thunks/startup';

@@ -1,6 +1,6 @@
 import { createInMemoryStorage } from '../../dev/fakes/nodeDatabase';
-import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectActivePeople, selectPeople } from '../../src/store/slices/people';
+import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectSettings } from '../../src/store/slices/settings';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
 import { changeSettings } from '../../src/store/thunks/settings';

@@ -1,5 +1,5 @@
 import type { EntryKind } from '../entry';
-import { toNoteKey } from '../note';
+import { toComparisonKey } from '../text';
 
 export interface NoteCount {
   kind: EntryKind;
@@ -19,7 +19,7 @@ export function rankNotes(noteCounts: NoteCount[], kind: EntryKind): NoteCount[]
   const spellings = noteCounts.filter((noteCount) => noteCount.kind === kind);
   const mergedByKey = new Map<string, NoteCount>();
   for (const spelling of spellings.sort(compareByCountDescending)) {
-    const key = toNoteKey(spelling.note);
+    const key = toComparisonKey(spelling.note);
     const merged = mergedByKey.get(key) ?? { ...spelling, entryCount: 0 };
     mergedByKey.set(key, { ...merged, entryCount: merged.entryCount + spelling.entryCount });
   }

@@ -47,34 +47,3 @@ export const people = {
     deleteMessage: 'This removes {{name}}, {{records}}. It cannot be undone.',
   },
 } as const;
-
-export const personEdit = {
-  editTitle: 'Edit person',
-  name: 'Name',
-  nameRequired: 'Enter a name.',
-  color: 'Colour',
-  colors: {
-    violet: 'Violet',
-    sky: 'Sky',
-    teal: 'Teal',
-    green: 'Green',
-    amber: 'Amber',
-    orange: 'Orange',
-    pink: 'Pink',
-    slate: 'Slate',
-  },
-  avatar: 'Avatar (optional)',
-  saveAndAddAnother: 'Save and add another',
-  added: '{{name}} was added.',
-  options: {
-    title: 'Options',
-    detail: 'Stars only, quiet, days that count',
-    hideSetbacks: 'Stars only',
-    hideSetbacksDetail: 'Setbacks are logged silently and appear only in History.',
-    isFeedbackMuted: 'Quiet',
-    isFeedbackMutedDetail: 'No sound or vibration. Fades replace bursts.',
-    streakWeekdays: 'Days that count',
-    streakWeekdaysDetail: 'A streak skips any other day that has no entries.',
-    streakWeekdaysRequired: 'Choose at least one day.',
-  },
-} as const;

@@ -5,7 +5,9 @@ import * as errors from './errors';
 import * as form from './form';
 import * as goals from './goals';
 import * as history from './history';
+import * as note from './note';
 import * as people from './people';
+import * as personEdit from './personEdit';
 import * as reports from './reports';
 import * as settings from './settings';
 
@@ -17,7 +19,9 @@ export const translation = {
   ...form,
   ...goals,
   ...history,
+  ...note,
   ...people,
+  ...personEdit,
   ...reports,
   ...settings,
 };

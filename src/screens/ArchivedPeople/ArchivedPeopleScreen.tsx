@@ -15,8 +15,8 @@ import { selectArchivedPeople } from '../../store/slices/people';
 import { restorePerson } from '../../store/thunks/people';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { ScreenHeader } from '../common/header/ScreenHeader';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
+import { ScreenHeader } from '../common/header/ScreenHeader';
 
 function ArchivedPersonRow({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();

@@ -10,14 +10,13 @@ import type { EntryCounts } from '../../domain/dailyTotal';
 import type { EntryKind } from '../../domain/entry';
 import type { Person } from '../../domain/person';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
-import { pendingNoteChanged, selectPendingNote } from '../../store/slices/pendingNotes';
+import { selectUndoableBatch } from '../../store/slices/entryBatch';
 import { logEntry } from '../../store/thunks/logEntry';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
+import { NoteSheet } from '../common/note/NoteSheet';
 import { UndoToast } from '../common/undo/UndoToast';
 import { NoteChip } from './NoteChip';
-import { NoteSheet } from './NoteSheet';
-import { useLastEntry } from './useLastEntry';
 
 const STAR_BUTTON_HEIGHTS = { compact: 64, regular: 92, expanded: 120 };
 const SETBACK_BUTTON_HEIGHT = 64;
@@ -33,31 +32,21 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { sizeClass, isLandscape } = useLayout();
-  const lastEntry = useLastEntry(person.id);
-  const pendingNote = useAppSelector((state) => selectPendingNote(state, person.id));
+  const batch = useAppSelector(selectUndoableBatch);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const { name } = person;
   const isButtonRow = sizeClass === 'expanded' && isLandscape;
   const gap = sizeClass === 'compact' ? SPACING.sm : SPACING.md;
 
-  function handleLog(kind: EntryKind): void {
+  function handleLog(kind: EntryKind, note: string | null = null): Promise<boolean> {
     if (kind === 'star') onStar();
-    void dispatch(logEntry({ personIds: [person.id], kind }));
-  }
-
-  function setPendingNote(note: string | null): void {
-    dispatch(pendingNoteChanged({ personId: person.id, note }));
+    return dispatch(logEntry({ personIds: [person.id], kind, note }));
   }
 
   return (
     <ScreenFooter style={[styles.footer, { gap }]}>
       <View style={styles.noteRow}>
-        <NoteChip
-          pendingNote={pendingNote}
-          isBesideToast={lastEntry?.isUndoable ?? false}
-          onPress={() => setIsNoteSheetOpen(true)}
-          onClear={() => setPendingNote(null)}
-        />
+        <NoteChip isBesideToast={batch !== null} onPress={() => setIsNoteSheetOpen(true)} />
         <View style={layoutStyles.fill}>
           <UndoToast personId={person.id} />
         </View>
@@ -85,13 +74,7 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
         />
       </View>
       {isNoteSheetOpen && (
-        <NoteSheet
-          person={person}
-          lastEntry={lastEntry}
-          pendingNote={pendingNote}
-          onPendingNoteChange={setPendingNote}
-          onClose={() => setIsNoteSheetOpen(false)}
-        />
+        <NoteSheet person={person} onLog={handleLog} onClose={() => setIsNoteSheetOpen(false)} />
       )}
     </ScreenFooter>
   );

@@ -4,22 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { Notice } from '../../components/Notice';
-import { type GoalInput, toGoalInput } from '../../domain/goal';
+import { DEFAULT_GOAL_INPUT, toGoalInput } from '../../domain/goalInput';
 import { formatList, formatNames } from '../../i18n/phrases';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
+import { usePeople } from '../../store/hooks/usePerson';
 import { selectCurrentGoal } from '../../store/selectors';
 import { startGoal } from '../../store/thunks/goals';
-import { usePeople } from '../../store/hooks/usePerson';
 import { type Confirmation, GoalForm } from './GoalForm';
-
-const DEFAULT_INPUT: GoalInput = {
-  title: '',
-  description: '',
-  rewardText: '',
-  rewardEmoji: '',
-  targetStars: '5',
-};
 
 export function GoalCreateScreen({ route }: ScreenProps<'GoalCreate'>): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +45,7 @@ export function GoalCreateScreen({ route }: ScreenProps<'GoalCreate'>): ReactNod
   return (
     <GoalForm
       title={t('goals.new')}
-      initialInput={template ? toGoalInput(template) : DEFAULT_INPUT}
+      initialInput={template ? toGoalInput(template) : DEFAULT_GOAL_INPUT}
       getConfirmation={getConfirmation}
       onSave={(fields) => dispatch(startGoal(personIds, fields))}
     >

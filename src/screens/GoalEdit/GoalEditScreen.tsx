@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type GoalFields, isTargetReached, toGoalInput } from '../../domain/goal';
+import { type GoalFields, isTargetReached } from '../../domain/goal';
+import { toGoalInput } from '../../domain/goalInput';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks/redux';
 import { editGoal } from '../../store/thunks/goals';

@@ -6,14 +6,14 @@ import { EmojiField } from '../../components/EmojiField';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { Overlay } from '../../components/overlay/Overlay';
 import { TextField } from '../../components/TextField';
+import type { GoalFields } from '../../domain/goal';
 import {
   DESCRIPTION_RULE,
-  type GoalFields,
   type GoalInput,
-  REWARD_TEXT_RULE,
   TITLE_RULE,
   validateGoalInput,
-} from '../../domain/goal';
+} from '../../domain/goalInput';
+import { REWARD_TEXT_RULE } from '../../domain/reward';
 import { FormScreen } from '../common/form/FormScreen';
 import { useForm } from '../common/form/useForm';
 import { TargetField } from './TargetField';

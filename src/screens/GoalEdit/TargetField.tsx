@@ -6,7 +6,7 @@ import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stepper } from '../../components/Stepper';
 import { TextInput } from '../../components/TextInput';
-import { MAX_TARGET_STARS, MIN_TARGET_STARS, parseTargetStars } from '../../domain/goal';
+import { MAX_TARGET_STARS, MIN_TARGET_STARS, parseTargetStars } from '../../domain/goalInput';
 import { parseUnsignedInteger } from '../../domain/integer';
 import { SPACING } from '../../theme/tokens';
 

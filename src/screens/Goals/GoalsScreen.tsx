@@ -8,13 +8,13 @@ import { MessageView } from '../../components/MessageView';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePerson } from '../../store/hooks/usePerson';
+import { useQuery } from '../../store/hooks/useQuery';
 import { loadGoals } from '../../store/thunks/goals';
 import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
 import { QueryBoundary } from '../common/failure/QueryBoundary';
-import { ScreenHeader } from '../common/header/ScreenHeader';
-import { usePerson } from '../../store/hooks/usePerson';
-import { useQuery } from '../../store/hooks/useQuery';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
+import { ScreenHeader } from '../common/header/ScreenHeader';
 import { GoalList } from './GoalList';
 
 export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactNode {

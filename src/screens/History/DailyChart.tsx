@@ -16,7 +16,7 @@ import { filterByPeriod, sumDailyTotals } from '../../domain/statistics/periodTo
 import { useDateFormats } from '../../i18n/dateFormats';
 import { describeCounts } from '../../i18n/phrases';
 import { useAppSelector } from '../../store/hooks/redux';
-import { selectTimeZone } from '../../store/slices/device';
+import { selectDevice } from '../../store/slices/device';
 import { SPACING } from '../../theme/tokens';
 import { EmptyChart } from './EmptyChart';
 import { GoalChangeLegend } from './GoalChangeLegend';
@@ -33,13 +33,13 @@ interface DailyChartProps extends PropsWithChildren {
 export function DailyChart({ period, dailyTotals, goals, children }: DailyChartProps): ReactNode {
   const { t } = useTranslation();
   const formats = useDateFormats();
-  const timeZone = useAppSelector(selectTimeZone);
+  const device = useAppSelector(selectDevice);
   const [tappedDay, setTappedDay] = useState<LocalDay | undefined>();
 
   const days = listDays(period);
   const periodTotals = filterByPeriod(dailyTotals, period);
   const totalsByDay = new Map(periodTotals.map((total) => [total.localDay, total]));
-  const goalChanges = findGoalChanges(goals, period, timeZone);
+  const goalChanges = findGoalChanges(goals, period, device);
   const selectedDay = days.find((day) => day === tappedDay);
   // A screen reader starts at the last day, before any day is selected.
   const focusedDay = selectedDay ?? period.lastDay;

@@ -8,7 +8,7 @@ import { Overlay } from '../../components/overlay/Overlay';
 import type { Entry } from '../../domain/entry';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { useAppDispatch } from '../../store/hooks/redux';
-import { removeEntries, saveEntryNote } from '../../store/thunks/entries';
+import { editEntry, removeEntries } from '../../store/thunks/entries';
 import { NoteEditor } from '../common/note/NoteEditor';
 
 export interface EntryAction {
@@ -62,7 +62,7 @@ export function EntryOverlay({ entry, type, onClose }: EntryOverlayProps): React
         />
       }
       dialog={isConfirmingDelete && deleteDialog}
-      onSave={(note) => dispatch(saveEntryNote(entry.id, note))}
+      onSave={(note) => dispatch(editEntry(entry, { note }))}
       onClose={onClose}
     />
   );

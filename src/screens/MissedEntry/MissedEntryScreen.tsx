@@ -19,11 +19,11 @@ import { useServices } from '../../hooks/useServices';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks/redux';
-import { insertBackdatedEntry } from '../../store/thunks/entries';
-import { FormScreen } from '../common/form/FormScreen';
-import { RecentNotes } from '../common/note/RecentNotes';
-import { useForm } from '../common/form/useForm';
 import { usePerson } from '../../store/hooks/usePerson';
+import { insertBackdatedEntry } from '../../store/thunks/backdatedEntries';
+import { FormScreen } from '../common/form/FormScreen';
+import { useForm } from '../common/form/useForm';
+import { RecentNotes } from '../common/note/RecentNotes';
 import { TimeField } from './TimeField';
 
 export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactNode {
@@ -36,13 +36,15 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
   const [isSaved, setIsSaved] = useState(false);
   const { firstInputRef, input, changeInput, ...form } = useForm({
     operation: 'insertBackdatedEntry',
-    initialInput: createBackdatedEntryInput(
-      route.params,
-      clock.getTimestamp(),
-      clock.getTimeZone(),
-    ),
+    initialInput: createBackdatedEntryInput(route.params, {
+      now: clock.getTimestamp(),
+      timeZone: clock.getTimeZone(),
+    }),
     validateInput: (value: BackdatedEntryInput) =>
-      validateBackdatedEntryInput(value, clock.getTimestamp(), clock.getTimeZone()),
+      validateBackdatedEntryInput(value, {
+        now: clock.getTimestamp(),
+        timeZone: clock.getTimeZone(),
+      }),
     firstField: 'note',
   });
 
@@ -79,7 +81,7 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
       <TimeField
         value={input.localTime}
         isInFuture={form.errors.localTime !== undefined}
-        onChange={(localTime) => changeInput({ localTime })}
+        onChange={(localTime) => changeInput({ localTime, isTimeKnown: true })}
       />
       <TextField
         ref={firstInputRef}

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/tokens';
 import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
-import { UndoToast } from '../common/undo/UndoToast';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
+import { UndoToast } from '../common/undo/UndoToast';
 import { STAR_BUTTON_SIZE } from './CardStarButton';
 
 interface BannerStackProps {

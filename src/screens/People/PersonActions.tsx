@@ -19,12 +19,12 @@ import type { Goal } from '../../domain/goal';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
+import { useQuery } from '../../store/hooks/useQuery';
 import { selectCurrentGoal } from '../../store/selectors';
-import { restartGoal } from '../../store/thunks/goals';
-import { archivePerson, movePerson, removePerson } from '../../store/thunks/people';
+import { restartGoals } from '../../store/thunks/goals';
+import { archivePeople, movePerson, removePerson } from '../../store/thunks/people';
 import { loadPersonRecordCounts } from '../../store/thunks/recordCounts';
 import { useLayout } from '../../theme/layout';
-import { useQuery } from '../../store/hooks/useQuery';
 
 interface PersonActionsProps {
   person: Person;
@@ -54,7 +54,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
 
   function handleRestart(achievedGoal: Goal): void {
     onClose();
-    void dispatch(restartGoal(achievedGoal));
+    void dispatch(restartGoals([achievedGoal]));
   }
 
   function handleEdit(): void {
@@ -64,7 +64,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
 
   function handleArchive(): void {
     onClose();
-    void dispatch(archivePerson(personId));
+    void dispatch(archivePeople([personId]));
   }
 
   return (
@@ -92,7 +92,15 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
                 variant="secondary"
                 size="small"
                 disabled={position === 1}
-                onPress={() => dispatch(movePerson(personId, -1))}
+                onPress={() =>
+                  dispatch(
+                    movePerson(
+                      personId,
+                      -1,
+                      people.map(({ id }) => id),
+                    ),
+                  )
+                }
               />
               <Button
                 title={t('people.actions.moveDown')}
@@ -100,7 +108,15 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
                 variant="secondary"
                 size="small"
                 disabled={position === people.length}
-                onPress={() => dispatch(movePerson(personId, 1))}
+                onPress={() =>
+                  dispatch(
+                    movePerson(
+                      personId,
+                      1,
+                      people.map(({ id }) => id),
+                    ),
+                  )
+                }
               />
             </Grid>
           )}

@@ -18,7 +18,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectActivePeople } from '../../store/slices/people';
-import { addPerson, editPerson } from '../../store/thunks/people';
+import { addPerson, editPeople } from '../../store/thunks/people';
 import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { FormScreen } from '../common/form/FormScreen';
@@ -45,7 +45,7 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
   useAnnouncement(addedMessage);
 
   async function saveAndClose(fields: PersonFields): Promise<void> {
-    if (person) await dispatch(editPerson(person.id, fields));
+    if (person) await dispatch(editPeople([person.id], fields));
     else await dispatch(addPerson(fields));
     setIsSaved(true);
   }

@@ -13,10 +13,10 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
+import { useQuery } from '../../store/hooks/useQuery';
 import { selectArchivedPeople } from '../../store/slices/people';
 import { loadAllRecordCounts } from '../../store/thunks/recordCounts';
 import { wipeAllData } from '../../store/thunks/startup';
-import { useQuery } from '../../store/hooks/useQuery';
 import { WipeDialog } from '../common/failure/WipeDialog';
 
 /** A separate component, so that the records are counted only while the dialog is open. */

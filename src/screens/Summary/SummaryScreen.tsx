@@ -8,13 +8,13 @@ import { Text } from '../../components/Text';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks/redux';
-import { selectDevice } from '../../store/slices/device';
-import { loadPeriodReport } from '../../store/thunks/history';
-import { QueryBoundary } from '../common/failure/QueryBoundary';
-import { ReportHeading } from '../common/report/ReportHeading';
-import { ScreenHeader } from '../common/header/ScreenHeader';
 import { usePerson } from '../../store/hooks/usePerson';
 import { useQuery } from '../../store/hooks/useQuery';
+import { selectDevice } from '../../store/slices/device';
+import { loadPeriodReport } from '../../store/thunks/reports';
+import { QueryBoundary } from '../common/failure/QueryBoundary';
+import { ScreenHeader } from '../common/header/ScreenHeader';
+import { ReportHeading } from '../common/report/ReportHeading';
 import { createSummaryParagraphs } from './summaryParagraphs';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {

@@ -11,7 +11,7 @@ import {
 } from '../../domain/streak';
 import type { DateFormats } from '../../i18n/dateFormats';
 import { formatList } from '../../i18n/phrases';
-import type { PeriodReport } from '../../store/thunks/history';
+import type { PeriodReport } from '../../store/thunks/reports';
 import { describeBusiestHours, describeMissingComparison } from '../common/report/reportSentences';
 
 interface SummaryContext extends PeriodReport, StreakOptions {
@@ -111,7 +111,7 @@ function describeGoalOutcome(
 }
 
 function describeGoals(context: SummaryContext): string[] {
-  const outcomes = summarizeGoals(context.goals, context.period, context.timeZone);
+  const outcomes = summarizeGoals(context.goals, context.period, context);
   if (outcomes.length === 0) return [context.t('summary.goal.none')];
   const titles = outcomes.map((outcome) => outcome.latestGoal.title);
   return outcomes.map((outcome) => {

@@ -1,8 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
 import type { Person } from '../../domain/person';
-import { useAppSelector } from './redux';
 import { selectPeopleByIds, selectPerson } from '../selectors';
+import { useAppSelector } from './redux';
 
 /** A person cannot be deleted while one of their screens is open, so a missing one is a bug. */
 export function usePerson(personId: string): Person {

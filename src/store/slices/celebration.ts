@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Goal } from '../../domain/goal';
 import type { Timestamp } from '../../domain/localDateTime';
-import { progressLoaded, dataLoaded, personDeleted } from '../events';
+import { dataLoaded, peopleLoaded, personDeleted } from '../events';
 
 export interface Celebration {
   /** The achieved goals, at most one for each person. Never empty. */
@@ -37,9 +37,9 @@ export const celebrationSlice = createSlice({
         removeGoals(state, (goal) => goal.personId === personId),
       )
       // A goal that was restarted, replaced or deleted is no longer celebrated.
-      .addCase(progressLoaded, (state, { payload: activities }) =>
+      .addCase(peopleLoaded, (state, { payload }) =>
         removeGoals(state, (goal) =>
-          activities.some(
+          payload.progressList.some(
             ({ personId, currentGoal }) =>
               personId === goal.personId && currentGoal?.id !== goal.id,
           ),

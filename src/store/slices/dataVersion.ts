@@ -1,14 +1,14 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
-import { progressLoaded, entriesLogged, noteSaved } from '../events';
+import { isDataEvent } from '../events';
 
-/** A counter that increases when entries or goals change, so that focused queries run again. */
+/** A counter that increases when stored data changes, so that focused queries run again. */
 export const dataVersionSlice = createSlice({
   name: 'dataVersion',
   initialState: 0,
   reducers: {},
   extraReducers: (builder) => {
-    builder.addMatcher(isAnyOf(progressLoaded, entriesLogged, noteSaved), (state) => state + 1);
+    builder.addMatcher(isDataEvent, (state) => state + 1);
   },
   selectors: { selectDataVersion: (state) => state },
 });

@@ -1,51 +1,39 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Entry, EntryKind } from '../../domain/entry';
+import type { EntryKind, NewEntry } from '../../domain/entry';
 import type { Timestamp } from '../../domain/localDateTime';
-import { dataLoaded, noteSaved, personDeleted } from '../events';
+import { dataLoaded, personDeleted } from '../events';
 
-/** The result of the latest tap: one entry, or one for each person in a group. */
+/** The result of one tap: one entry, or one for each person in a group. */
 export interface EntryBatch {
   id: string;
   kind: EntryKind;
-  entries: Entry[];
+  entries: NewEntry[];
   loggedAt: Timestamp;
-  isUndoable: boolean;
 }
 
+/** The latest batch, while its undo window is open. */
 export const entryBatchSlice = createSlice({
   name: 'entryBatch',
   initialState: null as EntryBatch | null,
   reducers: {
-    entryBatchStarted: (_state, { payload }: PayloadAction<Omit<EntryBatch, 'isUndoable'>>) => ({
-      ...payload,
-      isUndoable: true,
-    }),
-    undoExpired: (state) => state && { ...state, isUndoable: false },
+    entryBatchStarted: (_state, { payload }: PayloadAction<EntryBatch>) => payload,
+    undoExpired: () => null,
     /** The entries in the payload were undone, deleted or never stored. */
-    entriesDiscarded(state, { payload: entries }: PayloadAction<Entry[]>) {
-      const entryIds = entries.map((entry) => entry.id);
-      return state?.entries.some((entry) => entryIds.includes(entry.id)) ? null : state;
+    entriesDiscarded(state, { payload: entries }: PayloadAction<NewEntry[]>) {
+      const entryIds = new Set(entries.map((entry) => entry.id));
+      return state?.entries.some((entry) => entryIds.has(entry.id)) ? null : state;
     },
-    expiredLogCleared: (state) => (state?.isUndoable ? state : null),
   },
   extraReducers: (builder) => {
     builder
       .addCase(dataLoaded, () => null)
       .addCase(personDeleted, (state, { payload: personId }) =>
         state?.entries.some((entry) => entry.personId === personId) ? null : state,
-      )
-      .addCase(noteSaved, (state, { payload }) => {
-        const entry = state?.entries.find(({ id }) => id === payload.entryId);
-        if (entry) entry.note = payload.note;
-      });
+      );
   },
-  selectors: {
-    selectEntryBatch: (state) => state,
-    selectUndoableBatch: (state) => (state?.isUndoable ? state : null),
-  },
+  selectors: { selectUndoableBatch: (state) => state },
 });
 
-export const { entryBatchStarted, undoExpired, entriesDiscarded, expiredLogCleared } =
-  entryBatchSlice.actions;
-export const { selectEntryBatch, selectUndoableBatch } = entryBatchSlice.selectors;
+export const { entryBatchStarted, undoExpired, entriesDiscarded } = entryBatchSlice.actions;
+export const { selectUndoableBatch } = entryBatchSlice.selectors;

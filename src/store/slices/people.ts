@@ -1,7 +1,7 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 
 import type { Person } from '../../domain/person';
-import { dataLoaded, peopleSaved, personDeleted } from '../events';
+import { dataLoaded, peopleLoaded, peopleReordered, personDeleted } from '../events';
 
 const adapter = createEntityAdapter<Person>({
   sortComparer: (first, second) => first.sortOrder - second.sortOrder,
@@ -14,7 +14,8 @@ export const peopleSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(dataLoaded, (state, { payload }) => adapter.setAll(state, payload.people))
-      .addCase(peopleSaved, (state, { payload }) => adapter.setMany(state, payload))
+      .addCase(peopleLoaded, (state, { payload }) => adapter.setMany(state, payload.people))
+      .addCase(peopleReordered, (state, { payload }) => adapter.setMany(state, payload))
       .addCase(personDeleted, (state, { payload: personId }) => adapter.removeOne(state, personId));
   },
 });

@@ -1,41 +1,27 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
-import type { PersonProgress } from '../../domain/personProgress';
-import { progressLoaded, dataLoaded, entriesLogged, personDeleted } from '../events';
-
-type ActivitiesByPersonId = Record<string, PersonProgress>;
-
-function indexByPersonId(activities: PersonProgress[]): ActivitiesByPersonId {
-  return Object.fromEntries(activities.map((activity) => [activity.personId, activity]));
-}
-
-/** Returns `changed` with the totals of `stored` for the days that `changed` does not have. */
-function mergeActivity(
-  stored: PersonProgress | undefined,
-  changed: PersonProgress,
-): PersonProgress {
-  const changedDays = changed.dailyTotals.map((total) => total.localDay);
-  const otherTotals = stored?.dailyTotals.filter((total) => !changedDays.includes(total.localDay));
-  return { ...changed, dailyTotals: changed.dailyTotals.concat(otherTotals ?? []) };
-}
+import { applyDayChange, type PersonProgress } from '../../domain/personProgress';
+import { dataLoaded, daysChanged, peopleLoaded, personDeleted } from '../events';
+import { indexByPersonId } from './indexByPersonId';
 
 export const progressSlice = createSlice({
-  name: 'activity',
-  initialState: {} as ActivitiesByPersonId,
+  name: 'progress',
+  initialState: {} as Record<string, PersonProgress>,
   reducers: {},
   extraReducers: (builder) => {
     builder
-      .addCase(dataLoaded, (_state, { payload }) => indexByPersonId(payload.activities))
-      .addCase(progressLoaded, (state, { payload }) =>
-        Object.assign(state, indexByPersonId(payload)),
+      .addCase(dataLoaded, (_state, { payload }) => indexByPersonId(payload.progressList))
+      .addCase(peopleLoaded, (state, { payload }) =>
+        Object.assign(state, indexByPersonId(payload.progressList)),
       )
       .addCase(personDeleted, (state, { payload: personId }) => {
         delete state[personId];
       })
-      .addCase(entriesLogged, (state, { payload }) => {
-        for (const changed of payload) {
+      .addCase(daysChanged, (state, { payload }) => {
+        for (const change of payload) {
           // Reading the original state avoids creating a draft for each daily total.
-          state[changed.personId] = mergeActivity(original(state)[changed.personId], changed);
+          const progress = original(state)[change.personId];
+          if (progress) state[change.personId] = applyDayChange(progress, change);
         }
       });
   },

@@ -1,7 +1,8 @@
-import { getProgressOfPeople } from '../../db/personProgress';
 import { getPeople } from '../../db/people';
+import { getPeopleData } from '../../db/peopleData';
 import { type LocalDateTime, type Timestamp, toLocalDateTime } from '../../domain/localDateTime';
-import { progressLoaded } from '../events';
+import { reportError } from '../../services/reportError';
+import { peopleLoaded } from '../events';
 import { clockRead, selectToday } from '../slices/device';
 import type { AppAsyncThunk, AppThunk } from '../store';
 
@@ -9,15 +10,16 @@ export interface ClockReading extends LocalDateTime {
   timestamp: Timestamp;
 }
 
-function reloadActivities(): AppAsyncThunk {
-  return async (dispatch, getState, { queue }) => {
+function reloadPeople(): AppAsyncThunk {
+  return async (dispatch, getState, { queue, services }) => {
     try {
-      const activities = await queue.read(async (database) =>
-        getProgressOfPeople(database, await getPeople(database), selectToday(getState())),
+      const peopleData = await queue.read(async (database) =>
+        getPeopleData(database, await getPeople(database), selectToday(getState())),
       );
-      dispatch(progressLoaded(activities));
-    } catch {
-      // The store keeps the totals that it has. The next write or start-up reports the fault.
+      dispatch(peopleLoaded(peopleData));
+    } catch (error) {
+      // The store keeps the totals that it has.
+      reportError(services, 'reloadPeople', error);
     }
   };
 }
@@ -39,7 +41,7 @@ export function syncClock(): AppThunk<ClockReading> {
       }),
     );
     // The stored totals cover any later date, but an earlier date may need older ones.
-    if (hasDateMovedBack) void dispatch(reloadActivities());
+    if (hasDateMovedBack) void dispatch(reloadPeople());
 
     return { timestamp, localDay, localTime };
   };

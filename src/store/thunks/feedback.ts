@@ -1,4 +1,4 @@
-import type { EntryKind } from '../../domain/entry';
+import { type EntryKind, isKindHidden } from '../../domain/entry';
 import { CELEBRATION_DURATION_MS, type Goal } from '../../domain/goal';
 import type { Timestamp } from '../../domain/localDateTime';
 import type { Person } from '../../domain/person';
@@ -21,7 +21,7 @@ export function stopCues(): AppThunk {
 }
 
 function isEntrySilent(person: Person, kind: EntryKind): boolean {
-  return person.isFeedbackMuted || (kind === 'setback' && person.hideSetbacks);
+  return person.isFeedbackMuted || isKindHidden(person, kind);
 }
 
 /** Plays one cue and one haptic, unless `kind` is silent for all of `personIds`. */
@@ -35,8 +35,9 @@ export function playEntryFeedback(personIds: string[], kind: EntryKind): AppThun
   };
 }
 
-/** Starts one celebration for `goals`, if there are any. */
-export function celebrateAchievedGoals(goals: Goal[]): AppThunk {
+/** Starts one celebration for those of `changedGoals` that are achieved, if there are any. */
+export function celebrateAchievedGoals(changedGoals: Goal[]): AppThunk {
+  const goals = changedGoals.filter((goal) => goal.status === 'achieved');
   return (dispatch, getState, { services }) => {
     if (goals.length === 0) return;
 

@@ -1,19 +1,62 @@
+import type { Database } from '../../db/database';
 import {
   deleteGoals,
-  getCurrentGoal,
+  endActiveGoals,
+  evaluateActiveGoals,
+  getActiveGoal,
   getCurrentGoals,
   getGoals,
+  insertGoals,
   updateGoalFields,
 } from '../../db/goals';
-import { abandonActiveGoal, appendGoal, evaluateGoals } from '../../db/timeline';
-import type { Goal, GoalFields } from '../../domain/goal';
+import { getRewardLists, saveRewardLists } from '../../db/rewardOptions';
+import {
+  type Goal,
+  type GoalFields,
+  listGoalRewards,
+  replaceGoalReward,
+  type RewardRole,
+  type StoredGoal,
+} from '../../domain/goal';
+import type { Timestamp } from '../../domain/localDateTime';
+import { appendRewards, type Reward } from '../../domain/reward';
 import type { AppAsyncThunk } from '../store';
 import { celebrateAchievedGoals } from './feedback';
-import { eraseDeletedText, withFailureReport, writeAndReloadProgress } from './writes';
+import { withFailureReport } from './writeFailures';
+import { writePeopleData } from './writes';
 
 type GoalReference = Pick<Goal, 'id' | 'personId'>;
 
-/** Returns all of the person's goals, newest first. */
+function createActiveGoal(
+  { id, personId }: GoalReference,
+  fields: GoalFields,
+  now: Timestamp,
+): StoredGoal {
+  return { ...fields, id, personId, status: 'active', startedAt: now, endedAt: null };
+}
+
+async function requireActiveGoal(
+  database: Database,
+  { id, personId }: GoalReference,
+): Promise<Goal> {
+  const goal = await getActiveGoal(database, personId);
+  if (goal?.id !== id) throw new Error(`Goal ${id} is not active`);
+  return goal;
+}
+
+async function appendToRewardLists(
+  database: Database,
+  personIds: string[],
+  fields: GoalFields,
+): Promise<void> {
+  const rewardLists = await getRewardLists(database, personIds);
+  for (const id of personIds) {
+    rewardLists.set(id, appendRewards(rewardLists.get(id) ?? [], listGoalRewards(fields)));
+  }
+  await saveRewardLists(database, rewardLists);
+}
+
+/** Returns all of the person's goals, the last created first. */
 export function loadGoals(personId: string): AppAsyncThunk<Goal[]> {
   return (_dispatch, _getState, { queue }) =>
     queue.read((database) => getGoals(database, personId));
@@ -23,11 +66,14 @@ export function loadGoals(personId: string): AppAsyncThunk<Goal[]> {
 export function startGoal(personIds: string[], fields: GoalFields): AppAsyncThunk {
   return (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
+    const goals = personIds.map((personId) =>
+      createActiveGoal({ id: services.createId(), personId }, fields, now),
+    );
     return dispatch(
-      writeAndReloadProgress(personIds, async (database) => {
-        for (const personId of personIds) {
-          await appendGoal(database, { id: services.createId(), personId, fields }, now);
-        }
+      writePeopleData(personIds, async (database) => {
+        await endActiveGoals(database, personIds, 'abandoned', now);
+        await insertGoals(database, goals);
+        await appendToRewardLists(database, personIds, fields);
       }),
     );
   };
@@ -37,39 +83,48 @@ export function startGoal(personIds: string[], fields: GoalFields): AppAsyncThun
  * Starts a copy of each achieved goal at 0, in one transaction. Skips a goal that is no longer the
  * person's current one, so that a second tap does nothing.
  */
-export function restartGoal(...goals: GoalReference[]): AppAsyncThunk {
+export function restartGoals(goals: GoalReference[]): AppAsyncThunk<boolean> {
   const personIds = goals.map((goal) => goal.personId);
+  const goalIds = new Set(goals.map((goal) => goal.id));
   return withFailureReport('restartGoal', personIds, (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
     return dispatch(
-      writeAndReloadProgress(personIds, async (database) => {
-        for (const goal of await getCurrentGoals(database, personIds)) {
-          if (goal.status !== 'achieved' || !goals.some(({ id }) => id === goal.id)) continue;
-          const copy = { id: services.createId(), personId: goal.personId, fields: goal };
-          await appendGoal(database, copy, now);
-        }
+      writePeopleData(personIds, async (database) => {
+        const copies = (await getCurrentGoals(database, personIds))
+          .filter((goal) => goal.status === 'achieved' && goalIds.has(goal.id))
+          .map((goal) => createActiveGoal({ ...goal, id: services.createId() }, goal, now));
+        await insertGoals(database, copies);
       }),
     );
   });
 }
 
 /** Edits an active goal and keeps its progress. A target at or below the progress achieves it. */
-export function editGoal({ id, personId }: GoalReference, fields: GoalFields): AppAsyncThunk {
+export function editGoal(goal: GoalReference, fields: GoalFields): AppAsyncThunk {
   return async (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
-    const { achievedGoals } = await dispatch(
-      writeAndReloadProgress([personId], async (database) => {
-        const goal = await getCurrentGoal(database, personId);
-        if (goal?.id !== id || goal.status !== 'active') {
-          throw new Error(`Goal ${id} is not active`);
-        }
-        await updateGoalFields(database, id, fields);
-        return evaluateGoals(database, [personId], now);
+    const editedGoals = await dispatch(
+      writePeopleData([goal.personId], async (database) => {
+        await requireActiveGoal(database, goal);
+        await updateGoalFields(database, goal.id, fields);
+        await appendToRewardLists(database, [goal.personId], fields);
+        return evaluateActiveGoals(database, [goal.personId], now);
       }),
     );
-    dispatch(celebrateAchievedGoals(achievedGoals));
-    await dispatch(eraseDeletedText());
+    dispatch(celebrateAchievedGoals(editedGoals));
   };
+}
+
+/** Replaces one reward of an active goal and keeps its progress. */
+export function changeGoalReward(
+  goal: GoalReference,
+  role: RewardRole,
+  reward: Reward,
+): AppAsyncThunk {
+  return writePeopleData([goal.personId], async (database) => {
+    const activeGoal = await requireActiveGoal(database, goal);
+    await updateGoalFields(database, goal.id, replaceGoalReward(activeGoal, role, reward));
+  });
 }
 
 /** Abandons the person's active goal without starting another. */
@@ -77,17 +132,14 @@ export function endActiveGoal(personId: string): AppAsyncThunk {
   return (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
     return dispatch(
-      writeAndReloadProgress([personId], (database) => abandonActiveGoal(database, personId, now)),
+      writePeopleData([personId], (database) =>
+        endActiveGoals(database, [personId], 'abandoned', now),
+      ),
     );
   };
 }
 
 /** Deletes goals of one person. Their entries stay. */
 export function removeGoals(personId: string, goalIds: string[]): AppAsyncThunk {
-  return async (dispatch) => {
-    await dispatch(
-      writeAndReloadProgress([personId], (database) => deleteGoals(database, personId, goalIds)),
-    );
-    await dispatch(eraseDeletedText());
-  };
+  return writePeopleData([personId], (database) => deleteGoals(database, goalIds));
 }

@@ -1,46 +1,36 @@
+import { getBehaviors } from '../../db/behaviors';
+import { getDailyTotals } from '../../db/dailyTotals';
 import type { Database } from '../../db/database';
-import { getDailyTotals, getHourlyTotals, getNoteCounts } from '../../db/entryAggregates';
+import { getDayEvents } from '../../db/dayEvents';
 import { getGoals } from '../../db/goals';
+import type { Behavior } from '../../domain/behavior';
 import type { DailyTotal } from '../../domain/dailyTotal';
+import type { DayEvent } from '../../domain/dayEvent';
 import type { Goal } from '../../domain/goal';
-import type { Period } from '../../domain/period';
-import {
-  calculatePeriodStatistics,
-  type PeriodStatistics,
-} from '../../domain/statistics/periodStatistics';
 import type { AppAsyncThunk } from '../store';
 
-/** All of a person's daily totals and goals, each newest first. */
+/** A person's whole history, without the entry log. */
 export interface History {
+  /** Newest first. */
   dailyTotals: DailyTotal[];
+  /** The last created first. */
   goals: Goal[];
+  /** Current and removed, in `sortOrder`. */
+  behaviors: Behavior[];
+  /** Oldest first. */
+  dayEvents: DayEvent[];
 }
 
-export interface PeriodReport extends History {
-  statistics: PeriodStatistics;
-}
-
-async function getHistory(database: Database, personId: string): Promise<History> {
+export async function getHistory(database: Database, personId: string): Promise<History> {
   return {
     dailyTotals: await getDailyTotals(database, personId),
     goals: await getGoals(database, personId),
+    behaviors: await getBehaviors(database, [personId]),
+    dayEvents: await getDayEvents(database, personId),
   };
 }
 
 export function loadHistory(personId: string): AppAsyncThunk<History> {
   return (_dispatch, _getState, { queue }) =>
     queue.read((database) => getHistory(database, personId));
-}
-
-export function loadPeriodReport(personId: string, period: Period): AppAsyncThunk<PeriodReport> {
-  return (_dispatch, _getState, { queue }) =>
-    queue.read(async (database) => {
-      const history = await getHistory(database, personId);
-      const aggregates = {
-        dailyTotals: history.dailyTotals,
-        hourlyTotals: await getHourlyTotals(database, personId, period),
-        noteCounts: await getNoteCounts(database, personId, period),
-      };
-      return { ...history, statistics: calculatePeriodStatistics(aggregates, period) };
-    });
 }

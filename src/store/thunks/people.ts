@@ -1,85 +1,69 @@
-import type { DatabaseTask } from '../../db/database';
-import {
-  deletePerson,
-  getPeople,
-  getPeopleByIds,
-  insertPerson,
-  swapSortOrders,
-  updatePersonArchived,
-  updatePersonFields,
-} from '../../db/people';
+import { insertGroupMembers } from '../../db/groups';
+import { deletePerson, getPeopleByIds, insertPerson, updatePeople } from '../../db/people';
+import { swapAdjacentRows } from '../../db/sortOrder';
 import type { PersonFields } from '../../domain/person';
-import { peopleSaved, personDeleted } from '../events';
-import { selectPerson } from '../selectors';
+import { peopleReordered, personDeleted } from '../events';
 import type { AppAsyncThunk } from '../store';
-import { eraseDeletedText, withFailureReport, writeAndReloadProgress } from './writes';
+import { readGroupsEvent } from './groups';
+import { withFailureReport } from './writeFailures';
+import { createPeopleReader, writeAndDispatch, writePeopleData } from './writes';
 
-/** Runs `task`, then rereads the person and their activity, which depends on `streakWeekdays`. */
-function writePerson(personId: string, task: DatabaseTask<void>): AppAsyncThunk {
-  return async (dispatch) => {
-    const people = await dispatch(
-      writeAndReloadProgress([personId], async (database) => {
-        await task(database);
-        return getPeopleByIds(database, [personId]);
-      }),
-    );
-    dispatch(peopleSaved(people));
-  };
-}
-
-/** Adds a person at the end of the list and returns the new id. */
-export function addPerson(fields: PersonFields): AppAsyncThunk<string> {
-  return async (dispatch, _getState, { services }) => {
+/** Adds a person at the end of the list, as a member of `groupIds`, and returns the new id. */
+export function addPerson(fields: PersonFields, groupIds: string[] = []): AppAsyncThunk<string> {
+  return (dispatch, _getState, { services }) => {
     const id = services.createId();
     const person = { ...fields, id, archived: false, createdAt: services.clock.getTimestamp() };
-    await dispatch(writePerson(id, (database) => insertPerson(database, person)));
-    return id;
-  };
-}
-
-export function editPerson(personId: string, fields: PersonFields): AppAsyncThunk {
-  return async (dispatch, getState) => {
-    const isRenamed = selectPerson(getState(), personId)?.name !== fields.name;
-    await dispatch(
-      writePerson(personId, (database) => updatePersonFields(database, personId, fields)),
+    return dispatch(
+      writeAndDispatch(
+        async (database) => {
+          await insertPerson(database, person);
+          await insertGroupMembers(database, groupIds, [id]);
+          return id;
+        },
+        createPeopleReader([id]),
+        readGroupsEvent,
+      ),
     );
-    if (isRenamed) await dispatch(eraseDeletedText());
   };
 }
 
-export function archivePerson(personId: string): AppAsyncThunk {
-  const write = writePerson(personId, (database) => updatePersonArchived(database, personId, true));
-  return withFailureReport('archivePerson', [personId], write);
+/** Sets the fields that `changes` defines for each of `personIds`, in one transaction. */
+export function editPeople(personIds: string[], changes: Partial<PersonFields>): AppAsyncThunk {
+  return writePeopleData(personIds, (database) => updatePeople(database, personIds, changes));
 }
 
-export function restorePerson(personId: string): AppAsyncThunk {
-  const write = writePerson(personId, (database) =>
-    updatePersonArchived(database, personId, false),
+function setArchived(personIds: string[], archived: boolean): AppAsyncThunk {
+  return writePeopleData(personIds, (database) => updatePeople(database, personIds, { archived }));
+}
+
+export function archivePeople(personIds: string[]): AppAsyncThunk<boolean> {
+  return withFailureReport('archivePerson', personIds, setArchived(personIds, true));
+}
+
+export function restorePerson(personId: string): AppAsyncThunk<boolean> {
+  return withFailureReport('restorePerson', [personId], setArchived([personId], false));
+}
+
+/** Swaps the person with the one of `shownPersonIds` before (`offset` -1) or after (1) them. */
+export function movePerson(
+  personId: string,
+  offset: -1 | 1,
+  shownPersonIds: string[],
+): AppAsyncThunk<boolean> {
+  const write = writeAndDispatch(
+    async (database) => {
+      const rows = await getPeopleByIds(database, shownPersonIds);
+      await swapAdjacentRows(database, 'Person', { rows, id: personId, offset });
+    },
+    async (database) => peopleReordered(await getPeopleByIds(database, shownPersonIds)),
   );
-  return withFailureReport('restorePerson', [personId], write);
+  return withFailureReport('movePerson', [personId], write);
 }
 
-/** Swaps the person with the active person before (`offset` -1) or after (`offset` 1) them. */
-export function movePerson(personId: string, offset: -1 | 1): AppAsyncThunk {
-  return withFailureReport('movePerson', [personId], async (dispatch, _getState, { queue }) => {
-    const people = await queue.write(async (database) => {
-      const activePeople = (await getPeople(database)).filter((person) => !person.archived);
-      const index = activePeople.findIndex((person) => person.id === personId);
-      const [person, adjacentPerson] = [activePeople[index], activePeople[index + offset]];
-      if (!person || !adjacentPerson) return [];
-
-      await swapSortOrders(database, person, adjacentPerson);
-      return getPeopleByIds(database, [person.id, adjacentPerson.id]);
-    });
-    dispatch(peopleSaved(people));
-  });
-}
-
-/** Deletes the person with their entries and goals. */
+/** Deletes the person with all of their data. */
 export function removePerson(personId: string): AppAsyncThunk {
-  return async (dispatch, _getState, { queue }) => {
-    await queue.write((database) => deletePerson(database, personId));
-    dispatch(personDeleted(personId));
-    await dispatch(eraseDeletedText());
-  };
+  return writeAndDispatch(
+    (database) => deletePerson(database, personId),
+    async () => personDeleted(personId),
+  );
 }

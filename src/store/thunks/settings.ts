@@ -2,9 +2,9 @@ import { updateSettings } from '../../db/settings';
 import type { Settings } from '../../domain/settings';
 import { settingsSaved } from '../events';
 import type { AppAsyncThunk } from '../store';
-import { withFailureReport } from './writes';
+import { withFailureReport } from './writeFailures';
 
-export function changeSettings(changes: Partial<Settings>): AppAsyncThunk {
+export function changeSettings(changes: Partial<Settings>): AppAsyncThunk<boolean> {
   return withFailureReport('changeSettings', [], async (dispatch, _getState, { queue }) => {
     dispatch(settingsSaved(await queue.write((database) => updateSettings(database, changes))));
   });

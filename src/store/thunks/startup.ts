@@ -1,7 +1,8 @@
-import { getProgressOfPeople } from '../../db/personProgress';
 import type { Database } from '../../db/database';
 import { isCorruptionError, isTransientError } from '../../db/errors';
+import { getGroups } from '../../db/groups';
 import { getPeople } from '../../db/people';
+import { getPeopleData } from '../../db/peopleData';
 import { recreateSchema, UnsupportedSchemaError } from '../../db/schema';
 import { getSettings } from '../../db/settings';
 import type { LocalDay } from '../../domain/localDay';
@@ -9,12 +10,12 @@ import { dataLoaded, type InitialData } from '../events';
 import { startupFailed, type StartupFailureReason } from '../slices/startup';
 import type { AppAsyncThunk } from '../store';
 import { syncClock } from './clock';
-import { eraseDeletedText } from './writes';
 
 async function getInitialData(database: Database, today: LocalDay): Promise<InitialData> {
   const settings = await getSettings(database);
   const people = await getPeople(database);
-  return { settings, people, activities: await getProgressOfPeople(database, people, today) };
+  const groups = await getGroups(database);
+  return { settings, groups, ...(await getPeopleData(database, people, today)) };
 }
 
 function getFailureReason(error: unknown): StartupFailureReason {
@@ -50,7 +51,7 @@ export function wipeAllData(): AppAsyncThunk {
       // SQLite cannot drop a damaged table.
       await dispatch(replaceUnreadableDatabase());
     }
-    await dispatch(eraseDeletedText());
+    await queue.vacuum();
   };
 }
 

@@ -1,8 +1,8 @@
-import { deleteEntries } from '../../db/entries';
 import { UNDO_TIMEOUT_MS } from '../../domain/entry';
 import { entriesDiscarded, selectUndoableBatch, undoExpired } from '../slices/entryBatch';
 import type { AppAsyncThunk, AppThunk } from '../store';
-import { withFailureReport, writeAndReloadProgress } from './writes';
+import { removeEntries } from './entries';
+import { withFailureReport } from './writeFailures';
 
 /**
  * Checks the deadline against the clock, because Android suspends timers in the background. Uses
@@ -10,30 +10,23 @@ import { withFailureReport, writeAndReloadProgress } from './writes';
  */
 export function expireOverdueUndo(): AppThunk {
   return (dispatch, getState, { services }) => {
-    const log = selectUndoableBatch(getState());
-    if (log && Math.abs(services.clock.getTimestamp() - log.loggedAt) >= UNDO_TIMEOUT_MS) {
+    const batch = selectUndoableBatch(getState());
+    if (batch && Math.abs(services.clock.getTimestamp() - batch.loggedAt) >= UNDO_TIMEOUT_MS) {
       dispatch(undoExpired());
     }
   };
 }
 
-/**
- * Deletes the entries of the latest tap, if its undo window is open. It omits `eraseDeletedText`,
- * which would delay the next tap: rows that were just appended have no stale copies.
- */
+/** Deletes the entries of the latest tap, if its undo window is open. */
 export function undoEntryBatch(): AppAsyncThunk {
   return async (dispatch, getState) => {
     dispatch(expireOverdueUndo());
-    const log = selectUndoableBatch(getState());
-    if (!log) return;
+    const batch = selectUndoableBatch(getState());
+    if (!batch) return;
 
     // Closed before the write is queued, so that a second tap has nothing to undo.
-    dispatch(entriesDiscarded(log.entries));
-    const personIds = log.entries.map((entry) => entry.personId);
-    const entryIds = log.entries.map((entry) => entry.id);
-    const write = writeAndReloadProgress(personIds, (database) =>
-      deleteEntries(database, entryIds),
-    );
-    await dispatch(withFailureReport('undo', personIds, write));
+    dispatch(entriesDiscarded(batch.entries));
+    const personIds = batch.entries.map((entry) => entry.personId);
+    await dispatch(withFailureReport('undo', personIds, removeEntries(batch.entries)));
   };
 }

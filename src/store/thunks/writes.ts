@@ -1,52 +1,62 @@
-/** The steps that write thunks share. */
-import { getProgressOfPeople } from '../../db/personProgress';
-import type { DatabaseTask } from '../../db/database';
+/** Each thunk runs a task and rereads what it changed in one transaction, and rejects on failure. */
+
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Database, DatabaseTask } from '../../db/database';
 import { getPeopleByIds } from '../../db/people';
-import { progressLoaded } from '../events';
-import { selectPeopleByIds } from '../selectors';
+import { getPeopleData } from '../../db/peopleData';
+import { getDayChanges } from '../../db/personProgress';
+import type { NewEntry } from '../../domain/entry';
+import type { LocalDay } from '../../domain/localDay';
+import { daysChanged, peopleLoaded } from '../events';
 import { selectToday } from '../slices/device';
-import { writeFailed, type WriteOperation } from '../slices/writeFailures';
 import type { AppAsyncThunk } from '../store';
 
-/**
- * Runs `task` and rereads the activity of `personIds` in one transaction, so the store receives
- * exactly what was committed.
- */
-export function writeAndReloadProgress<Result>(
+/** Returns the action that brings the store up to date with `database`. */
+type EventReader = (database: Database, today: LocalDay) => Promise<UnknownAction>;
+
+/** Dispatches the actions of `eventReaders` after the commit, so the store has only stored data. */
+export function writeAndDispatch<Result>(
+  task: DatabaseTask<Result>,
+  ...eventReaders: EventReader[]
+): AppAsyncThunk<Result> {
+  return async (dispatch, getState, { queue }) => {
+    const events: UnknownAction[] = [];
+    const result = await queue.write(async (database) => {
+      const taskResult = await task(database);
+      const today = selectToday(getState());
+      for (const readEvent of eventReaders) events.push(await readEvent(database, today));
+      return taskResult;
+    });
+    for (const event of events) dispatch(event);
+    return result;
+  };
+}
+
+export function createPeopleReader(personIds: string[]): EventReader {
+  return async (database, today) =>
+    peopleLoaded(await getPeopleData(database, await getPeopleByIds(database, personIds), today));
+}
+
+/** For a `task` that can change any data of `personIds`. */
+export function writePeopleData<Result>(
   personIds: string[],
   task: DatabaseTask<Result>,
 ): AppAsyncThunk<Result> {
-  return async (dispatch, getState, { queue }) => {
-    const committed = await queue.write(async (database) => {
-      const result = await task(database);
-      const people = await getPeopleByIds(database, personIds);
-      return {
-        result,
-        activities: await getProgressOfPeople(database, people, selectToday(getState())),
-      };
-    });
-    dispatch(progressLoaded(committed.activities));
-    return committed.result;
-  };
+  return writeAndDispatch(task, createPeopleReader(personIds));
 }
 
-/** Runs `write`. If it rejects, records the failure for the error banner instead of rejecting. */
-export function withFailureReport(
-  operation: WriteOperation,
-  personIds: string[],
-  write: AppAsyncThunk<unknown>,
-): AppAsyncThunk {
-  return async (dispatch, getState) => {
-    const names = selectPeopleByIds(getState(), personIds).map((person) => person.name);
-    try {
-      await dispatch(write);
-    } catch {
-      dispatch(writeFailed({ operation, names }));
-    }
-  };
-}
-
-/** Removes stale copies of deleted text from the file. Later reads and writes wait for it. */
-export function eraseDeletedText(): AppAsyncThunk {
-  return withFailureReport('vacuum', [], (_dispatch, _getState, { queue }) => queue.vacuum());
+/**
+ * For a `task` that inserts, edits or deletes `entries`. Today cannot move a streak's break day, so
+ * a change to today rereads only that day.
+ */
+export function writeEntries<Result>(
+  entries: Pick<NewEntry, 'localDay' | 'personId'>[],
+  task: DatabaseTask<Result>,
+): AppAsyncThunk<Result> {
+  const personIds = entries.map((entry) => entry.personId);
+  return writeAndDispatch(task, async (database, today) =>
+    entries.every((entry) => entry.localDay === today)
+      ? daysChanged(await getDayChanges(database, personIds, today))
+      : createPeopleReader(personIds)(database, today),
+  );
 }

@@ -11,12 +11,12 @@ import { useFullBleedStyle } from '../../../components/Screen';
 import { StarShape } from '../../../components/StarShape';
 import { Emoji, Text } from '../../../components/Text';
 import { formatList } from '../../../i18n/phrases';
+import { usePeople } from '../../../store/hooks/usePerson';
 import { createStyles } from '../../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/tokens';
 import { RestartActions } from './RestartActions';
 import { useCelebration } from './useCelebration';
-import { usePeople } from '../../../store/hooks/usePerson';
 
 const PICTURE_SIZE = 44;
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { Goal } from '../../../domain/goal';
 import { useAppDispatch } from '../../../store/hooks/redux';
-import { restartGoal } from '../../../store/thunks/goals';
+import { restartGoals } from '../../../store/thunks/goals';
 import { SPACING } from '../../../theme/tokens';
 
 interface RestartActionsProps {
@@ -26,17 +26,13 @@ export function RestartActions({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
 
-  function restartGoals(): void {
-    for (const goal of goals) void dispatch(restartGoal(goal));
-  }
-
   return (
     <View style={styles.actions}>
       <Button
         title={t('goals.startAgain')}
         icon={ArrowCounterClockwiseIcon}
         size={size}
-        onPress={restartGoals}
+        onPress={() => dispatch(restartGoals(goals))}
         style={styles.primary}
       />
       <Button

@@ -1,6 +1,5 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ErrorMessage } from '../../../components/ErrorMessage';
@@ -10,8 +9,8 @@ import { useOverflowDivider } from '../../../components/useOverflowDivider';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { SPACING } from '../../../theme/tokens';
-import { DiscardDialog } from './DiscardDialog';
 import { ScreenHeader } from '../header/ScreenHeader';
+import { DiscardDialog } from './DiscardDialog';
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;
@@ -33,7 +32,6 @@ export function FormScreen({
   actions,
   children,
 }: FormScreenProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const bodyStyle = useBodyStyle({ hasFooter: true });
   const dividerProps = useOverflowDivider({ hasFooter: true });

@@ -6,11 +6,11 @@ import { Field } from '../../../components/Field';
 import { Pressable } from '../../../components/Pressable';
 import { Text } from '../../../components/Text';
 import type { EntryKind } from '../../../domain/entry';
+import { useQuery } from '../../../store/hooks/useQuery';
 import { loadRecentNotes } from '../../../store/thunks/entries';
 import { createStyles } from '../../../theme/createStyles';
 import { layoutStyles } from '../../../theme/layout';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
-import { useQuery } from '../../../store/hooks/useQuery';
 
 interface RecentNotesProps {
   personId: string;

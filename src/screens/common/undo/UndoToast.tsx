@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Toast } from '../../../components/Toast';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks/redux';
+import { usePeople } from '../../../store/hooks/usePerson';
 import { type EntryBatch, selectUndoableBatch } from '../../../store/slices/entryBatch';
 import { undoEntryBatch } from '../../../store/thunks/undo';
-import { usePeople } from '../../../store/hooks/usePerson';
 
 export function useUndoMessage(log: EntryBatch | null): string | null {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
-const CREATE_TABLES = `
+/** The baseline: creates the first released schema in an empty database. */
+export const VERSION_4_SQL = `
   CREATE TABLE Person (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL CHECK (name <> ''),
@@ -7,7 +8,10 @@ const CREATE_TABLES = `
     avatarEmoji TEXT,
     archived INTEGER NOT NULL DEFAULT 0 CHECK (archived IN (0, 1)),
     createdAt INTEGER NOT NULL,
-    sortOrder INTEGER NOT NULL
+    sortOrder INTEGER NOT NULL,
+    hideSetbacks INTEGER NOT NULL DEFAULT 0 CHECK (hideSetbacks IN (0, 1)),
+    isFeedbackMuted INTEGER NOT NULL DEFAULT 0 CHECK (isFeedbackMuted IN (0, 1)),
+    streakWeekdays INTEGER NOT NULL DEFAULT 127 CHECK (streakWeekdays BETWEEN 1 AND 127)
   ) STRICT;
 
   CREATE TABLE Entry (
@@ -34,6 +38,8 @@ const CREATE_TABLES = `
     status TEXT NOT NULL CHECK (status IN ('active', 'achieved', 'abandoned')),
     startedAt INTEGER NOT NULL,
     endedAt INTEGER,
+    rewardEmoji TEXT,
+    hasDeletedSuccessor INTEGER NOT NULL DEFAULT 0 CHECK (hasDeletedSuccessor IN (0, 1)),
     CHECK ((status = 'active') = (endedAt IS NULL))
   ) STRICT;
   CREATE INDEX GoalByTime ON Goal (personId, startedAt);
@@ -46,40 +52,10 @@ const CREATE_TABLES = `
     celebrationVolume INTEGER NOT NULL DEFAULT 80 CHECK (celebrationVolume BETWEEN 0 AND 100),
     theme TEXT NOT NULL DEFAULT 'system' CHECK (theme IN ('light', 'dark', 'system')),
     reduceMotion INTEGER NOT NULL DEFAULT 0 CHECK (reduceMotion IN (0, 1)),
-    schemaVersion INTEGER NOT NULL CHECK (schemaVersion >= 1)
+    schemaVersion INTEGER NOT NULL CHECK (schemaVersion >= 1),
+    palette TEXT NOT NULL DEFAULT 'standard'
+      CHECK (palette IN ('standard', 'soft', 'highContrast')),
+    font TEXT NOT NULL DEFAULT 'standard' CHECK (font IN ('standard', 'lexend', 'atkinson'))
   ) STRICT;
-  INSERT INTO Settings (id, schemaVersion) VALUES (1, 1);
+  INSERT INTO Settings (id, schemaVersion) VALUES (1, 4);
 `;
-
-const ADD_PERSON_OPTIONS_AND_REWARD_EMOJI = `
-  ALTER TABLE Person ADD COLUMN hideSetbacks INTEGER NOT NULL DEFAULT 0
-    CHECK (hideSetbacks IN (0, 1));
-  ALTER TABLE Person ADD COLUMN isFeedbackMuted INTEGER NOT NULL DEFAULT 0
-    CHECK (isFeedbackMuted IN (0, 1));
-  ALTER TABLE Person ADD COLUMN streakWeekdays INTEGER NOT NULL DEFAULT 127
-    CHECK (streakWeekdays BETWEEN 1 AND 127);
-  ALTER TABLE Goal ADD COLUMN rewardEmoji TEXT;
-`;
-
-const ADD_PALETTE_AND_FONT = `
-  ALTER TABLE Settings ADD COLUMN palette TEXT NOT NULL DEFAULT 'standard'
-    CHECK (palette IN ('standard', 'soft', 'highContrast'));
-  ALTER TABLE Settings ADD COLUMN font TEXT NOT NULL DEFAULT 'standard'
-    CHECK (font IN ('standard', 'lexend', 'atkinson'));
-`;
-
-const ADD_DELETED_SUCCESSOR_FLAG = `
-  ALTER TABLE Goal ADD COLUMN hasDeletedSuccessor INTEGER NOT NULL DEFAULT 0
-    CHECK (hasDeletedSuccessor IN (0, 1));
-`;
-
-/**
- * The script at index N upgrades `schemaVersion` N to N + 1. Released scripts are immutable:
- * change the schema by appending a script.
- */
-export const MIGRATIONS: readonly string[] = [
-  CREATE_TABLES,
-  ADD_PERSON_OPTIONS_AND_REWARD_EMOJI,
-  ADD_PALETTE_AND_FONT,
-  ADD_DELETED_SUCCESSOR_FLAG,
-];

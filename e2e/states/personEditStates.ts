@@ -1,0 +1,3 @@
+import type { AppState } from './appState';
+
+export const PERSON_EDIT_STATES: Record<string, AppState> = {};

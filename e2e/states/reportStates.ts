@@ -1,0 +1,3 @@
+import type { AppState } from './appState';
+
+export const REPORT_STATES: Record<string, AppState> = {};

@@ -1,0 +1,4 @@
+/** The keys of the English `Source`, with any text as their values. */
+export type Messages<Source> = {
+  [Key in keyof Source]: Source[Key] extends string ? string : Messages<Source[Key]>;
+};

@@ -1,0 +1,30 @@
+import type { DatabaseTask } from '../../db/database';
+import { insertEntries } from '../../db/entries';
+import { evaluateActiveGoals } from '../../db/goals';
+import type { NewEntry } from '../../domain/entry';
+import type { Timestamp } from '../../domain/localDateTime';
+import type { AppAsyncThunk } from '../store';
+import { celebrateAchievedGoals } from './feedback';
+import { writeEntries } from './writes';
+
+/**
+ * Inserts `entries`, at most one for each person, and celebrates the goals that they achieve.
+ * `checkJoinsActiveGoal` runs in the transaction, and decides whether they count for those goals.
+ */
+export function storeEntries(
+  entries: NewEntry[],
+  now: Timestamp,
+  checkJoinsActiveGoal: DatabaseTask<boolean>,
+): AppAsyncThunk {
+  return async (dispatch) => {
+    const personIds = entries.map((entry) => entry.personId);
+    const advancedGoals = await dispatch(
+      writeEntries(entries, async (database) => {
+        const joinsActiveGoal = await checkJoinsActiveGoal(database);
+        await insertEntries(database, entries, joinsActiveGoal);
+        return joinsActiveGoal ? evaluateActiveGoals(database, personIds, now) : [];
+      }),
+    );
+    dispatch(celebrateAchievedGoals(advancedGoals));
+  };
+}
