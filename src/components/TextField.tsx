@@ -11,6 +11,8 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Shown while a required `value` is empty. Pass it only after the user has tried to save. */
   requiredMessage?: string;
+  /** Pass it while `validateUniqueText` returns 'duplicate' for `value`. */
+  duplicateMessage?: string;
 }
 
 /** Shows the length error as the user types, and never truncates `value`. */
@@ -18,6 +20,7 @@ export function TextField({
   rule,
   hint,
   requiredMessage,
+  duplicateMessage,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +30,8 @@ export function TextField({
     ? t('form.counter', { length, maxLength })
     : t('form.counterOverflow', { maxLength });
   const error = validateText(inputProps.value, rule);
-  const errorMessage =
-    error === 'tooLong' ? t('form.tooLong', { maxLength }) : error && requiredMessage;
+  const invalidMessage = error === 'tooLong' ? t('form.tooLong', { maxLength }) : requiredMessage;
+  const errorMessage = error ? invalidMessage : duplicateMessage;
 
   return (
     <Field label={inputProps.label} counter={counter} hint={hint} errorMessage={errorMessage}>
