@@ -8,8 +8,8 @@ import { TextButton } from './TextButton';
 
 export const TOAST_HEIGHT = 52;
 const FADE_IN_DURATION_MS = 120;
-/** Keeps a long name from covering the Board. A screen reader speaks the whole message. */
-const MAX_LINE_COUNT = 3;
+/** A longer message uses smaller text, so that it needs few lines beside the action. */
+const MAX_SHORT_MESSAGE_LENGTH = 24;
 
 interface ToastProps {
   message: string;
@@ -17,11 +17,16 @@ interface ToastProps {
   onAction: () => void;
 }
 
+/** Fills its parent, and grows beyond `TOAST_HEIGHT` if the message needs more lines. */
 export function Toast({ message, actionTitle, onAction }: ToastProps): ReactNode {
   const styles = useStyles();
   return (
     <FadeIn durationMs={FADE_IN_DURATION_MS} style={styles.toast}>
-      <Text variant="control" color="onToast" numberOfLines={MAX_LINE_COUNT} style={styles.message}>
+      <Text
+        variant={message.length > MAX_SHORT_MESSAGE_LENGTH ? 'iconLabel' : 'control'}
+        color="onToast"
+        style={styles.message}
+      >
         {message}
       </Text>
       <TextButton title={actionTitle} color="onToast" onPress={onAction} />
@@ -31,6 +36,7 @@ export function Toast({ message, actionTitle, onAction }: ToastProps): ReactNode
 
 const useStyles = createStyles(({ colors }) => ({
   toast: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOAST_HEIGHT,

@@ -7,13 +7,13 @@ import { selectUndoableBatch, undoExpired } from '../store/slices/entryBatch';
 /** Closes the undo window `UNDO_TIMEOUT_MS` after the latest tap. */
 export function FeedbackTimers(): null {
   const dispatch = useAppDispatch();
-  const logId = useAppSelector((state) => selectUndoableBatch(state)?.id);
+  const batchId = useAppSelector((state) => selectUndoableBatch(state)?.id);
 
   useEffect(() => {
-    if (logId === undefined) return undefined;
+    if (batchId === undefined) return undefined;
     const timer = setTimeout(() => dispatch(undoExpired()), UNDO_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, logId]);
+  }, [dispatch, batchId]);
 
   return null;
 }

@@ -1,30 +1,47 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Goal } from '../domain/goal';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatList } from '../i18n/phrases';
 import { useWriteFailureMessage } from '../screens/common/failure/WriteFailureBanner';
-import { useUndoMessage } from '../screens/common/undo/UndoToast';
+import { useBatchDescription } from '../screens/common/undo/useBatchDescription';
 import { useAppSelector } from '../store/hooks/redux';
 import { usePeople } from '../store/hooks/usePerson';
-import { selectCelebration } from '../store/slices/celebration';
+import {
+  listShownGoals,
+  selectCelebration,
+  selectMilestoneGoals,
+} from '../store/slices/celebration';
 import { selectUndoableBatch } from '../store/slices/entryBatch';
 
+/** Announces the people whose goal is added to `goals`. Removing a goal announces nothing. */
+function useGoalAnnouncement(goals: Goal[], kind: 'achieved' | 'milestone'): void {
+  const { t } = useTranslation();
+  const [history, setHistory] = useState({ goals, addedGoals: goals });
+  const addedGoals = goals.filter((goal) => !history.goals.includes(goal));
+  if (addedGoals.length > 0) setHistory({ goals, addedGoals });
+
+  const people = usePeople(history.addedGoals.map((goal) => goal.personId));
+  const names = people.map((person) => person.name);
+  useAnnouncement(
+    names.length > 0
+      ? t(`celebration.announcement.${kind}`, { names: formatList(t, names) })
+      : null,
+    history,
+  );
+}
+
 /**
- * Announces entries, celebrations and failed writes. Several mounted screens can show the same
- * event, so the announcement is made here, once.
+ * Announces entries, milestones, celebrations and failed writes. Several mounted screens can show
+ * the same event, so the announcement is made here, once.
  */
 export function StoreAnnouncer(): null {
-  const { t } = useTranslation();
-  const log = useAppSelector(selectUndoableBatch);
-  const celebration = useAppSelector(selectCelebration);
-  const achievers = usePeople(celebration?.goals.map((goal) => goal.personId) ?? []);
-  const names = formatList(
-    t,
-    achievers.map((person) => person.name),
-  );
+  const batch = useAppSelector(selectUndoableBatch);
 
-  useAnnouncement(useUndoMessage(log), log?.id);
-  useAnnouncement(celebration && t('celebration.announcement', { names }), celebration?.startedAt);
+  useAnnouncement(useBatchDescription(batch)?.announcement ?? null, batch?.id);
+  useGoalAnnouncement(useAppSelector(selectMilestoneGoals), 'milestone');
+  useGoalAnnouncement(listShownGoals(useAppSelector(selectCelebration)), 'achieved');
   useAnnouncement(useWriteFailureMessage());
 
   return null;

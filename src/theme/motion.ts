@@ -2,6 +2,8 @@ import { createContext, use } from 'react';
 import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanimated';
 
 export const FADE_DURATION_MS = 250;
+/** The time from the commit of a goal's last star until its celebration appears. */
+export const CELEBRATION_DELAY_MS = 700;
 
 /** True if the app setting, the system setting or a person's Quiet option reduces motion. */
 export const ReducedMotionContext = createContext(false);

@@ -23,7 +23,7 @@ function Board({ person }: { person: Person }): ReactNode {
   const { isLandscapePhone } = useLayout();
   const counts = useAppSelector((state) => selectTodayCounts(state, person.id));
   const currentGoal = useAppSelector((state) => selectCurrentGoal(state, person.id));
-  const { goals, dismissCelebration } = useCelebration();
+  const { goals, dismissCelebration } = useCelebration(person.id);
   const burst = useBurst();
 
   const achievedGoal = goals.find((goal) => goal.personId === person.id);

@@ -2,52 +2,127 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Goal } from '../../domain/goal';
 import type { Timestamp } from '../../domain/localDateTime';
-import { dataLoaded, peopleLoaded, personDeleted } from '../events';
+import type { PersonProgress } from '../../domain/personProgress';
+import { dataLoaded, daysChanged, peopleLoaded, personDeleted } from '../events';
 
 export interface Celebration {
   /** The achieved goals, at most one for each person. Never empty. */
   goals: Goal[];
-  startedAt: Timestamp;
+  /** Those of `goals` that no screen has shown yet. */
+  pendingGoalIds: string[];
+  /** When a goal last appeared, or null if none has. */
+  shownAt: Timestamp | null;
 }
 
-function removeGoals(
-  celebration: Celebration | null,
-  shouldRemove: (goal: Goal) => boolean,
-): Celebration | null {
-  if (!celebration?.goals.some(shouldRemove)) return celebration;
-  const goals = celebration.goals.filter((goal) => !shouldRemove(goal));
-  return goals.length > 0 ? { ...celebration, goals } : null;
+interface CelebrationState {
+  current: Celebration | null;
+  /** Each goal whose milestone is shown as earned, at the progress that reached the milestone. */
+  milestoneGoals: Goal[];
+}
+
+type GoalUpdate = Pick<PersonProgress, 'currentGoal' | 'personId'>;
+
+const INITIAL_STATE: CelebrationState = { current: null, milestoneGoals: [] };
+
+function removeAchievedGoals(state: CelebrationState, shouldRemove: (goal: Goal) => boolean): void {
+  if (!state.current?.goals.some(shouldRemove)) return;
+  const { pendingGoalIds, shownAt } = state.current;
+  const goals = state.current.goals.filter((goal) => !shouldRemove(goal));
+  const remainingIds = pendingGoalIds.filter((id) => goals.some((goal) => goal.id === id));
+  state.current = goals.length > 0 ? { goals, pendingGoalIds: remainingIds, shownAt } : null;
+}
+
+function removeMilestones(state: CelebrationState, shouldRemove: (goal: Goal) => boolean): void {
+  if (!state.milestoneGoals.some(shouldRemove)) return;
+  state.milestoneGoals = state.milestoneGoals.filter((goal) => !shouldRemove(goal));
+}
+
+function removePeople(state: CelebrationState, personIds: string[]): void {
+  removeAchievedGoals(state, (goal) => personIds.includes(goal.personId));
+  removeMilestones(state, (goal) => personIds.includes(goal.personId));
+}
+
+function isMilestoneValid(milestoneGoal: Goal, currentGoal: Goal | null): boolean {
+  return (
+    currentGoal?.id === milestoneGoal.id &&
+    currentGoal.status === 'active' &&
+    currentGoal.milestoneInterval !== null &&
+    currentGoal.progress >= milestoneGoal.progress
+  );
+}
+
+/** Removes the goals that were restarted, replaced or deleted, and the milestones that were undone. */
+function applyGoalUpdates(state: CelebrationState, updates: GoalUpdate[]): void {
+  for (const { personId, currentGoal } of updates) {
+    removeAchievedGoals(state, (goal) => goal.personId === personId && goal.id !== currentGoal?.id);
+    removeMilestones(
+      state,
+      (goal) => goal.personId === personId && !isMilestoneValid(goal, currentGoal),
+    );
+  }
 }
 
 export const celebrationSlice = createSlice({
   name: 'celebration',
-  initialState: null as Celebration | null,
+  initialState: INITIAL_STATE,
   reducers: {
-    /** Extends a celebration that is still showing, so that every achieved goal is named. */
-    celebrationStarted: (state, { payload }: PayloadAction<Celebration>) => ({
-      goals: [...(state?.goals ?? []), ...payload.goals],
-      startedAt: payload.startedAt,
-    }),
-    celebrationDismissed: () => null,
+    /** Extends a celebration that has not ended, so that every achieved goal is named. */
+    celebrationQueued(state, { payload: goals }: PayloadAction<Goal[]>) {
+      state.current ??= { goals: [], pendingGoalIds: [], shownAt: null };
+      state.current.goals.push(...goals);
+      state.current.pendingGoalIds.push(...goals.map((goal) => goal.id));
+    },
+    celebrationShown(
+      { current },
+      { payload }: PayloadAction<{ goalIds: string[]; shownAt: Timestamp }>,
+    ) {
+      if (!current) return;
+      current.pendingGoalIds = current.pendingGoalIds.filter((id) => !payload.goalIds.includes(id));
+      current.shownAt = payload.shownAt;
+    },
+    /** Keeps the pending goals, so that each is shown exactly once. */
+    celebrationDismissed(state) {
+      const pendingGoalIds = state.current?.pendingGoalIds ?? [];
+      removeAchievedGoals(state, (goal) => !pendingGoalIds.includes(goal.id));
+    },
+    milestonesReached(state, { payload: goals }: PayloadAction<Goal[]>) {
+      removeMilestones(state, ({ id }) => goals.some((goal) => goal.id === id));
+      state.milestoneGoals.push(...goals);
+    },
+    milestonesDismissed(state, { payload: goalIds }: PayloadAction<string[]>) {
+      removeMilestones(state, (goal) => goalIds.includes(goal.id));
+    },
   },
   extraReducers: (builder) => {
     builder
-      .addCase(dataLoaded, () => null)
-      .addCase(personDeleted, (state, { payload: personId }) =>
-        removeGoals(state, (goal) => goal.personId === personId),
-      )
-      // A goal that was restarted, replaced or deleted is no longer celebrated.
-      .addCase(peopleLoaded, (state, { payload }) =>
-        removeGoals(state, (goal) =>
-          payload.progressList.some(
-            ({ personId, currentGoal }) =>
-              personId === goal.personId && currentGoal?.id !== goal.id,
-          ),
-        ),
-      );
+      .addCase(dataLoaded, () => INITIAL_STATE)
+      .addCase(personDeleted, (state, { payload: personId }) => removePeople(state, [personId]))
+      .addCase(daysChanged, (state, { payload }) => applyGoalUpdates(state, payload))
+      .addCase(peopleLoaded, (state, { payload }) => {
+        const archivedIds = payload.people.filter((person) => person.archived).map(({ id }) => id);
+        removePeople(state, archivedIds);
+        applyGoalUpdates(state, payload.progressList);
+      });
   },
-  selectors: { selectCelebration: (state) => state },
+  selectors: {
+    selectCelebration: (state) => state.current,
+    selectMilestoneGoals: (state) => state.milestoneGoals,
+  },
 });
 
-export const { celebrationStarted, celebrationDismissed } = celebrationSlice.actions;
-export const { selectCelebration } = celebrationSlice.selectors;
+export const {
+  celebrationQueued,
+  celebrationShown,
+  celebrationDismissed,
+  milestonesReached,
+  milestonesDismissed,
+} = celebrationSlice.actions;
+export const { selectCelebration, selectMilestoneGoals } = celebrationSlice.selectors;
+
+export function listShownGoals(celebration: Celebration | null): Goal[] {
+  return celebration?.goals.filter((goal) => !celebration.pendingGoalIds.includes(goal.id)) ?? [];
+}
+
+export function listPendingGoals(celebration: Celebration | null): Goal[] {
+  return celebration?.goals.filter((goal) => celebration.pendingGoalIds.includes(goal.id)) ?? [];
+}

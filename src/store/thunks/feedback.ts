@@ -1,11 +1,18 @@
 import { type EntryKind, isKindHidden } from '../../domain/entry';
 import { CELEBRATION_DURATION_MS, type Goal } from '../../domain/goal';
+import { isAtMilestone } from '../../domain/goalSegments';
 import type { Timestamp } from '../../domain/localDateTime';
 import type { Person } from '../../domain/person';
 import { type Cue, getVolumeKey } from '../../domain/settings';
 import { runBestEffort } from '../../services/runBestEffort';
 import { selectIsMotionReduced, selectPeopleByIds } from '../selectors';
-import { celebrationDismissed, celebrationStarted, selectCelebration } from '../slices/celebration';
+import {
+  celebrationDismissed,
+  celebrationQueued,
+  celebrationShown,
+  milestonesReached,
+  selectCelebration,
+} from '../slices/celebration';
 import { selectSettings } from '../slices/settings';
 import type { AppThunk } from '../store';
 
@@ -35,13 +42,28 @@ export function playEntryFeedback(personIds: string[], kind: EntryKind): AppThun
   };
 }
 
-/** Starts one celebration for those of `changedGoals` that are achieved, if there are any. */
+/** Queues one celebration for those of `changedGoals` that are achieved, if there are any. */
 export function celebrateAchievedGoals(changedGoals: Goal[]): AppThunk {
-  const goals = changedGoals.filter((goal) => goal.status === 'achieved');
-  return (dispatch, getState, { services }) => {
-    if (goals.length === 0) return;
+  return (dispatch) => {
+    const goals = changedGoals.filter((goal) => goal.status === 'achieved');
+    if (goals.length > 0) dispatch(celebrationQueued(goals));
+  };
+}
 
-    dispatch(celebrationStarted({ goals, startedAt: services.clock.getTimestamp() }));
+/** Marks the milestones of `advancedGoals` as earned. Each of them has just gained one star. */
+export function markReachedMilestones(advancedGoals: Goal[]): AppThunk {
+  return (dispatch) => {
+    const goals = advancedGoals.filter(isAtMilestone);
+    if (goals.length > 0) dispatch(milestonesReached(goals));
+  };
+}
+
+/** Shows the pending `goals` and plays the cue, unless all of their people are muted. */
+export function showCelebration(goals: Goal[]): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const goalIds = goals.map((goal) => goal.id);
+    dispatch(celebrationShown({ goalIds, shownAt: services.clock.getTimestamp() }));
+
     const personIds = goals.map((goal) => goal.personId);
     const people = selectPeopleByIds(getState(), personIds);
     if (people.some((person) => !person.isFeedbackMuted)) dispatch(playCue('celebration'));
@@ -51,8 +73,8 @@ export function celebrateAchievedGoals(changedGoals: Goal[]): AppThunk {
 /** Dismisses the celebration if its animation has ended by `now`, or the clock was set back. */
 export function dismissFinishedCelebration(now: Timestamp): AppThunk {
   return (dispatch, getState) => {
-    const celebration = selectCelebration(getState());
-    if (celebration && Math.abs(now - celebration.startedAt) >= CELEBRATION_DURATION_MS) {
+    const shownAt = selectCelebration(getState())?.shownAt ?? null;
+    if (shownAt !== null && Math.abs(now - shownAt) >= CELEBRATION_DURATION_MS) {
       dispatch(celebrationDismissed());
     }
   };

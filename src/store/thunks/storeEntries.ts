@@ -4,12 +4,13 @@ import { evaluateActiveGoals } from '../../db/goals';
 import type { NewEntry } from '../../domain/entry';
 import type { Timestamp } from '../../domain/localDateTime';
 import type { AppAsyncThunk } from '../store';
-import { celebrateAchievedGoals } from './feedback';
+import { celebrateAchievedGoals, markReachedMilestones } from './feedback';
 import { writeEntries } from './writes';
 
 /**
- * Inserts `entries`, at most one for each person, and celebrates the goals that they achieve.
- * `checkJoinsActiveGoal` runs in the transaction, and decides whether they count for those goals.
+ * Inserts `entries`, at most one for each person, and celebrates the targets and milestones that
+ * they reach. `checkJoinsActiveGoal` runs in the transaction, and decides whether they count for the
+ * active goals.
  */
 export function storeEntries(
   entries: NewEntry[],
@@ -26,5 +27,6 @@ export function storeEntries(
       }),
     );
     dispatch(celebrateAchievedGoals(advancedGoals));
+    dispatch(markReachedMilestones(advancedGoals));
   };
 }

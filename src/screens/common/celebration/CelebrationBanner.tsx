@@ -1,24 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CelebrationSurface } from '../../../components/motion/CelebrationSurface';
-import { DriftingStars } from '../../../components/motion/DriftingStars';
 import { ReducedMotionScope } from '../../../components/motion/ReducedMotionScope';
-import { SpringIn } from '../../../components/motion/SpringIn';
-import { useFullBleedStyle } from '../../../components/Screen';
-import { StarShape } from '../../../components/StarShape';
-import { Emoji, Text } from '../../../components/Text';
 import { formatList } from '../../../i18n/phrases';
+import { useAppDispatch } from '../../../store/hooks/redux';
 import { usePeople } from '../../../store/hooks/usePerson';
-import { createStyles } from '../../../theme/createStyles';
-import { layoutStyles, useLayout } from '../../../theme/layout';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/tokens';
-import { RestartActions } from './RestartActions';
+import { restartGoals } from '../../../store/thunks/goals';
+import { layoutStyles } from '../../../theme/layout';
+import { SPACING } from '../../../theme/tokens';
+import { RewardBanner } from './RewardBanner';
 import { useCelebration } from './useCelebration';
-
-const PICTURE_SIZE = 44;
+import { useEarnedMilestones } from './useEarnedMilestones';
 
 function getCommonValue(values: (string | null)[]): string | null {
   const [firstValue = null] = values;
@@ -26,111 +21,71 @@ function getCommonValue(values: (string | null)[]): string | null {
 }
 
 interface CelebrationBannerProps {
-  /** `floating` is a narrow card; the other two span the screen. */
-  placement: 'floating' | 'aboveFooter' | 'bottomEdge';
+  /** Limits the banner to one person. */
+  personId?: string;
+  /** `inline` has no margin. The others have the screen's, and `bottomEdge` adds the safe area. */
+  placement?: 'inline' | 'floating' | 'aboveFooter' | 'bottomEdge';
 }
 
-/** The celebration on screens other than the Board. It names everyone who achieved a goal. */
-export function CelebrationBanner({ placement }: CelebrationBannerProps): ReactNode {
+/**
+ * Names everyone who achieved a goal or, if nobody did, everyone who earned a milestone reward. It
+ * is for screens other than the Board. Unmounting it dismisses a celebration that has appeared.
+ */
+export function CelebrationBanner({
+  personId,
+  placement = 'inline',
+}: CelebrationBannerProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const isFloating = placement === 'floating';
-  const isRow = useLayout().isLandscape && !isFloating;
-  const fullBleedStyle = useFullBleedStyle();
-  const { goals, dismissCelebration } = useCelebration();
+  const isFocused = useIsFocused();
+  const celebration = useCelebration(personId);
+  const milestones = useEarnedMilestones(personId);
+  const isAchieved = celebration.goals.length > 0;
+  const { goals } = isAchieved ? celebration : milestones;
   const people = usePeople(goals.map((goal) => goal.personId));
-  if (goals.length === 0) return null;
+  if (!isFocused || goals.length === 0) return null;
 
-  const names = people.map((person) => person.name);
-  const rewardEmoji = getCommonValue(goals.map((goal) => goal.rewardEmoji));
-  const detail = getCommonValue(goals.map((goal) => goal.rewardText ?? goal.title));
-  const fullWidthStyle = [
-    styles.banner,
-    fullBleedStyle,
-    { paddingLeft: insets.left, paddingRight: insets.right },
-    isRow && styles.row,
-    placement === 'aboveFooter' ? styles.aboveFooter : { paddingBottom: insets.bottom },
-  ];
+  const names = formatList(
+    t,
+    people.map((person) => person.name),
+  );
+  const milestoneReward = getCommonValue(goals.map((goal) => goal.milestoneRewardText));
 
   return (
     <ReducedMotionScope isReduced={people.every((person) => person.isFeedbackMuted)}>
-      <CelebrationSurface
+      <View
         key={goals.at(-1)?.id}
-        style={isFloating ? styles.floating : fullWidthStyle}
+        style={[
+          placement !== 'inline' && styles.margins,
+          placement === 'bottomEdge' && { paddingBottom: insets.bottom + SPACING.sm },
+        ]}
       >
-        <ScrollView
-          style={isRow && styles.sideMessage}
-          contentContainerStyle={[styles.message, isFloating && styles.floatingContent]}
-        >
-          <DriftingStars maxStarSize={16} style={styles.pictureArea}>
-            <SpringIn>
-              {rewardEmoji ? (
-                <Emoji emoji={rewardEmoji} size={PICTURE_SIZE} />
-              ) : (
-                <StarShape size={PICTURE_SIZE} fill="surface" hasShadow />
-              )}
-            </SpringIn>
-          </DriftingStars>
-          <View style={layoutStyles.fill}>
-            <Text
-              role="heading"
-              variant={isFloating || names.length > 1 ? 'headerTitle' : 'heading'}
-              color="onStar"
-            >
-              {t('celebration.headline', { name: formatList(t, names) })}
-            </Text>
-            {detail !== null && (
-              <Text variant="control" color="onStar">
-                {detail}
-              </Text>
-            )}
-          </View>
-        </ScrollView>
-        <View
-          style={[
-            styles.actions,
-            isFloating && styles.floatingContent,
-            isRow && styles.sideActions,
-          ]}
-        >
-          <RestartActions
-            goals={goals}
-            size="small"
-            secondaryTitle={t('common.done')}
-            onSecondaryPress={dismissCelebration}
+        {isAchieved ? (
+          <RewardBanner
+            emoji={getCommonValue(goals.map((goal) => goal.rewardEmoji))}
+            headline={t('celebration.headline', { name: names })}
+            detail={getCommonValue(goals.map((goal) => goal.rewardText ?? goal.title))}
+            onRestart={() => dispatch(restartGoals(goals))}
+            onDismiss={celebration.dismissCelebration}
           />
-        </View>
-      </CelebrationSurface>
+        ) : (
+          <RewardBanner
+            emoji={getCommonValue(goals.map((goal) => goal.milestoneRewardEmoji))}
+            headline={
+              milestoneReward === null
+                ? t('celebration.earned')
+                : t('celebration.earnedReward', { reward: milestoneReward })
+            }
+            detail={names}
+            onDismiss={milestones.dismissMilestones}
+          />
+        )}
+      </View>
     </ReducedMotionScope>
   );
 }
 
-const useStyles = createStyles(({ boxShadow, colors }) => ({
-  banner: { maxHeight: '50%', borderTopWidth: BORDER_WIDTH.medium, borderColor: colors.onStar },
-  floating: {
-    flexShrink: 1,
-    borderWidth: BORDER_WIDTH.thick,
-    borderRadius: RADIUS.control,
-    borderColor: colors.onStar,
-    boxShadow,
-  },
-  floatingContent: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
-  row: { flexDirection: 'row' },
-  aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
-  message: {
-    ...layoutStyles.readableWidth,
-    ...layoutStyles.row,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  pictureArea: { alignSelf: 'flex-start', width: 80, height: 72 },
-  actions: {
-    ...layoutStyles.readableWidth,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
-  },
-  sideMessage: { width: '58%' },
-  sideActions: { width: '42%', paddingTop: SPACING.lg },
-}));
+const styles = StyleSheet.create({
+  margins: { ...layoutStyles.readableWidth, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

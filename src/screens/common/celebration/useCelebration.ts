@@ -1,23 +1,47 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import type { Goal } from '../../../domain/goal';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks/redux';
-import { celebrationDismissed, selectCelebration } from '../../../store/slices/celebration';
+import {
+  celebrationDismissed,
+  listPendingGoals,
+  listShownGoals,
+  selectCelebration,
+} from '../../../store/slices/celebration';
+import { showCelebration } from '../../../store/thunks/feedback';
+import { CELEBRATION_DELAY_MS } from '../../../theme/motion';
 
 interface ScreenCelebration {
   goals: Goal[];
+  /** True from the commit of the last star until the celebration appears. */
+  isPending: boolean;
   dismissCelebration: () => void;
 }
 
-/** Returns the goals to celebrate while the screen is focused, and dismisses them when it is left. */
-export function useCelebration(): ScreenCelebration {
+/**
+ * Returns the goals that the focused screen celebrates: everyone's, or only that of `personId`. The
+ * delay runs only on a screen that can show the goal, so leaving a screen cannot lose a pending
+ * celebration. Leaving it does dismiss one that has appeared.
+ */
+export function useCelebration(personId?: string): ScreenCelebration {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const celebration = useAppSelector(selectCelebration);
-  const dismissCelebration = useCallback(() => void dispatch(celebrationDismissed()), [dispatch]);
+  const isOnScreen = (goal: Goal): boolean =>
+    isFocused && (personId === undefined || goal.personId === personId);
+  const pendingGoals = listPendingGoals(celebration).filter(isOnScreen);
+  const isPending = pendingGoals.length > 0;
 
+  const showPendingGoals = useEffectEvent(() => dispatch(showCelebration(pendingGoals)));
+  useEffect(() => {
+    if (!isPending) return undefined;
+    const timer = setTimeout(() => showPendingGoals(), CELEBRATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPending]);
+
+  const dismissCelebration = useCallback(() => void dispatch(celebrationDismissed()), [dispatch]);
   useFocusEffect(useCallback(() => dismissCelebration, [dismissCelebration]));
 
-  return { goals: isFocused && celebration ? celebration.goals : [], dismissCelebration };
+  return { goals: listShownGoals(celebration).filter(isOnScreen), isPending, dismissCelebration };
 }
