@@ -6,6 +6,18 @@ const MIN_TARGET_SIZE = 48;
 const MIN_BOARD_BUTTON_HEIGHT = 64;
 const TARGET_SELECTOR =
   'button, input, textarea, [role=checkbox], [role=radio], [role=slider], [role=switch]';
+/** The input that react-native-web renders for the native switch of a `SwitchRow`. */
+const SWITCH_INDICATOR_SELECTOR = '[role=switch] input';
+
+/** Rules that only a browser can satisfy, because the props have no effect on a phone. */
+const BROWSER_ONLY_RULES = [
+  // React Native has no heading levels.
+  'page-has-heading-one',
+  // A native modal has no name. Its title takes the focus instead.
+  'aria-dialog-name',
+  // A native scroll view scrolls for a screen reader or keyboard without being focusable.
+  'scrollable-region-focusable',
+];
 // Attribute selectors also match the buttons while a sheet hides them from the accessibility tree.
 const BOARD_BUTTON_SELECTOR = '[aria-label^="Add star for"], [aria-label^="Log setback for"]';
 
@@ -20,11 +32,18 @@ function isNamedByTitle(control: Locator): Promise<boolean> {
   });
 }
 
+/** On a phone, the indicator takes neither touches nor focus: its row is the control. */
+async function hideSwitchIndicatorInputs(page: Page): Promise<void> {
+  await page.locator(SWITCH_INDICATOR_SELECTOR).evaluateAll((inputs) => {
+    for (const input of inputs) input.style.display = 'none';
+  });
+}
+
 export async function findAxeViolations(page: Page): Promise<string[]> {
+  await hideSwitchIndicatorInputs(page);
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
-    // React Native has no heading levels.
-    .disableRules('page-has-heading-one')
+    .disableRules(BROWSER_ONLY_RULES)
     // Legacy mode runs the same rules without opening a second page, which only iframes need.
     .setLegacyMode()
     .analyze();
@@ -40,7 +59,8 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
   return descriptions;
 }
 
-export function findSmallTargets(page: Page): Promise<string[]> {
+export async function findSmallTargets(page: Page): Promise<string[]> {
+  await hideSwitchIndicatorInputs(page);
   return page.locator(TARGET_SELECTOR).evaluateAll(
     (targets, minSize) =>
       targets

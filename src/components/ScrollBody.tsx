@@ -12,7 +12,6 @@ export function ScrollBody({
   const bodyStyle = useBodyStyle({ hasFooter });
   const dividerProps = useOverflowDivider({ hasFooter });
   return (
-    // Focusable, so that a hardware keyboard can scroll a body that has no controls.
     <ScrollView
       {...dividerProps}
       keyboardShouldPersistTaps="handled"

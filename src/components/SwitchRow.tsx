@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { createStyles } from '../theme/createStyles';
-import { BORDER_WIDTH, RADIUS } from '../theme/tokens';
+import { useTheme } from '../theme/theme';
 import { ActionRow } from './ActionRow';
 
 interface SwitchRowProps {
@@ -12,9 +11,9 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch. */
+/** The whole row is the control, because a native switch is smaller than `MIN_TARGET_SIZE`. */
 export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): ReactNode {
-  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <ActionRow
       role="switch"
@@ -23,29 +22,18 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): R
       detail={detail}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={[styles.thumb, value && styles.checkedThumb]} />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            onValueChange={onChange}
+            trackColor={{ false: colors.divider, true: colors.primary }}
+            ios_backgroundColor={colors.divider}
+            thumbColor={colors.markRing}
+          />
         </View>
       }
     />
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  track: {
-    width: 52,
-    padding: 3,
-    borderWidth: BORDER_WIDTH.medium,
-    borderRadius: RADIUS.pill,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceMuted,
-  },
-  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: {
-    width: 20,
-    height: 20,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.textSecondary,
-  },
-  checkedThumb: { backgroundColor: colors.onPrimary },
-}));
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
