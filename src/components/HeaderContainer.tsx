@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import type { ColorKey } from '../domain/person';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/theme';
 import { BORDER_WIDTH, SPACING } from '../theme/tokens';
+import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface HeaderContainerProps extends PropsWithChildren {
   /** Replaces the `header` fill. The children then use `onPerson` instead of `onHeader`. */
@@ -14,7 +14,7 @@ interface HeaderContainerProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The solid band under the status bar. It sets the status bar's style to suit its fill. */
+/** The filled area behind the status bar and a screen's title. It sets the status bar's style to suit its fill. */
 export function HeaderContainer({ colorKey, style, children }: HeaderContainerProps): ReactNode {
   const styles = useStyles();
   const { colors, colorScheme, palette } = useTheme();
@@ -24,7 +24,7 @@ export function HeaderContainer({ colorKey, style, children }: HeaderContainerPr
   return (
     <View
       style={[
-        styles.band,
+        styles.container,
         {
           paddingTop: insets.top + SPACING.xs,
           paddingLeft: insets.left + SPACING.sm,
@@ -34,14 +34,14 @@ export function HeaderContainer({ colorKey, style, children }: HeaderContainerPr
         style,
       ]}
     >
-      <StatusBar style={isFillDark ? 'light' : 'dark'} />
+      <ScreenStatusBar style={isFillDark ? 'light' : 'dark'} />
       {children}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  band: {
+  container: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

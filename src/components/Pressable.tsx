@@ -1,6 +1,8 @@
 import { type ReactNode, useRef } from 'react';
 import {
+  type AccessibilityActionInfo,
   type HostInstance,
+  Platform,
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type StyleProp,
@@ -9,7 +11,8 @@ import {
 
 import { createStyles } from '../theme/createStyles';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
-import { acceptTap, recordPress } from './pressHistory';
+import { acceptTap } from './doubleTapFilter';
+import { recordPress } from './lastPressedControl';
 
 const PRESSED_OFFSET = 2;
 
@@ -25,10 +28,20 @@ export interface PressableProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * TalkBack offers Expand or Collapse for `aria-expanded`, but sends only a declared action.
+ * VoiceOver would list the action as a custom one, beside the double tap that does the same.
+ */
+function getExpansionAction(isExpanded: boolean | undefined): AccessibilityActionInfo | null {
+  if (isExpanded === undefined || Platform.OS !== 'android') return null;
+  return { name: isExpanded ? 'collapse' : 'expand' };
+}
+
 /** The base of every control: a required label, the minimum target size and a pressed state. */
 export function Pressable({
   label,
   onPress,
+  accessibilityActions,
   onAccessibilityAction,
   isRaised = false,
   style,
@@ -37,6 +50,7 @@ export function Pressable({
   const styles = useStyles();
   const ref = useRef<HostInstance>(null);
   const pressedStyle = isRaised ? styles.lowered : styles.dimmed;
+  const expansionAction = getExpansionAction(props['aria-expanded']);
 
   return (
     <NativePressable
@@ -51,9 +65,13 @@ export function Pressable({
         recordPress(ref);
         if (acceptTap(ref, event)) onPress();
       }}
+      accessibilityActions={
+        expansionAction ? [expansionAction, ...(accessibilityActions ?? [])] : accessibilityActions
+      }
       onAccessibilityAction={(event) => {
         recordPress(ref);
-        onAccessibilityAction?.(event);
+        if (event.nativeEvent.actionName === expansionAction?.name) onPress();
+        else onAccessibilityAction?.(event);
       }}
       style={({ pressed }) => [
         styles.target,

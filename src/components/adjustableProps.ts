@@ -24,6 +24,8 @@ export function createAdjustableProps({
     'aria-valuemax': maxValue,
     'aria-valuenow': value,
     'aria-valuetext': valueText,
+    // Without a handler, a VoiceOver double tap becomes a touch at the centre of the control.
+    onAccessibilityTap: () => undefined,
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: (event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1),
   };

@@ -72,5 +72,6 @@ export async function fireListLayoutEvent() {
 
 /** Returns every message that the screen reader was asked to speak, oldest first. */
 export function listAnnouncements() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
+  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
+  return calls.map(([text]) => text);
 }

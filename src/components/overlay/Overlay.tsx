@@ -8,7 +8,8 @@ import { useServices } from '../../hooks/useServices';
 import { layoutStyles } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { acceptTap, getLastPressedRef } from '../pressHistory';
+import { acceptTap } from '../doubleTapFilter';
+import { getLastPressedRef } from '../lastPressedControl';
 import { OverlayShownContext } from './OverlayTitle';
 
 // A view behind a modal cannot take focus until the modal's closing transition has ended.
