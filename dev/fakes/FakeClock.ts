@@ -1,10 +1,14 @@
 import type { Timestamp } from '../../src/domain/localDateTime';
+import type { Weekday } from '../../src/domain/localDay';
 import type { Clock } from '../../src/services/clock';
 
 /** A clock with a settable time. It advances only as far as `readElapsedMs` does. */
 export class FakeClock implements Clock {
   timeZone = 'UTC';
   locale = 'en-GB';
+  /** The preferred languages after `locale`. */
+  secondaryLocales: string[] = [];
+  firstWeekday: Weekday = 1;
   is24Hour = true;
   private offsetMs = 0;
 
@@ -32,8 +36,12 @@ export class FakeClock implements Clock {
     return this.timeZone;
   }
 
-  getLocale(): string {
-    return this.locale;
+  getLocales(): string[] {
+    return [this.locale, ...this.secondaryLocales];
+  }
+
+  getFirstWeekday(): Weekday {
+    return this.firstWeekday;
   }
 
   uses24HourClock(): boolean {

@@ -1,10 +1,13 @@
 import { createContext, use } from 'react';
 
 import type { LocalTime } from '../domain/localDateTime';
-import { addLocalDays, type LocalDay, type Weekday } from '../domain/localDay';
+import { addLocalDays, type LocalDay, type Weekday, WEEKDAYS } from '../domain/localDay';
+import { isolateRightToLeftText } from './bidi';
 
 /** The examples are for en-GB. */
 export interface DateFormats {
+  /** The seven weekdays in display order, from the phone's first weekday. */
+  weekdays: Weekday[];
   /** "Tuesday 10 March" */
   formatFullDate(localDay: LocalDay): string;
   /** "Tue 10 Mar" */
@@ -26,6 +29,8 @@ interface DateFormatOptions {
   today: LocalDay;
   locale: string;
   uses24HourClock: boolean;
+  /** Defaults to Monday. */
+  firstWeekday?: Weekday;
 }
 
 const ANY_SUNDAY: LocalDay = '2023-01-01';
@@ -35,6 +40,7 @@ export function createDateFormats({
   today,
   locale,
   uses24HourClock,
+  firstWeekday = 1,
 }: DateFormatOptions): DateFormats {
   const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
@@ -46,12 +52,17 @@ export function createDateFormats({
     const format =
       formatsByOptions.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     formatsByOptions.set(key, format);
-    return format.format(timestamp);
+    return isolateRightToLeftText(format.format(timestamp));
   }
 
   /** Uses a no-break space, so that "4 pm" stays on one line. */
   function formatClockTime(timestamp: number, options: Intl.DateTimeFormatOptions): string {
     return formatUtc(timestamp, { ...hourOptions, ...options }).replace(/\s/g, '\u00A0');
+  }
+
+  /** Returns the year in the locale's calendar, which need not start on 1 January. */
+  function formatYear(localDay: LocalDay): string {
+    return formatUtc(Date.parse(localDay), { year: 'numeric' });
   }
 
   /** Includes the year unless it equals that of `referenceDay`. */
@@ -60,17 +71,19 @@ export function createDateFormats({
     referenceDay: LocalDay | null,
     options?: Intl.DateTimeFormatOptions,
   ): string {
-    const yearOption =
-      localDay.slice(0, 4) === referenceDay?.slice(0, 4) ? {} : ({ year: 'numeric' } as const);
+    const isSameYear = referenceDay !== null && formatYear(localDay) === formatYear(referenceDay);
     return formatUtc(Date.parse(localDay), {
       day: 'numeric',
       month: 'short',
-      ...yearOption,
+      ...(!isSameYear && { year: 'numeric' }),
       ...options,
     });
   }
 
+  const firstIndex = WEEKDAYS.indexOf(firstWeekday);
+
   return {
+    weekdays: [...WEEKDAYS.slice(firstIndex), ...WEEKDAYS.slice(0, firstIndex)],
     formatFullDate: (localDay) => formatDate(localDay, today, { weekday: 'long', month: 'long' }),
     formatMediumDate: (localDay) => formatDate(localDay, today, { weekday: 'short' }),
     formatShortDate: (localDay) => formatDate(localDay, today),

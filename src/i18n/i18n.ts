@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 
+import { isolateRightToLeftText } from './bidi';
 import { translation } from './en/translation';
 
 declare module 'i18next' {
@@ -14,6 +15,7 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
-  // React Native renders strings as text, so HTML escaping would alter names such as O'Neil.
-  interpolation: { escapeValue: false },
+  fallbackLng: 'en',
+  // Replaces HTML escaping, which would alter names such as O'Neil.
+  interpolation: { escape: isolateRightToLeftText },
 });

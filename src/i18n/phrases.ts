@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { calculateNet, type EntryCounts } from '../domain/dailyTotal';
 import type { Goal, GoalStatus } from '../domain/goal';
+import { isolateRightToLeftText } from './bidi';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -13,18 +14,22 @@ export function formatNet(counts: EntryCounts): string {
   return net > 0 ? `+${net}` : `−${-net}`;
 }
 
+function joinWithCommas(items: string[]): string {
+  return items.map(isolateRightToLeftText).join(', ');
+}
+
 /** "Mia, Leo and Amara" */
 export function formatList(t: TFunction, items: string[]): string {
   const last = items.at(-1) ?? '';
   if (items.length <= 1) return last;
-  return t('common.listEnd', { first: items.slice(0, -1).join(', '), last });
+  return t('common.listEnd', { first: joinWithCommas(items.slice(0, -1)), last });
 }
 
 /** "Mia, Leo, Amara and 27 others" */
 export function formatNames(t: TFunction, names: string[]): string {
   if (names.length <= MAX_LISTED_NAME_COUNT) return formatList(t, names);
   return t('common.nameAndOthers', {
-    names: names.slice(0, MAX_LISTED_NAME_COUNT).join(', '),
+    names: joinWithCommas(names.slice(0, MAX_LISTED_NAME_COUNT)),
     count: names.length - MAX_LISTED_NAME_COUNT,
   });
 }

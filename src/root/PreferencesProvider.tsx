@@ -3,19 +3,17 @@ import { type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect, use
 import { useColorScheme } from 'react-native';
 
 import { useServices } from '../hooks/useServices';
-import { createDateFormats, DateFormatsContext } from '../i18n/dateFormats';
 import { useAppSelector } from '../store/hooks/redux';
 import { selectIsMotionReduced } from '../store/selectors';
-import { selectDevice } from '../store/slices/device';
 import { selectSettings } from '../store/slices/settings';
 import { ReducedMotionContext } from '../theme/motion';
 import { createTheme, ThemeContext } from '../theme/theme';
+import { LocaleProvider } from './LocaleProvider';
 
 /** Turns the stored settings and the device's settings into the contexts that components read. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const { theme: themeChoice, palette, font } = useAppSelector(selectSettings);
-  const device = useAppSelector(selectDevice);
   const isMotionReduced = useAppSelector(selectIsMotionReduced);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
@@ -24,7 +22,6 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
     () => createTheme({ colorScheme, palette, font }),
     [colorScheme, palette, font],
   );
-  const dateFormats = useMemo(() => createDateFormats(device), [device]);
 
   // Native views, such as the keyboard and the window behind a transition, follow the theme too.
   useLayoutEffect(() => services.setColorScheme(themeChoice), [services, themeChoice]);
@@ -33,7 +30,7 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
   return (
     <ThemeContext value={theme}>
       <ReducedMotionContext value={isMotionReduced}>
-        <DateFormatsContext value={dateFormats}>{children}</DateFormatsContext>
+        <LocaleProvider>{children}</LocaleProvider>
       </ReducedMotionContext>
     </ThemeContext>
   );

@@ -5,7 +5,6 @@ import type { LocalDay } from '../../domain/localDay';
 interface ClockState {
   today: LocalDay;
   timeZone: string;
-  locale: string;
   uses24HourClock: boolean;
 }
 
@@ -17,7 +16,6 @@ interface DeviceState extends ClockState {
 const initialState: DeviceState = {
   today: '1970-01-01',
   timeZone: 'UTC',
-  locale: 'en-GB',
   uses24HourClock: true,
   isSystemMotionReduced: false,
 };

@@ -24,7 +24,7 @@ function reloadPeople(): AppAsyncThunk {
   };
 }
 
-/** Reads the clock, copies its date, zone and locale into the store, and returns the reading. */
+/** Reads the clock, copies its date, zone and hour cycle into the store, and returns the reading. */
 export function syncClock(): AppThunk<ClockReading> {
   return (dispatch, getState, { services: { clock } }) => {
     const timestamp = clock.getTimestamp();
@@ -32,14 +32,7 @@ export function syncClock(): AppThunk<ClockReading> {
     const { localDay, localTime } = toLocalDateTime(timestamp, timeZone);
     const hasDateMovedBack = localDay < selectToday(getState());
 
-    dispatch(
-      clockRead({
-        today: localDay,
-        timeZone,
-        locale: clock.getLocale(),
-        uses24HourClock: clock.uses24HourClock(),
-      }),
-    );
+    dispatch(clockRead({ today: localDay, timeZone, uses24HourClock: clock.uses24HourClock() }));
     // The stored totals cover any later date, but an earlier date may need older ones.
     if (hasDateMovedBack) void dispatch(reloadPeople());
 
