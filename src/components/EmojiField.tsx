@@ -16,16 +16,30 @@ import { TextInput } from './TextInput';
 
 interface EmojiFieldProps {
   label: string;
+  hint?: string;
   presets: readonly string[];
+  /** The tile for the empty `value`. Defaults to "None". */
+  emptyOption?: { label: string; picture: ReactNode };
+  /** Uses fewer columns on a phone, for a field inside a card. */
+  isInset?: boolean;
   /** The empty string means no emoji. */
   value: string;
   onChange: (value: string) => void;
 }
 
 /** A grid of None, `presets` and a key that reveals an input for any other emoji. */
-export function EmojiField({ label, presets, value, onChange }: EmojiFieldProps): ReactNode {
+export function EmojiField({
+  label,
+  hint,
+  presets,
+  emptyOption,
+  isInset = false,
+  value,
+  onChange,
+}: EmojiFieldProps): ReactNode {
   const { t } = useTranslation();
-  const columnCount = useLayout().isNarrow ? 4 : 6;
+  const { isNarrow, sizeClass } = useLayout();
+  const columnCount = isNarrow || (isInset && sizeClass !== 'expanded') ? 4 : 6;
   const [hasChosenInput, setHasChosenInput] = useState(false);
   const isInputVisible = hasChosenInput || (value !== '' && !presets.includes(value));
 
@@ -40,14 +54,18 @@ export function EmojiField({ label, presets, value, onChange }: EmojiFieldProps)
   }
 
   return (
-    <Field label={label} errorMessage={validateEmoji(value) && t('form.emoji.notOneEmoji')}>
+    <Field
+      label={label}
+      hint={hint}
+      errorMessage={validateEmoji(value) && t('form.emoji.notOneEmoji')}
+    >
       <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
         <OptionTile
-          label={t('form.emoji.none')}
+          label={emptyOption?.label ?? t('form.emoji.none')}
           isChecked={!isInputVisible && value === ''}
           onPress={() => selectPreset('')}
         >
-          <Icon glyph={ProhibitIcon} />
+          {emptyOption?.picture ?? <Icon glyph={ProhibitIcon} />}
         </OptionTile>
         {presets.map((emoji) => (
           <OptionTile

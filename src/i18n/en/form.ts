@@ -3,6 +3,11 @@ export const form = {
   counterOverflow: '{{maxLength}}+ / {{maxLength}}',
   tooLong: 'Use {{maxLength}} characters or fewer.',
   invalid: 'Correct the marked field, then save again.',
+  forPeople: 'For {{names}}',
+  editItem: 'Edit {{name}}',
+  listFull: 'There is room for {{maxCount}}. Remove one to add another.',
+  remove: 'Remove',
+  off: 'Off',
   emoji: {
     none: 'None',
     type: 'Type an emoji',

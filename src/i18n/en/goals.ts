@@ -8,6 +8,15 @@ export const goals = {
   repeatedStatus: '{{status}} ×{{count}}',
   workingFor: 'Working for',
   earned: 'Earned',
+  everyStars: 'Every {{interval}} stars',
+  rewardLabel: '{{caption}}: {{reward}}',
+  rewardHeading: {
+    main_one: 'Reward',
+    main_other: 'Rewards',
+    milestone_one: 'Small reward',
+    milestone_other: 'Small rewards',
+  },
+  repeatCount: '×{{goalCount}}',
   since: 'Since {{date}}',
   sinceToday: 'Since today',
   past: 'Past goals',
@@ -35,7 +44,6 @@ export const goals = {
 } as const;
 
 export const goalEdit = {
-  forPeople: 'For {{names}}',
   title: 'Title',
   titleRequired: 'Enter a title.',
   target: 'Stars to earn',
@@ -43,8 +51,14 @@ export const goalEdit = {
   decreaseTarget: 'Fewer stars',
   increaseTarget: 'More stars',
   targetPresets: 'Common targets',
-  rewardText: 'Reward (optional)',
-  rewardEmoji: 'Reward picture (optional)',
+  rewardText: { main: 'Reward (optional)', milestone: 'Small reward' },
+  rewardEmoji: { main: 'Reward picture (optional)', milestone: 'Small reward picture' },
+  milestone: {
+    interval: 'Stars for a small reward (optional)',
+    none: 'No small reward',
+    hint: 'Something to earn on the way to the target.',
+    intervalHint: 'It is earned every {{interval}} stars, on the way to the target.',
+  },
   description: 'What earns a star? (optional)',
   descriptionHint: 'Name something you can see, and choose the reward together.',
   save: 'Save goal',
@@ -59,5 +73,26 @@ export const goalEdit = {
     title: 'Achieve the goal now?',
     message: 'This goal already has {{stars}}, so a target of {{target}} achieves it.',
     confirm: 'Achieve goal',
+  },
+} as const;
+
+export const rewards = {
+  choose: { main: 'Choose a reward', milestone: 'Choose a small reward' },
+  noRewards: 'There are no rewards yet. Tap Edit rewards to add some.',
+  oneReward: 'Tap Edit rewards to add more to choose from.',
+  editList: 'Edit rewards',
+  title: '{{name}}’s rewards',
+  intro: '{{name}} can choose one of these by tapping the reward on the board.',
+  add: 'Add reward',
+  edit: 'Edit reward',
+  editorHint: 'Give it a name, a picture or both.',
+  text: 'Name',
+  emoji: 'Picture',
+  required: 'Enter a reward, or choose a picture.',
+  duplicate: 'This reward is already in the list.',
+  remove: {
+    action: 'Remove reward',
+    title: 'Remove this reward?',
+    message: 'It will be taken off the list. A goal that has it keeps it.',
   },
 } as const;

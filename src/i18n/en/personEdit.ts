@@ -16,9 +16,10 @@ export const personEdit = {
   avatar: 'Avatar (optional)',
   saveAndAddAnother: 'Save and add another',
   added: '{{name}} was added.',
+  joinsGroup: 'Joins the group “{{group}}”.',
   options: {
     title: 'Options',
-    detail: 'Stars only, quiet, days that count',
+    detail: 'Setbacks, sound, streak days, token',
     hideSetbacks: 'Stars only',
     hideSetbacksDetail: 'Setbacks are logged silently and appear only in History.',
     isFeedbackMuted: 'Quiet',
@@ -26,5 +27,21 @@ export const personEdit = {
     streakWeekdays: 'Days that count',
     streakWeekdaysDetail: 'A streak skips any other day that has no entries.',
     streakWeekdaysRequired: 'Choose at least one day.',
+    tokenEmoji: 'Token',
+    tokenEmojiDetail: 'The picture that fills a goal on the board.',
+    ownToken: 'Own token',
+  },
+} as const;
+
+export const peopleOptions = {
+  intro: 'What you change here is set for all of them. The rest stays as it is.',
+  partlyOn: 'On for {{enabledCount}} of {{personCount}} people.',
+  differs: 'Not the same for everyone.',
+  choice: { keep: 'Keep', change: 'Change', off: 'Off', on: 'On' },
+  choiceLabel: {
+    keep: '{{option}}: keep as it is',
+    change: '{{option}}: change for everyone',
+    off: '{{option}}: off for everyone',
+    on: '{{option}}: on for everyone',
   },
 } as const;

@@ -1,17 +1,19 @@
-import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { Notice } from '../../components/Notice';
 import { DEFAULT_GOAL_INPUT, toGoalInput } from '../../domain/goalInput';
-import { formatList, formatNames } from '../../i18n/phrases';
+import { listSharedRewards } from '../../domain/rewardLists';
+import { formatList } from '../../i18n/phrases';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { usePeople } from '../../store/hooks/usePerson';
 import { selectCurrentGoal } from '../../store/selectors';
+import { selectRewardList } from '../../store/slices/boardSetups';
 import { startGoal } from '../../store/thunks/goals';
-import { type Confirmation, GoalForm } from './GoalForm';
+import { PeopleNotice } from '../common/form/PeopleNotice';
+import type { Confirmation } from '../common/form/useConfirmedSave';
+import { GoalForm } from './GoalForm';
 
 export function GoalCreateScreen({ route }: ScreenProps<'GoalCreate'>): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +24,10 @@ export function GoalCreateScreen({ route }: ScreenProps<'GoalCreate'>): ReactNod
     shallowEqual,
   );
   const replacedGoals = currentGoals.filter((goal) => goal.status === 'active');
-  const names = usePeople(personIds).map((person) => person.name);
+  const rewardLists = useAppSelector(
+    (state) => personIds.map((personId) => selectRewardList(state, personId)),
+    shallowEqual,
+  );
   const replacedNames = usePeople(replacedGoals.map((goal) => goal.personId)).map(
     (person) => person.name,
   );
@@ -46,15 +51,11 @@ export function GoalCreateScreen({ route }: ScreenProps<'GoalCreate'>): ReactNod
     <GoalForm
       title={t('goals.new')}
       initialInput={template ? toGoalInput(template) : DEFAULT_GOAL_INPUT}
+      initialRewardList={listSharedRewards(rewardLists)}
       getConfirmation={getConfirmation}
       onSave={(fields) => dispatch(startGoal(personIds, fields))}
     >
-      {names.length > 1 && (
-        <Notice
-          icon={UsersIcon}
-          message={t('goalEdit.forPeople', { names: formatNames(t, names) })}
-        />
-      )}
+      <PeopleNotice personIds={personIds} />
     </GoalForm>
   );
 }

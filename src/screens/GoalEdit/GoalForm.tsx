@@ -2,33 +2,29 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { EmojiField } from '../../components/EmojiField';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
-import { Overlay } from '../../components/overlay/Overlay';
 import { TextField } from '../../components/TextField';
-import type { GoalFields } from '../../domain/goal';
+import { type GoalFields, isLongTarget } from '../../domain/goal';
 import {
   DESCRIPTION_RULE,
   type GoalInput,
+  parseTargetStars,
   TITLE_RULE,
   validateGoalInput,
 } from '../../domain/goalInput';
-import { REWARD_TEXT_RULE } from '../../domain/reward';
+import type { Reward } from '../../domain/reward';
 import { FormScreen } from '../common/form/FormScreen';
+import { SaveDialog } from '../common/form/SaveDialog';
+import { type Confirmation, useConfirmedSave } from '../common/form/useConfirmedSave';
 import { useForm } from '../common/form/useForm';
+import { GoalRewardFields } from './GoalRewardFields';
+import { MilestoneIntervalField } from './MilestoneIntervalField';
 import { TargetField } from './TargetField';
-
-const REWARD_PRESETS = ['🛝', '🧩', '🎮', '🫧', '📚', '🎬', '🍦', '🎵', '🚲', '🧸'];
-
-export interface Confirmation {
-  title: string;
-  message: string;
-  confirmTitle: string;
-}
 
 interface GoalFormProps extends PropsWithChildren {
   title: string;
   initialInput: GoalInput;
+  /** Read once, because the save appends to the stored list before the screen has closed. */
+  initialRewardList: Reward[];
   /** Returns the question to ask before `fields` are saved, or null to save at once. */
   getConfirmation: (fields: GoalFields) => Confirmation | null;
   onSave: (fields: GoalFields) => Promise<void>;
@@ -38,34 +34,22 @@ interface GoalFormProps extends PropsWithChildren {
 export function GoalForm({
   title,
   initialInput,
+  initialRewardList,
   getConfirmation,
   onSave,
   children,
 }: GoalFormProps): ReactNode {
   const { t } = useTranslation();
-  const [isSaved, setIsSaved] = useState(false);
-  const [pendingSave, setPendingSave] = useState<{
-    fields: GoalFields;
-    confirmation: Confirmation;
-  } | null>(null);
+  const [rewardList] = useState(initialRewardList);
+  const { isSaved, pendingSave, requestSave } = useConfirmedSave(getConfirmation, onSave);
   const { firstInputRef, input, changeInput, ...form } = useForm({
     operation: 'saveGoal',
     initialInput,
     validateInput: validateGoalInput,
     firstField: 'title',
   });
-
-  async function saveAndClose(fields: GoalFields): Promise<void> {
-    await onSave(fields);
-    setPendingSave(null);
-    setIsSaved(true);
-  }
-
-  async function confirmOrSave(fields: GoalFields): Promise<void> {
-    const confirmation = getConfirmation(fields);
-    if (confirmation) setPendingSave({ fields, confirmation });
-    else await saveAndClose(fields);
-  }
+  const canHaveMilestone = isLongTarget(parseTargetStars(input.targetStars) ?? 0);
+  const rewardProps = { rewardList, initialInput, input, onChange: changeInput };
 
   return (
     <FormScreen
@@ -73,7 +57,7 @@ export function GoalForm({
       isDirty={form.isDirty}
       isSaved={isSaved}
       errorMessage={form.errorMessage}
-      actions={<Button title={t('goalEdit.save')} onPress={() => form.submitForm(confirmOrSave)} />}
+      actions={<Button title={t('goalEdit.save')} onPress={() => form.submitForm(requestSave)} />}
     >
       {children}
       <TextField
@@ -90,19 +74,20 @@ export function GoalForm({
         hasTriedToSave={form.hasTriedToSave}
         onChange={(targetStars) => changeInput({ targetStars })}
       />
-      <TextField
-        label={t('goalEdit.rewardText')}
-        rule={REWARD_TEXT_RULE}
-        value={input.rewardText}
-        onChangeText={(rewardText) => changeInput({ rewardText })}
-        returnKeyType="done"
-      />
-      <EmojiField
-        label={t('goalEdit.rewardEmoji')}
-        presets={REWARD_PRESETS}
-        value={input.rewardEmoji}
-        onChange={(rewardEmoji) => changeInput({ rewardEmoji })}
-      />
+      <GoalRewardFields {...rewardProps} rewardRole="main" />
+      {canHaveMilestone && (
+        <MilestoneIntervalField
+          value={input.milestoneInterval}
+          onChange={(milestoneInterval) => changeInput({ milestoneInterval })}
+        />
+      )}
+      {canHaveMilestone && input.milestoneInterval !== null && (
+        <GoalRewardFields
+          {...rewardProps}
+          rewardRole="milestone"
+          requiredMessage={form.hasTriedToSave ? t('rewards.required') : undefined}
+        />
+      )}
       <TextField
         label={t('goalEdit.description')}
         hint={t('goalEdit.descriptionHint')}
@@ -110,17 +95,7 @@ export function GoalForm({
         value={input.description}
         onChangeText={(description) => changeInput({ description })}
       />
-      {pendingSave && (
-        <Overlay onClose={() => setPendingSave(null)}>
-          <ConfirmDialog
-            operation="saveGoal"
-            {...pendingSave.confirmation}
-            confirmVariant="primary"
-            onConfirm={() => saveAndClose(pendingSave.fields)}
-            onCancel={() => setPendingSave(null)}
-          />
-        </Overlay>
-      )}
+      {pendingSave && <SaveDialog operation="saveGoal" pendingSave={pendingSave} />}
     </FormScreen>
   );
 }

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '../../components/Field';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { Grid } from '../../components/Grid';
+import { OptionTile } from '../../components/OptionTile';
 import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
+import { clamp } from '../../domain/clamp';
 import { MAX_TARGET_STARS, MIN_TARGET_STARS, parseTargetStars } from '../../domain/goalInput';
 import { parseUnsignedInteger } from '../../domain/integer';
+import { useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 
-const TARGET_PRESETS = [3, 5, 10, 20];
+const TARGET_PRESETS = [3, 5, 10, 20, 50, 100];
 
 interface TargetFieldProps {
   value: string;
@@ -20,13 +24,14 @@ interface TargetFieldProps {
 
 export function TargetField({ value, hasTriedToSave, onChange }: TargetFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const targetStars = parseTargetStars(value);
   // An empty value is a normal step in replacing the number, so it is an error only on save.
   const isInvalid = targetStars === null && (value !== '' || hasTriedToSave);
 
   function stepTarget(direction: number): void {
     const steppedValue = (parseUnsignedInteger(value) ?? 0) + direction;
-    onChange(String(Math.max(MIN_TARGET_STARS, Math.min(MAX_TARGET_STARS, steppedValue))));
+    onChange(String(clamp(steppedValue, MIN_TARGET_STARS, MAX_TARGET_STARS)));
   }
 
   return (
@@ -56,16 +61,22 @@ export function TargetField({ value, hasTriedToSave, onChange }: TargetFieldProp
           />
         </Stepper>
       </Field>
-      <SegmentedControl
-        label={t('goalEdit.targetPresets')}
-        segments={TARGET_PRESETS.map((count) => ({
-          value: count,
-          title: String(count),
-          label: t('common.count.star', { count }),
-        }))}
-        value={targetStars}
-        onChange={(count) => onChange(String(count))}
-      />
+      <Grid
+        role="radiogroup"
+        aria-label={t('goalEdit.targetPresets')}
+        columnCount={isNarrow ? 3 : 6}
+      >
+        {TARGET_PRESETS.map((count) => (
+          <OptionTile
+            key={count}
+            label={t('common.count.star', { count })}
+            isChecked={count === targetStars}
+            onPress={() => onChange(String(count))}
+          >
+            <Text variant="control">{count}</Text>
+          </OptionTile>
+        ))}
+      </Grid>
     </View>
   );
 }

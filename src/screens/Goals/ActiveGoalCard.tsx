@@ -10,11 +10,10 @@ import { GoalProgress } from '../../components/GoalProgress';
 import { Grid } from '../../components/Grid';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { Overlay } from '../../components/overlay/Overlay';
-import { RewardStrip } from '../../components/RewardStrip';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import type { Goal } from '../../domain/goal';
-import { toLocalDateTime } from '../../domain/localDateTime';
+import { getGoalReward, type Goal } from '../../domain/goal';
+import { getGoalDates } from '../../domain/goalDates';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { formatProgress } from '../../i18n/phrases';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -23,15 +22,16 @@ import { selectDevice } from '../../store/slices/device';
 import { endActiveGoal } from '../../store/thunks/goals';
 import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
+import { GoalRewardRow } from './GoalRewardRow';
 
 export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { formatShortDate } = useDateFormats();
-  const { today, timeZone } = useAppSelector(selectDevice);
+  const calendar = useAppSelector(selectDevice);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const startDay = toLocalDateTime(goal.startedAt, timeZone).localDay;
+  const { startDay } = getGoalDates(goal, calendar);
 
   return (
     <View style={styles.container}>
@@ -40,7 +40,7 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
           <View style={layoutStyles.wrappingRow}>
             <StatusPill status="active" />
             <Text variant="monospace" color="textSecondary">
-              {startDay === today
+              {startDay === calendar.today
                 ? t('goals.sinceToday')
                 : t('goals.since', { date: formatShortDate(startDay) })}
             </Text>
@@ -55,7 +55,13 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
           )}
           <GoalProgress goal={goal} barHeight={18} />
         </View>
-        <RewardStrip goal={goal} emojiSize={36} />
+        <GoalRewardRow reward={getGoalReward(goal, 'main')} caption={t('goals.workingFor')} />
+        {goal.milestoneInterval !== null && (
+          <GoalRewardRow
+            reward={getGoalReward(goal, 'milestone')}
+            caption={t('goals.everyStars', { interval: goal.milestoneInterval })}
+          />
+        )}
       </Card>
       <Grid columnCount={2}>
         <Button

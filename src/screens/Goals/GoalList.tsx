@@ -12,11 +12,17 @@ import type { Goal } from '../../domain/goal';
 import { type GoalGroup, groupRepeatedGoals } from '../../domain/goalHistory';
 import { SPACING } from '../../theme/tokens';
 import { ActiveGoalCard } from './ActiveGoalCard';
+import { BehaviorsLink } from './BehaviorsLink';
 import { PastGoalActions } from './PastGoalActions';
 import { PastGoalRow } from './PastGoalRow';
 
-/** `goals` are newest first. */
-export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
+interface GoalListProps {
+  personId: string;
+  /** The last created first. */
+  goals: Goal[];
+}
+
+export function GoalList({ personId, goals }: GoalListProps): ReactNode {
   const { t } = useTranslation();
   const bodyStyle = useBodyStyle({ hasFooter: true });
   const dividerProps = useOverflowDivider({ hasFooter: true });
@@ -38,6 +44,7 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
             ) : (
               <Notice icon={TargetIcon} message={t('goals.noActiveGoal')} />
             )}
+            <BehaviorsLink personId={personId} />
             {groups.length > 0 && <Section title={t('goals.past')} />}
           </View>
         }
@@ -47,7 +54,13 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactNode {
           </ListCell>
         )}
       />
-      {openGroup && <PastGoalActions group={openGroup} onClose={() => setOpenGroup(null)} />}
+      {openGroup && (
+        <PastGoalActions
+          group={openGroup}
+          goals={goals.filter(({ id }) => openGroup.goalIds.includes(id))}
+          onClose={() => setOpenGroup(null)}
+        />
+      )}
     </>
   );
 }

@@ -15,6 +15,7 @@ import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
 import { QueryBoundary } from '../common/failure/QueryBoundary';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { ScreenHeader } from '../common/header/ScreenHeader';
+import { BehaviorsLink } from './BehaviorsLink';
 import { GoalList } from './GoalList';
 
 export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactNode {
@@ -30,6 +31,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactN
         title={t('goals.empty.title')}
         message={t('goals.empty.message')}
       />
+      <BehaviorsLink personId={personId} />
     </ScrollBody>
   );
 
@@ -37,9 +39,11 @@ export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactN
     <Screen header={<ScreenHeader title={t('goals.title', { name })} />}>
       <WriteFailureBanner />
       <QueryBoundary query={query}>
-        {(goals) => (goals.length > 0 ? <GoalList goals={goals} /> : emptyState)}
+        {(goals) =>
+          goals.length > 0 ? <GoalList personId={personId} goals={goals} /> : emptyState
+        }
       </QueryBoundary>
-      <CelebrationBanner placement="aboveFooter" />
+      <CelebrationBanner personId={personId} placement="aboveFooter" />
       <ScreenFooter>
         <Button
           title={t('goals.new')}

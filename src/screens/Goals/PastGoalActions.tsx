@@ -8,18 +8,22 @@ import { DeleteDialog } from '../../components/overlay/DeleteDialog';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
+import type { Goal } from '../../domain/goal';
 import type { GoalGroup } from '../../domain/goalHistory';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../store/hooks/redux';
 import { removeGoals } from '../../store/thunks/goals';
+import { PastRewards } from './PastRewards';
 import { useGroupDetail } from './useGroupDetail';
 
 interface PastGoalActionsProps {
   group: GoalGroup;
+  /** The goals of `group`. */
+  goals: Goal[];
   onClose: () => void;
 }
 
-export function PastGoalActions({ group, onClose }: PastGoalActionsProps): ReactNode {
+export function PastGoalActions({ group, goals, onClose }: PastGoalActionsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -44,6 +48,8 @@ export function PastGoalActions({ group, onClose }: PastGoalActionsProps): React
         />
       ) : (
         <Sheet title={goal.title} subtitle={detail} onClose={onClose}>
+          <PastRewards goals={goals} rewardRole="main" />
+          <PastRewards goals={goals} rewardRole="milestone" />
           <RowGroup>
             <ActionRow
               icon={ArrowCounterClockwiseIcon}

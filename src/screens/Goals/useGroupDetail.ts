@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
+import { getGoalDates } from '../../domain/goalDates';
 import type { GoalGroup } from '../../domain/goalHistory';
-import { toLocalDateTime } from '../../domain/localDateTime';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { formatProgress } from '../../i18n/phrases';
 import { useAppSelector } from '../../store/hooks/redux';
-import { selectTimeZone } from '../../store/slices/device';
+import { selectDevice } from '../../store/slices/device';
 import { useLayout } from '../../theme/layout';
 
 /** Returns the group's progress and dates: "5 / 5 stars · 4 Jan – 11 Jan". */
 export function useGroupDetail({ earliestGoal, latestGoal }: GoalGroup): string {
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormats();
-  const timeZone = useAppSelector(selectTimeZone);
+  const calendar = useAppSelector(selectDevice);
   const separator = useLayout().isLargeText ? '\n' : t('common.separator');
 
-  const dates = [earliestGoal.startedAt, latestGoal.endedAt ?? latestGoal.startedAt].map(
-    (timestamp) => formatShortDate(toLocalDateTime(timestamp, timeZone).localDay),
-  );
-  return formatProgress(t, latestGoal) + separator + [...new Set(dates)].join(' – ');
+  const { startDay } = getGoalDates(earliestGoal, calendar);
+  const { endDay } = getGoalDates(latestGoal, calendar);
+  // Goals are in creation order, so after a clock change endDay can precede startDay.
+  const days = [...new Set([startDay, endDay ?? startDay])].sort();
+  return formatProgress(t, latestGoal) + separator + days.map(formatShortDate).join(' – ');
 }

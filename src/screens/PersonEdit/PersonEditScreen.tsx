@@ -1,4 +1,5 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,9 +15,11 @@ import {
   toPersonInput,
   validatePersonInput,
 } from '../../domain/person';
+import { pickOptions } from '../../domain/personOptions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
+import { selectGroups } from '../../store/slices/groups';
 import { selectActivePeople } from '../../store/slices/people';
 import { addPerson, editPeople } from '../../store/thunks/people';
 import { layoutStyles } from '../../theme/layout';
@@ -34,6 +37,8 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
   const dispatch = useAppDispatch();
   const people = useAppSelector(selectActivePeople);
   const person = people.find(({ id }) => id === route.params?.personId);
+  const group = useAppSelector(selectGroups).find(({ id }) => id === route.params?.groupId);
+  const groupIds = group ? [group.id] : [];
   const [isSaved, setIsSaved] = useState(false);
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const { firstInputRef, input, changeInput, ...form } = useForm({
@@ -42,26 +47,30 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
     validateInput: validatePersonInput,
     firstField: 'name',
   });
+  const isEmptyAfterAdding = addedMessage !== null && !form.isDirty;
   useAnnouncement(addedMessage);
 
   async function saveAndClose(fields: PersonFields): Promise<void> {
     if (person) await dispatch(editPeople([person.id], fields));
-    else await dispatch(addPerson(fields));
+    else await dispatch(addPerson(fields, groupIds));
     setIsSaved(true);
   }
 
   async function saveAndReset(fields: PersonFields): Promise<void> {
-    await dispatch(addPerson(fields));
+    await dispatch(addPerson(fields, groupIds));
     setAddedMessage(t('personEdit.added', { name: fields.name }));
-    form.resetInput(createPersonInput([...people, fields]));
+    form.resetInput({ ...createPersonInput([...people, fields]), ...pickOptions(input) });
     firstInputRef.current?.focus();
+  }
+
+  function handleSave(): void {
+    if (isEmptyAfterAdding) setIsSaved(true);
+    else form.submitForm(saveAndClose);
   }
 
   const actions = (
     <>
-      {addedMessage !== null && !form.isDirty && (
-        <Notice icon={CheckCircleIcon} message={addedMessage} />
-      )}
+      {isEmptyAfterAdding && <Notice icon={CheckCircleIcon} message={addedMessage} />}
       <View style={styles.buttons}>
         {!person && (
           <Button
@@ -72,11 +81,7 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
             style={layoutStyles.shrink}
           />
         )}
-        <Button
-          title={t('common.save')}
-          onPress={() => form.submitForm(saveAndClose)}
-          style={styles.saveButton}
-        />
+        <Button title={t('common.save')} onPress={handleSave} style={styles.saveButton} />
       </View>
     </>
   );
@@ -89,6 +94,9 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
       errorMessage={form.errorMessage}
       actions={actions}
     >
+      {group && !person && (
+        <Notice icon={UsersIcon} message={t('personEdit.joinsGroup', { group: group.name })} />
+      )}
       <AvatarPreview input={input} errors={form.errors} />
       <TextField
         ref={firstInputRef}

@@ -5,7 +5,7 @@ import { Field } from '../../components/Field';
 import { Grid } from '../../components/Grid';
 import { OptionTile } from '../../components/OptionTile';
 import { Text } from '../../components/Text';
-import { type Weekday, WEEKDAYS } from '../../domain/localDay';
+import type { Weekday } from '../../domain/localDay';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { useLayout } from '../../theme/layout';
 
@@ -17,7 +17,7 @@ interface WeekdaysFieldProps {
 
 export function WeekdaysField({ value, isInvalid, onChange }: WeekdaysFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { formatWeekday } = useDateFormats();
+  const { formatWeekday, weekdays } = useDateFormats();
   const { isNarrow, isLargeText } = useLayout();
 
   function toggleWeekday(weekday: Weekday): void {
@@ -39,7 +39,7 @@ export function WeekdaysField({ value, isInvalid, onChange }: WeekdaysFieldProps
         aria-label={t('personEdit.options.streakWeekdays')}
         columnCount={isNarrow || isLargeText ? 4 : 5}
       >
-        {WEEKDAYS.map((weekday) => (
+        {weekdays.map((weekday) => (
           <OptionTile
             key={weekday}
             role="checkbox"

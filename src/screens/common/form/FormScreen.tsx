@@ -9,6 +9,7 @@ import { useOverflowDivider } from '../../../components/useOverflowDivider';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { SPACING } from '../../../theme/tokens';
+import { WriteFailureBanner } from '../failure/WriteFailureBanner';
 import { ScreenHeader } from '../header/ScreenHeader';
 import { DiscardDialog } from './DiscardDialog';
 
@@ -55,6 +56,7 @@ export function FormScreen({
 
   return (
     <Screen header={<ScreenHeader title={title} />} hasInput>
+      <WriteFailureBanner />
       <KeyboardAwareScrollView
         {...dividerProps}
         bottomOffset={footerSize.height + SPACING.xxxl}

@@ -11,7 +11,7 @@ interface FormOptions<Input, Fields> {
   initialInput: Input;
   validateInput: (input: Input) => ValidationResult<Input, Fields>;
   /** The field behind `firstInputRef`. It takes focus when a save finds an error in it. */
-  firstField: keyof Input;
+  firstField?: keyof Input;
 }
 
 interface Form<Input, Fields> {
@@ -42,10 +42,12 @@ export function useForm<Input, Fields>({
   const { submitAction, failureReason } = useSubmit(operation);
   const { errors, fields } = validateInput(input);
 
+  const hasFirstFieldError = firstField !== undefined && errors[firstField] !== undefined;
+
   function getErrorMessage(): string | undefined {
     if (fields) return failureReason ? t(`errors.notSaved.${failureReason}`) : undefined;
     // A field other than the first may be scrolled out of view.
-    return hasTriedToSave && !errors[firstField] ? t('form.invalid') : undefined;
+    return hasTriedToSave && !hasFirstFieldError ? t('form.invalid') : undefined;
   }
 
   return {
@@ -64,7 +66,7 @@ export function useForm<Input, Fields>({
     submitForm(saveFields) {
       setHasTriedToSave(true);
       if (fields) void submitAction(() => saveFields(fields));
-      else if (errors[firstField]) firstInputRef.current?.focus();
+      else if (hasFirstFieldError) firstInputRef.current?.focus();
     },
   };
 }
