@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,12 +9,17 @@ import { i18n } from './i18n/i18n';
 import { PreferencesProvider } from './root/PreferencesProvider';
 import { Startup } from './root/Startup';
 import type { Services } from './services/services';
-import { createStore } from './store/store';
+import type { AppStore } from './store/store';
 import { layoutStyles } from './theme/layout';
 
-/** The whole app. The entry point supplies `services`, the safe area and the font scale. */
-export function App({ services }: { services: Services }): ReactNode {
-  const [store] = useState(() => createStore(services));
+interface AppProps {
+  services: Services;
+  /** A store on `services`, to which the entry point has dispatched `startApp`. */
+  store: AppStore;
+}
+
+/** The whole app. The entry point also supplies the safe area and the font scale. */
+export function App({ services, store }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>

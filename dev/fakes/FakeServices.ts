@@ -15,6 +15,8 @@ export class FakeServices implements Services {
   readonly audio = new FakeAudio();
   readonly focusedElements: HostInstance[] = [];
   readonly loggedErrors: string[] = [];
+  /** The open connections. Their statements bypass `interceptSql`. */
+  readonly connections = new Set<Database>();
   hapticCount = 0;
   colorScheme: ThemeChoice = 'system';
   isKeepAwakeEnabled = false;
@@ -35,7 +37,21 @@ export class FakeServices implements Services {
   }
 
   async openDatabase(): Promise<Database> {
-    return interceptDatabase(await this.storage.openDatabase(), (sql) => this.interceptSql(sql));
+    const connection = await this.storage.openDatabase();
+    this.connections.add(connection);
+    return {
+      ...interceptDatabase(connection, (sql) => this.interceptSql(sql)),
+      closeAsync: () => {
+        this.connections.delete(connection);
+        return connection.closeAsync();
+      },
+    };
+  }
+
+  /** Releases the app's exclusive lock on the file, as the end of its process does. */
+  async closeConnections(): Promise<void> {
+    for (const connection of this.connections) await connection.closeAsync();
+    this.connections.clear();
   }
 
   deleteDatabase(): Promise<void> {

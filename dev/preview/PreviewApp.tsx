@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { App } from '../../src/App';
+import { createStore } from '../../src/store/store';
+import { startApp } from '../../src/store/thunks/startup';
 import { PreviewFrame } from './PreviewFrame';
 import { createPreviewServices } from './previewServices';
 import { useQueryParameter } from './useQueryParameter';
@@ -8,8 +10,13 @@ import { useQueryParameter } from './useQueryParameter';
 function ScenarioApp(): ReactNode {
   const scenarioName = useQueryParameter('scenario');
   const locale = useQueryParameter('locale');
-  const [services] = useState(() => createPreviewServices(scenarioName, locale));
-  return <App services={services} />;
+  const [appProps] = useState(() => {
+    const services = createPreviewServices(scenarioName, locale);
+    const store = createStore(services);
+    void store.dispatch(startApp());
+    return { services, store };
+  });
+  return <App {...appProps} />;
 }
 
 export function PreviewApp(): ReactNode {

@@ -5,9 +5,8 @@ import { type ReactNode, useEffect } from 'react';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { RenderErrorBoundary } from '../screens/Failure/RenderErrorBoundary';
 import { StartupFailureScreen } from '../screens/Failure/StartupFailureScreen';
-import { useAppDispatch, useAppSelector } from '../store/hooks/redux';
+import { useAppSelector } from '../store/hooks/redux';
 import { selectStartup } from '../store/slices/startup';
-import { startApp } from '../store/thunks/startup';
 import { FONT_ASSETS } from '../theme/fonts';
 import { DeviceListener } from './DeviceListener';
 import { FeedbackTimers } from './FeedbackTimers';
@@ -15,12 +14,10 @@ import { StoreAnnouncer } from './StoreAnnouncer';
 
 /** Holds the splash screen until the data and the fonts have loaded, so that nothing flashes. */
 export function Startup(): ReactNode {
-  const dispatch = useAppDispatch();
   const startup = useAppSelector(selectStartup);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
 
-  useEffect(() => void dispatch(startApp()), [dispatch]);
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);

@@ -1,13 +1,16 @@
 import type { Database } from '../../src/db/database';
 
-/** Returns every row of every table. */
+type Rows = Record<string, unknown>[];
+
+/** Returns every row of every table by table name, ordered by the first two columns. */
 export async function readTables(database: Database) {
-  const readRows = (table: string) =>
-    database.getAllAsync(`SELECT * FROM ${table} ORDER BY id`, []);
-  return {
-    Person: await readRows('Person'),
-    Entry: await readRows('Entry'),
-    Goal: await readRows('Goal'),
-    Settings: await readRows('Settings'),
-  };
+  const tables = await database.getAllAsync<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name",
+    [],
+  );
+  const rowsByTable: Record<string, Rows> = {};
+  for (const { name } of tables) {
+    rowsByTable[name] = await database.getAllAsync(`SELECT * FROM ${name} ORDER BY 1, 2`, []);
+  }
+  return rowsByTable;
 }

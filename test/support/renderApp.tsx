@@ -1,8 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import type { FakeServices } from '../../dev/fakes/FakeServices';
 import { App } from '../../src/App';
-import type { Services } from '../../src/services/services';
+import { type AppStore, createStore } from '../../src/store/store';
+import { startApp } from '../../src/store/thunks/startup';
 import { createTestServices, type TestOptions } from './createTestServices';
 
 const PHONE_METRICS = {
@@ -15,25 +17,39 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Renders the whole app on `services`, without seeding their database. */
-export async function mountApp(services: Services) {
+async function renderRoot(services: FakeServices, store: AppStore) {
   await render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App services={services} />
+      <App services={services} store={store} />
     </SafeAreaProvider>,
   );
   await advanceTime(0);
 }
 
+/** Launches the whole app on `services`, as the entry point does, without seeding the database. */
+export async function mountApp(services: FakeServices) {
+  await services.closeConnections();
+  const store = createStore(services);
+  void store.dispatch(startApp());
+  await renderRoot(services, store);
+  return store;
+}
+
 /** Renders the whole app on a seeded in-memory database. */
 export async function renderApp(options?: TestOptions) {
   const context = await createTestServices({ readElapsedMs: () => Date.now(), ...options });
-  await mountApp(context.services);
+  let store = await mountApp(context.services);
 
   async function restartApp() {
     await screen.unmount();
-    await mountApp(context.services);
+    store = await mountApp(context.services);
   }
 
-  return { ...context, restartApp };
+  /** Remounts React and keeps the store, as Android does when it re-creates the activity. */
+  async function remountApp() {
+    await screen.unmount();
+    await renderRoot(context.services, store);
+  }
+
+  return { ...context, restartApp, remountApp };
 }
