@@ -15,7 +15,8 @@ interface AvatarProps {
   size: number;
 }
 
-function AvatarSymbol({ person, size }: AvatarProps): ReactNode {
+/** The content of an avatar of `size`, without its fill. */
+export function AvatarSymbol({ person, size }: AvatarProps): ReactNode {
   if (person.avatarEmoji) return <Emoji emoji={person.avatarEmoji} size={size * 0.56} />;
   if (!person.name) return <Icon glyph={UserIcon} color="onPerson" size={size / 2} />;
   return (

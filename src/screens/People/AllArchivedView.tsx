@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
+import { EditGroupsButton } from './groups/EditGroupsButton';
 import { PeopleHeader } from './PeopleHeader';
 
 export function AllArchivedView(): ReactNode {
@@ -23,9 +24,10 @@ export function AllArchivedView(): ReactNode {
           message={t('people.allArchived.message')}
         >
           <Button
-            title={t('archive.title')}
+            title={t('archivedPeople.title')}
             onPress={() => navigation.navigate('ArchivedPeople')}
           />
+          <EditGroupsButton />
         </MessageView>
       </ScrollBody>
     </Screen>

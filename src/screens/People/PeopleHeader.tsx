@@ -1,4 +1,3 @@
-import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
@@ -25,8 +24,8 @@ export function SettingsButton(): ReactNode {
   );
 }
 
-/** Without `onSelect`, there is no Select button. */
-export function PeopleHeader({ onSelect }: { onSelect?: () => void }): ReactNode {
+/** A person who is added from this header joins the group with `groupId`. */
+export function PeopleHeader({ groupId }: { groupId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isNarrow } = useLayout();
@@ -42,21 +41,13 @@ export function PeopleHeader({ onSelect }: { onSelect?: () => void }): ReactNode
       >
         {t('people.title')}
       </Text>
-      {onSelect && (
-        <IconButton
-          icon={ChecksIcon}
-          label={t('people.selection.start')}
-          color="onHeader"
-          onPress={onSelect}
-        />
-      )}
       <SettingsButton />
       <View style={styles.addButton}>
         <IconButton
           icon={PlusIcon}
           label={t('people.add')}
           isRaised
-          onPress={() => navigation.navigate('PersonEdit')}
+          onPress={() => navigation.navigate('PersonEdit', { groupId })}
         />
       </View>
     </HeaderContainer>

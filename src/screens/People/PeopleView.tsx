@@ -1,68 +1,112 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
+import { filterMembers } from '../../domain/groupMembership';
 import type { Person } from '../../domain/person';
-import { filterPeopleByName } from '../../domain/personSearch';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import type { PersonGroup } from '../../domain/personGroup';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { layoutStyles } from '../../theme/layout';
-import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
-import { BannerStack } from './BannerStack';
+import { BottomBar } from '../common/bottomBar/BottomBar';
+import { FilterBar } from './FilterBar';
+import { ListFooter } from './list/ListFooter';
+import { NoMatchView } from './list/NoMatchView';
+import { PeopleList } from './list/PeopleList';
+import { ListBar } from './ListBar';
 import { PeopleHeader } from './PeopleHeader';
-import { PeopleList } from './PeopleList';
 import { PersonActions } from './PersonActions';
-import { SearchField } from './SearchField';
-import { SelectionFooter } from './SelectionFooter';
-import { SelectionHeader } from './SelectionHeader';
-import { useSelection } from './useSelection';
+import { SelectionActions } from './selection/SelectionActions';
+import { SelectionBar } from './selection/SelectionBar';
+import { SelectionHeader } from './selection/SelectionHeader';
+import { useSelection } from './selection/useSelection';
+import { usePeopleFilter } from './usePeopleFilter';
 
-const MAX_PERSON_COUNT_WITHOUT_SEARCH = 12;
+/** With more active people than this, the list has tiles and a search. */
+const MAX_CARD_COUNT = 12;
 
 export function PeopleView({ people }: { people: Person[] }): ReactNode {
   const navigation = useAppNavigation();
-  const selection = useSelection();
-  const [bannersSize, handleBannersLayout] = useMeasuredSize();
-  const [query, setQuery] = useState('');
+  const isCompact = people.length > MAX_CARD_COUNT;
+  const filter = usePeopleFilter(people, isCompact);
+  const selection = useSelection(people);
   const [actionsPersonId, setActionsPersonId] = useState<string | null>(null);
+  const [isMoreOpen, setIsMoreOpen] = useState(false);
   const openBoard = useCallback(
     (personId: string) => navigation.navigate('Board', { personId }),
     [navigation],
   );
 
-  const hasSearch = people.length > MAX_PERSON_COUNT_WITHOUT_SEARCH;
-  const visiblePeople = hasSearch ? filterPeopleByName(people, query) : people;
+  const { shownGroup, shownPeople, archivedMatches } = filter;
+  const groupId = shownGroup?.id;
+  const isSelecting = selection.isActive;
   const actionsPerson = people.find((person) => person.id === actionsPersonId);
 
-  const header = selection.isActive ? (
-    <SelectionHeader selection={selection} visiblePeople={visiblePeople} />
+  function chooseGroup(group: PersonGroup | undefined): void {
+    filter.showGroup(group?.id ?? null);
+    if (group && isSelecting) selection.selectPeople(filterMembers(people, group));
+  }
+
+  function closeSearch(): void {
+    // A return to the previous group could hide people who were selected during the search.
+    if (isSelecting) filter.showGroup(null);
+    else filter.setQuery(null);
+  }
+
+  const header = isSelecting ? (
+    <SelectionHeader selection={selection} shownPeople={shownPeople} />
   ) : (
-    <PeopleHeader onSelect={people.length > 1 ? selection.startSelection : undefined} />
+    <PeopleHeader groupId={groupId} />
   );
 
   return (
-    <Screen header={header} hasInput={hasSearch}>
-      <View style={layoutStyles.fill}>
-        <PeopleList
-          people={visiblePeople}
-          selectedIds={selection.isActive ? selection.personIds : undefined}
-          searchField={hasSearch && <SearchField value={query} onChange={setQuery} />}
-          onPress={selection.isActive ? selection.togglePerson : openBoard}
-          bannerHeight={bannersSize.height}
-          onLongPress={setActionsPersonId}
-        />
-        <BannerStack isSelecting={selection.isActive} onLayout={handleBannersLayout} />
-      </View>
-      {selection.isActive && <CelebrationBanner placement="aboveFooter" />}
-      {selection.isActive && (
-        <SelectionFooter
-          people={people.filter((person) => selection.personIds.includes(person.id))}
+    <Screen header={header} hasInput={isCompact}>
+      <FilterBar
+        filter={filter}
+        canSearch={isCompact}
+        onChooseGroup={chooseGroup}
+        onCloseSearch={closeSearch}
+      />
+      <PeopleList
+        // Each group's list starts at its top.
+        key={groupId}
+        people={shownPeople}
+        isCompact={isCompact}
+        selectedIds={isSelecting ? selection.personIds : undefined}
+        emptyView={<NoMatchView archivedMatches={archivedMatches} />}
+        footer={
+          <ListFooter
+            groupId={groupId}
+            archivedMatches={archivedMatches}
+            isSelecting={isSelecting}
+          />
+        }
+        onPress={isSelecting ? selection.togglePerson : openBoard}
+        onLongPress={setActionsPersonId}
+      />
+      <BottomBar>
+        {isSelecting ? (
+          <SelectionBar people={selection.people} onMore={() => setIsMoreOpen(true)} />
+        ) : (
+          <ListBar
+            hasSeveralPeople={people.length > 1}
+            onSelect={() => selection.selectPeople(shownGroup ? shownPeople : [])}
+            onOpenRecentStars={() =>
+              navigation.navigate('RecentStars', { groupId: groupId ?? null })
+            }
+          />
+        )}
+      </BottomBar>
+      {isMoreOpen && (
+        <SelectionActions
+          people={selection.people}
+          shownGroupId={groupId}
+          onShowGroup={filter.showGroup}
+          onArchived={selection.stopSelection}
+          onClose={() => setIsMoreOpen(false)}
         />
       )}
       {actionsPerson && (
         <PersonActions
           person={actionsPerson}
-          people={people}
+          shownPeople={shownPeople}
           onClose={() => setActionsPersonId(null)}
         />
       )}

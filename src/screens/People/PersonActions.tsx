@@ -3,6 +3,7 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { ActionRow } from '../../components/ActionRow';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Grid } from '../../components/Grid';
-import { DeleteDialog } from '../../components/overlay/DeleteDialog';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
@@ -19,47 +19,40 @@ import type { Goal } from '../../domain/goal';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
-import { useQuery } from '../../store/hooks/useQuery';
 import { selectCurrentGoal } from '../../store/selectors';
 import { restartGoals } from '../../store/thunks/goals';
-import { archivePeople, movePerson, removePerson } from '../../store/thunks/people';
-import { loadPersonRecordCounts } from '../../store/thunks/recordCounts';
+import { archivePeople, movePerson } from '../../store/thunks/people';
 import { useLayout } from '../../theme/layout';
+import { DeletePersonDialog } from '../common/person/DeletePersonDialog';
 
 interface PersonActionsProps {
   person: Person;
-  /** The active people, in list order. */
-  people: Person[];
+  /** The people on the list, after its group or search. Move up and Move down act on these. */
+  shownPeople: Person[];
   onClose: () => void;
 }
 
 /** The sheet that a long press on a card opens. */
-export function PersonActions({ person, people, onClose }: PersonActionsProps): ReactNode {
+export function PersonActions({ person, shownPeople, onClose }: PersonActionsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { isNarrow, isLargeText } = useLayout();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id: personId, name } = person;
-  const { data: recordCounts } = useQuery(loadPersonRecordCounts, personId);
 
   const goal = useAppSelector((state) => selectCurrentGoal(state, personId));
-  const position = people.indexOf(person) + 1;
-  const records = recordCounts
-    ? t('people.actions.records', {
-        entries: t('common.count.entry', { count: recordCounts.entryCount }),
-        goals: t('common.count.goal', { count: recordCounts.goalCount }),
-      })
-    : t('people.actions.uncountedRecords');
+  const shownIds = shownPeople.map(({ id }) => id);
+  const position = shownIds.indexOf(personId) + 1;
 
   function handleRestart(achievedGoal: Goal): void {
     onClose();
     void dispatch(restartGoals([achievedGoal]));
   }
 
-  function handleEdit(): void {
+  function openScreen(route: 'Behaviors' | 'PersonEdit'): void {
     onClose();
-    navigation.navigate('PersonEdit', { personId });
+    navigation.navigate(route, { personId });
   }
 
   function handleArchive(): void {
@@ -70,21 +63,15 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
   return (
     <Overlay onClose={onClose}>
       {isConfirmingDelete ? (
-        <DeleteDialog
-          operation="removePerson"
-          title={t('people.actions.deleteTitle', { name })}
-          message={t('people.actions.deleteMessage', { name, records })}
-          onConfirm={() => dispatch(removePerson(personId)).then(onClose)}
-          onCancel={onClose}
-        />
+        <DeletePersonDialog person={person} onClose={onClose} />
       ) : (
         <Sheet
           title={name}
-          subtitle={t('people.actions.position', { position, total: people.length })}
+          subtitle={t('people.actions.position', { position, total: shownPeople.length })}
           leading={<Avatar person={person} size={48} />}
           onClose={onClose}
         >
-          {people.length > 1 && (
+          {shownPeople.length > 1 && (
             <Grid columnCount={isNarrow && isLargeText ? 1 : 2}>
               <Button
                 title={t('people.actions.moveUp')}
@@ -92,31 +79,15 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
                 variant="secondary"
                 size="small"
                 disabled={position === 1}
-                onPress={() =>
-                  dispatch(
-                    movePerson(
-                      personId,
-                      -1,
-                      people.map(({ id }) => id),
-                    ),
-                  )
-                }
+                onPress={() => dispatch(movePerson(personId, -1, shownIds))}
               />
               <Button
                 title={t('people.actions.moveDown')}
                 icon={ArrowDownIcon}
                 variant="secondary"
                 size="small"
-                disabled={position === people.length}
-                onPress={() =>
-                  dispatch(
-                    movePerson(
-                      personId,
-                      1,
-                      people.map(({ id }) => id),
-                    ),
-                  )
-                }
+                disabled={position === shownPeople.length}
+                onPress={() => dispatch(movePerson(personId, 1, shownIds))}
               />
             </Grid>
           )}
@@ -133,7 +104,13 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
               icon={PencilSimpleIcon}
               title={t('people.actions.edit')}
               detail={t('people.actions.editDetail')}
-              onPress={handleEdit}
+              onPress={() => openScreen('PersonEdit')}
+            />
+            <ActionRow
+              icon={StarIcon}
+              title={t('people.actions.behaviors')}
+              detail={t('people.actions.behaviorsDetail')}
+              onPress={() => openScreen('Behaviors')}
             />
             <ActionRow
               icon={ArchiveIcon}
@@ -144,7 +121,7 @@ export function PersonActions({ person, people, onClose }: PersonActionsProps): 
             <ActionRow
               icon={TrashIcon}
               title={t('common.delete')}
-              detail={t('people.actions.deleteDetail', { name, records })}
+              detail={t('people.actions.deleteDetail', { name })}
               onPress={() => setIsConfirmingDelete(true)}
             />
           </RowGroup>

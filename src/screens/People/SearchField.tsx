@@ -14,14 +14,15 @@ import { MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
 
 interface SearchFieldProps {
   value: string;
+  autoFocus: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ value, autoFocus, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const isTooLong = validateText(value, NAME_RULE) === 'tooLong';
   return (
-    <>
+    <View style={styles.container}>
       <View style={styles.field}>
         <TextInput
           label={t('people.search.label')}
@@ -29,6 +30,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
           value={value}
           onChangeText={onChange}
           isInvalid={isTooLong}
+          autoFocus={autoFocus}
           autoCorrect={false}
           returnKeyType="search"
           style={[styles.input, value !== '' && styles.clearableInput]}
@@ -49,13 +51,14 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
       {isTooLong && (
         <ErrorMessage message={t('form.tooLong', { maxLength: NAME_RULE.maxLength })} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, gap: SPACING.xs },
   field: { justifyContent: 'center' },
-  input: { paddingLeft: MIN_TARGET_SIZE },
+  input: { minHeight: MIN_TARGET_SIZE, paddingLeft: MIN_TARGET_SIZE },
   clearableInput: { paddingRight: MIN_TARGET_SIZE },
   icon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },

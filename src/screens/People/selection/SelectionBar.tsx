@@ -1,0 +1,87 @@
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '../../../components/Button';
+import { ReducedMotionScope } from '../../../components/motion/ReducedMotionScope';
+import { StarBurst } from '../../../components/motion/StarBurst';
+import { Text } from '../../../components/Text';
+import type { Person } from '../../../domain/person';
+import { layoutStyles, useLayout } from '../../../theme/layout';
+import { SPACING } from '../../../theme/tokens';
+import { UndoSlot } from '../../common/bottomBar/UndoSlot';
+import { useAddStar } from '../../common/star/useAddStar';
+import { useNames } from '../useNames';
+import { SharedBehaviorRow } from './SharedBehaviorRow';
+
+const BURST_RADIUS = 110;
+
+function SelectionStarButton({ personIds }: { personIds: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText, sizeClass } = useLayout();
+  const { burst, addStar } = useAddStar(personIds);
+  return (
+    <StarBurst burst={burst} radius={BURST_RADIUS}>
+      <Button
+        title={t('board.addStar')}
+        label={t('selection.addStar', { count: personIds.length })}
+        icon={StarIcon}
+        variant="star"
+        size={isLargeText || sizeClass === 'compact' ? 'medium' : 'large'}
+        disabled={personIds.length === 0}
+        onPress={addStar}
+      />
+    </StarBurst>
+  );
+}
+
+interface SelectionBarProps {
+  /** The selected people. */
+  people: Person[];
+  onMore: () => void;
+}
+
+/** The content of the bottom bar in selection mode. */
+export function SelectionBar({ people, onMore }: SelectionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLandscapePhone, isLargeText, sizeClass } = useLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const names = useNames(people);
+  const personIds = people.map((person) => person.id);
+
+  const undoSlot = (
+    <UndoSlot style={isLandscapePhone && layoutStyles.fill}>
+      <Text variant="iconLabel" color="textSecondary" isCentered numberOfLines={2}>
+        {people.length > 0 ? names : t('selection.hint')}
+      </Text>
+    </UndoSlot>
+  );
+  // On a short screen, the keyboard and the buttons together would leave no room for the list.
+  if (isKeyboardVisible && sizeClass === 'compact') return <View>{undoSlot}</View>;
+
+  return (
+    <ReducedMotionScope isReduced={people.every((person) => person.isFeedbackMuted)}>
+      <SharedBehaviorRow personIds={personIds} />
+      <View style={styles.actions}>
+        <View style={layoutStyles.fill}>
+          <SelectionStarButton personIds={personIds} />
+        </View>
+        <Button
+          title={t('selection.more')}
+          icon={isLargeText ? undefined : DotsThreeIcon}
+          variant="secondary"
+          size="small"
+          disabled={people.length === 0}
+          onPress={onMore}
+        />
+        {isLandscapePhone && undoSlot}
+      </View>
+      {!isLandscapePhone && undoSlot}
+    </ReducedMotionScope>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.md } });
