@@ -17,6 +17,7 @@ const COLUMNS: (keyof NewEntry)[] = [
   'localTime',
   'isTimeKnown',
 ];
+const EDITABLE_COLUMNS: (keyof EntryEdit)[] = ['note', 'behaviorId'];
 
 /** Inserts `entries`. If `joinsActiveGoal` is true, each star joins its person's active goal. */
 export async function insertEntries(
@@ -35,16 +36,21 @@ export async function insertEntries(
   );
 }
 
-/** Throws if `entryId` does not exist, so that `note` is never lost silently. */
+/**
+ * Sets the columns that `changes` defines, and leaves the others. Throws if `entryId` does not
+ * exist, so that a note is never lost silently.
+ */
 export async function updateEntry(
   database: Database,
   entryId: string,
-  { note, behaviorId }: EntryEdit,
+  changes: Partial<EntryEdit>,
 ): Promise<void> {
+  const columns = EDITABLE_COLUMNS.filter((column) => changes[column] !== undefined);
+  if (columns.length === 0) return;
   await getRequiredRow(
     database,
-    'UPDATE Entry SET note = ?, behaviorId = ? WHERE id = ? RETURNING id',
-    [note, behaviorId, entryId],
+    `UPDATE Entry SET ${columns.map((column) => `${column} = ?`).join()} WHERE id = ? RETURNING id`,
+    [...columns.map((column) => changes[column] ?? null), entryId],
   );
 }
 
@@ -69,7 +75,10 @@ export async function getDayEntries(
   return rows.map((row) => ({ ...row, isTimeKnown: row.isTimeKnown === 1 }));
 }
 
-/** Returns the local date and time of the earliest star of `goalId`, or null if it has none. */
+/**
+ * Returns the local date and time of the earliest star of `goalId`, or null if it has none. It does
+ * not use `occurredAt`, which can be later than the clock's reading in rows from schema 4.
+ */
 export async function getFirstStarDateTime(
   database: Database,
   goalId: string,
@@ -90,7 +99,7 @@ export async function getLatestNotes(
 ): Promise<string[]> {
   const rows = await database.getAllAsync<{ note: string }>(
     `SELECT note FROM Entry WHERE personId = ? AND note IS NOT NULL AND kind = coalesce(?, kind)
-     ORDER BY occurredAt DESC, rowid DESC LIMIT ?`,
+     ORDER BY localDay DESC, occurredAt DESC, rowid DESC LIMIT ?`,
     [personId, kind ?? null, limit],
   );
   return rows.map((row) => row.note);

@@ -44,13 +44,14 @@ export async function getGoals(database: Database, personId: string): Promise<Go
   return rows.map(toGoal);
 }
 
-/** Returns the goal on the Board of each of `personIds` who has one, in no particular order. */
+/** Returns the goal on the Board of each of `personIds` who has one, in that order. */
 export async function getCurrentGoals(database: Database, personIds: string[]): Promise<Goal[]> {
   const rows = await database.getAllAsync<GoalRow>(
     `${SELECT_GOALS} WHERE isCurrent = 1 AND personId IN ${JSON_VALUES}`,
     [JSON.stringify(personIds)],
   );
-  return rows.map(toGoal);
+  const goalsByPersonId = new Map(rows.map((row) => [row.personId, toGoal(row)]));
+  return personIds.flatMap((personId) => goalsByPersonId.get(personId) ?? []);
 }
 
 export async function getActiveGoal(database: Database, personId: string): Promise<Goal | null> {

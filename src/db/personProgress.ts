@@ -1,14 +1,15 @@
 import type { DailyTotal } from '../domain/dailyTotal';
 import type { Goal } from '../domain/goal';
 import { addLocalDays, type LocalDay } from '../domain/localDay';
+import { createPeriod } from '../domain/period';
 import type { Person } from '../domain/person';
 import type { DayChange, PersonProgress } from '../domain/personProgress';
-import { findStreakBreakDay } from '../domain/streak';
+import { hasStreakBreak } from '../domain/streak';
 import { getBehaviorTotalsOfPeople, getDailyTotalsOfPeople } from './dailyTotals';
 import type { Database } from './database';
 import { getCurrentGoals } from './goals';
 
-const PAGE_DAY_COUNT = 16;
+const MIN_PAGE_DAY_COUNT = 16;
 
 /**
  * Reads pages of daily totals, newest first. Each page is one query for the people whose current
@@ -24,19 +25,19 @@ async function getRecentDailyTotals(
   let readDayCount = 0;
 
   while (pendingPeople.length > 0) {
-    // The first page has no upper bound, because a time-zone change can leave days after today.
-    const lastDay = readDayCount === 0 ? undefined : addLocalDays(today, -readDayCount);
-    readDayCount += Math.max(PAGE_DAY_COUNT, Math.floor(readDayCount / 2));
-    const firstDay = addLocalDays(today, 1 - readDayCount);
-
+    const dayCount = Math.max(MIN_PAGE_DAY_COUNT, Math.floor(readDayCount / 2));
+    const page = createPeriod(addLocalDays(today, -readDayCount), dayCount);
+    // The first page has no upper bound, because a clock or zone change can leave days after today.
+    const bounds = readDayCount === 0 ? { firstDay: page.firstDay } : page;
     const personIds = pendingPeople.map((person) => person.id);
-    const page = await getDailyTotalsOfPeople(database, personIds, { firstDay, lastDay });
-    for (const [personId, totals] of page) totalsByPersonId.get(personId)?.push(...totals);
+    const pageTotals = await getDailyTotalsOfPeople(database, personIds, bounds);
 
+    for (const [personId, totals] of pageTotals) totalsByPersonId.get(personId)?.push(...totals);
     pendingPeople = pendingPeople.filter(
       ({ id, streakWeekdays }) =>
-        findStreakBreakDay(totalsByPersonId.get(id) ?? [], { today, streakWeekdays }) < firstDay,
+        !hasStreakBreak(pageTotals.get(id) ?? [], page, { today, streakWeekdays }),
     );
+    readDayCount += dayCount;
   }
   return totalsByPersonId;
 }

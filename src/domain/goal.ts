@@ -69,12 +69,15 @@ export function listGoalRewards(goal: GoalFields): Reward[] {
   );
 }
 
+/** Throws if `role` is `milestone` and `goal` has no milestone. */
 export function replaceGoalReward(
   goal: GoalFields,
   role: RewardRole,
   { text, emoji }: Reward,
 ): GoalFields {
-  return role === 'main'
-    ? { ...goal, rewardText: text, rewardEmoji: emoji }
-    : { ...goal, milestoneRewardText: text, milestoneRewardEmoji: emoji };
+  if (role === 'main') return { ...goal, rewardText: text, rewardEmoji: emoji };
+  if (goal.milestoneInterval === null) {
+    throw new RangeError('role is "milestone", but goal.milestoneInterval is null');
+  }
+  return { ...goal, milestoneRewardText: text, milestoneRewardEmoji: emoji };
 }

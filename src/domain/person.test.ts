@@ -17,6 +17,7 @@ describe('validatePersonInput', () => {
     ['an empty name', { name: '' }, { name: 'required' }],
     ['a name of 31 characters', { name: 'W'.repeat(31) }, { name: 'tooLong' }],
     ['an avatar that is not an emoji', { avatarEmoji: 'M' }, { avatarEmoji: 'notOneEmoji' }],
+    ['a token of two emoji', { tokenEmoji: '🚂🚂' }, { tokenEmoji: 'notOneEmoji' }],
     ['an empty streakWeekdays', { streakWeekdays: [] }, { streakWeekdays: 'required' }],
   ])('rejects %s', (_description, overrides, errors) => {
     expect(validateOverrides(overrides)).toEqual({ errors, fields: null });
@@ -30,11 +31,12 @@ describe('validatePersonInput', () => {
   });
 });
 
-test.each(['🦊', null])('toPersonInput round-trips fields with the avatar %s', (avatarEmoji) => {
+test.each(['🦊', null])('toPersonInput round-trips fields with the emoji %s', (emoji) => {
   const fields = {
     name: 'Mia',
     colorKey: 'teal',
-    avatarEmoji,
+    avatarEmoji: emoji,
+    tokenEmoji: emoji,
     hideSetbacks: true,
     isFeedbackMuted: false,
     streakWeekdays: [1, 3],

@@ -1,10 +1,11 @@
 import {
-  getFirstGrapheme,
   countNormalizedGraphemes,
+  getFirstGrapheme,
   normalizeOptionalText,
   normalizeText,
   validateEmoji,
   validateText,
+  validateUniqueText,
 } from './text';
 
 const RULE = { maxLength: 5 };
@@ -61,6 +62,17 @@ describe('validateText', () => {
     expect(validateText(' ', RULE)).toBeUndefined();
     expect(validateText(' ', { ...RULE, isRequired: true })).toBe('required');
   });
+});
+
+test.each([
+  [' waits ', 'duplicate'],
+  ['I’m ok', 'duplicate'],
+  ['Wait', undefined],
+  ['', 'required'],
+])('validateUniqueText(%j) beside "Waits" and "I\'m OK" is %s', (text, expectedError) => {
+  const rule = { maxLength: 10, isRequired: true };
+
+  expect(validateUniqueText(text, rule, ['Waits', "I'm OK"])).toBe(expectedError);
 });
 
 describe('validateEmoji', () => {

@@ -1,14 +1,15 @@
 import { buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import { selectCurrentGoal, selectTodayCounts } from '../../src/store/selectors';
 import { selectCelebration } from '../../src/store/slices/celebration';
-import { selectEntryBatch } from '../../src/store/slices/entryBatch';
+import { selectUndoableBatch } from '../../src/store/slices/entryBatch';
 import { selectPersonProgress } from '../../src/store/slices/progress';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
+import { logEntry } from '../../src/store/thunks/logEntry';
 import { removePerson } from '../../src/store/thunks/people';
 import { wipeAllData } from '../../src/store/thunks/startup';
 import { deferSql } from '../support/deferSql';
 import { startStore } from '../support/startStore';
-import { logStar, logWithNote } from '../support/storeActions';
+import { logStar } from '../support/storeActions';
 
 async function startSlowStore(targetStars) {
   const context = await startStore({
@@ -28,7 +29,7 @@ test('500 taps with slow, unordered replies give 500 rows in tap order', async (
   const notes = Array.from({ length: 500 }, (_, index) => `Tap ${index}`);
 
   await Promise.all(
-    notes.map((note) => store.dispatch(logWithNote({ personIds: ['mia'], kind: 'star', note }))),
+    notes.map((note) => store.dispatch(logEntry({ personIds: ['mia'], kind: 'star', note }))),
   );
 
   expect((await getRows('Entry')).map((row) => row.note)).toEqual(notes);
@@ -58,7 +59,7 @@ describe.each([
     const { store } = await tapAroundDeletion();
 
     expect(selectPersonProgress(store.getState(), 'mia')).toBeUndefined();
-    expect(selectEntryBatch(store.getState())).toBeNull();
+    expect(selectUndoableBatch(store.getState())).toBeNull();
     expect(selectCelebration(store.getState())).toBeNull();
   });
 

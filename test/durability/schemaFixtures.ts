@@ -5,7 +5,7 @@ import { createFileStorage } from '../../dev/fakes/nodeDatabase';
 import type { DatabaseTask } from '../../src/db/database';
 import { createDatabasePath } from '../support/databaseFiles';
 
-/** Returns the path of a copy of a saved database with 2 people, 10 entries and 3 goals. */
+/** Returns the path of a copy of the database that was saved at `schemaVersion`. */
 export function copySchemaFixture(schemaVersion: number) {
   const path = createDatabasePath();
   copyFileSync(join(__dirname, 'fixtures', `schema-${schemaVersion}.db`), path);

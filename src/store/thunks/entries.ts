@@ -35,10 +35,10 @@ export function loadRecentNotes(personId: string, kind?: EntryKind): AppAsyncThu
   };
 }
 
-/** Changes the note, the behaviour or both. An omitted field keeps the value in `entry`. */
+/** Changes the note, the behaviour or both. An omitted field keeps its stored value. */
 export function editEntry(entry: NewEntry, changes: Partial<EntryEdit>): AppAsyncThunk {
   return writeEntries([entry], async (database) => {
-    await updateEntry(database, entry.id, { ...entry, ...changes });
+    await updateEntry(database, entry.id, changes);
     await deleteUnreferencedBehaviors(database, [entry.personId]);
   });
 }

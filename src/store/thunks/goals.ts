@@ -9,6 +9,7 @@ import {
   insertGoals,
   updateGoalFields,
 } from '../../db/goals';
+import { getPeopleByIds } from '../../db/people';
 import { getRewardLists, saveRewardLists } from '../../db/rewardOptions';
 import {
   type Goal,
@@ -80,8 +81,8 @@ export function startGoal(personIds: string[], fields: GoalFields): AppAsyncThun
 }
 
 /**
- * Starts a copy of each achieved goal at 0, in one transaction. Skips a goal that is no longer the
- * person's current one, so that a second tap does nothing.
+ * Starts a copy of each achieved goal at 0, in one transaction. Skips archived people, and a goal
+ * that is no longer the person's current one, so that a second tap does nothing.
  */
 export function restartGoals(goals: GoalReference[]): AppAsyncThunk<boolean> {
   const personIds = goals.map((goal) => goal.personId);
@@ -90,7 +91,9 @@ export function restartGoals(goals: GoalReference[]): AppAsyncThunk<boolean> {
     const now = services.clock.getTimestamp();
     return dispatch(
       writePeopleData(personIds, async (database) => {
-        const copies = (await getCurrentGoals(database, personIds))
+        const people = await getPeopleByIds(database, personIds);
+        const activePersonIds = people.filter(({ archived }) => !archived).map(({ id }) => id);
+        const copies = (await getCurrentGoals(database, activePersonIds))
           .filter((goal) => goal.status === 'achieved' && goalIds.has(goal.id))
           .map((goal) => createActiveGoal({ ...goal, id: services.createId() }, goal, now));
         await insertGoals(database, copies);

@@ -1,22 +1,29 @@
-import { buildGoal, buildPerson, buildStars, DEFAULT_TIME } from '../../../dev/fixtures/builders';
+import {
+  buildBehavior,
+  buildGoal,
+  buildPerson,
+  buildStars,
+  DEFAULT_TIME,
+} from '../../../dev/fixtures/builders';
 import { deferSql } from '../../../test/support/deferSql';
 import { flushPromises } from '../../../test/support/flushPromises';
 import { launchStore } from '../../../test/support/launchStore';
 import { recordCelebrations } from '../../../test/support/recordCelebrations';
 import { failSql } from '../../../test/support/sqlInterceptors';
 import { startStore } from '../../../test/support/startStore';
-import { logSetback, logStar, logWithNote } from '../../../test/support/storeActions';
-import { selectCurrentGoal, selectTodayCounts } from '../selectors';
+import { logSetback, logStar } from '../../../test/support/storeActions';
+import { selectCurrentGoal, selectTodayBehaviorCount, selectTodayCounts } from '../selectors';
 import { selectCelebration } from '../slices/celebration';
 import { selectUndoableBatch } from '../slices/entryBatch';
 import { selectWriteFailures } from '../slices/writeFailures';
+import { logEntry } from './logEntry';
 
 const people = ['Mia', 'Leo', 'Ava'].map((name) => buildPerson({ name }));
 
 test('stores the kind, the note and the clock reading', async () => {
   const { store, getRows } = await startStore({ people, timeZone: 'Asia/Singapore' });
 
-  await store.dispatch(logWithNote({ personIds: ['mia'], kind: 'setback', note: 'Tired' }));
+  await store.dispatch(logEntry({ personIds: ['mia'], kind: 'setback', note: 'Tired' }));
 
   expect(await getRows('Entry')).toMatchObject([
     {
@@ -42,6 +49,17 @@ test('counts stars and setbacks for each person', async () => {
     setbackCount: 1,
   });
   expect(selectTodayCounts(store.getState(), 'leo')).toEqual({ starCount: 0, setbackCount: 0 });
+});
+
+test('counts an entry for its behaviour only', async () => {
+  const behaviors = [buildBehavior(), buildBehavior({ name: 'Shares' })];
+  const { store } = await startStore({ people, behaviors });
+
+  await store.dispatch(logEntry({ personIds: ['mia'], kind: 'star', behaviors: [behaviors[1]] }));
+  await logStar(store);
+
+  const counts = behaviors.map((behavior) => selectTodayBehaviorCount(store.getState(), behavior));
+  expect(counts).toEqual([0, 1]);
 });
 
 test('gives feedback before the commit, and changes the count after it', async () => {
@@ -124,6 +142,18 @@ describe('a group star', () => {
     await logStar(store, ['mia', 'leo', 'ava']);
 
     expect(celebrations).toEqual([['mia', 'ava']]);
+  });
+
+  test("gives each entry its own person's behaviour", async () => {
+    const behaviors = [buildBehavior({ personId: 'leo' }), buildBehavior()];
+    const { store, getRows } = await startStore({ people, behaviors });
+
+    await store.dispatch(logEntry({ personIds: ['mia', 'leo'], kind: 'star', behaviors }));
+
+    expect(await getRows('Entry')).toMatchObject([
+      { personId: 'mia', behaviorId: 'mia-waits' },
+      { personId: 'leo', behaviorId: 'leo-waits' },
+    ]);
   });
 
   test('stores no entry if one insert fails', async () => {
