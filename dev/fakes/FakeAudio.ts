@@ -15,6 +15,7 @@ class FakeAudioPlayer implements AudioPlayer {
   volume = 1;
   isPlaying = false;
   isAtStart = true;
+  pauseCount = 0;
 
   constructor(
     readonly cue: Cue,
@@ -29,6 +30,7 @@ class FakeAudioPlayer implements AudioPlayer {
 
   pause(): void {
     this.isPlaying = false;
+    this.pauseCount += 1;
   }
 
   async seekTo(seconds: number): Promise<void> {

@@ -56,6 +56,19 @@ describe('playCue', () => {
     expect(audio.players.filter((player) => player.isPlaying)).toMatchObject([{ cue: 'star' }]);
   });
 
+  test('pauses only the player of the previous cue', async () => {
+    const { audio, cuePlayer, playAndFlush } = createCuePlayer();
+    cuePlayer.preloadCues();
+
+    for (const cue of ['star', 'star', 'setback']) await playAndFlush(cue);
+
+    expect(audio.players).toMatchObject([
+      { cue: 'star', pauseCount: 2 },
+      { cue: 'setback', pauseCount: 0 },
+      { cue: 'celebration', pauseCount: 0 },
+    ]);
+  });
+
   test('drops a cue that is superseded while it seeks', async () => {
     const { audio, cuePlayer, playAndFlush } = createCuePlayer();
 

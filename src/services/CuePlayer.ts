@@ -8,6 +8,8 @@ const AUDIO_MODE: AudioMode = { playsInSilentMode: false, interruptionMode: 'mix
 /** Plays one cue at a time. No method throws or makes its caller wait. */
 export class CuePlayer {
   private readonly players = new Map<Cue, AudioPlayer>();
+  /** The player that has played since it was last paused. */
+  private activePlayer: AudioPlayer | null = null;
   private audioModeRequest: Promise<void> | null = null;
   private latestRequestId = 0;
 
@@ -26,23 +28,30 @@ export class CuePlayer {
 
     void runBestEffort(async () => {
       // On Android, seeking a finished player that is not paused can bypass silent mode.
-      for (const player of this.players.values()) player.pause();
+      this.pauseActivePlayer();
       const player = this.getPlayer(cue);
       player.volume = volume / MAX_VOLUME;
       await Promise.all([player.seekTo(0, 0, 0), this.ensureAudioMode()]);
-      if (requestId === this.latestRequestId) player.play();
+      if (requestId !== this.latestRequestId) return;
+      this.activePlayer = player;
+      player.play();
     });
   }
 
   /** Also sets the volume to 0, because expo-audio resumes an interrupted cue on foreground. */
   stopCues(): void {
     this.latestRequestId += 1;
-    for (const player of this.players.values()) {
-      void runBestEffort(() => {
-        player.volume = 0;
-        player.pause();
-      });
-    }
+    void runBestEffort(() => {
+      if (this.activePlayer) this.activePlayer.volume = 0;
+      this.pauseActivePlayer();
+    });
+  }
+
+  /** Leaves the other players alone, because on Android each `pause` waits for the main thread. */
+  private pauseActivePlayer(): void {
+    const player = this.activePlayer;
+    this.activePlayer = null;
+    player?.pause();
   }
 
   private getPlayer(cue: Cue): AudioPlayer {
