@@ -21,6 +21,32 @@ describe('toLocalDateTime', () => {
       localTime: '16:05',
     });
   });
+
+  describe('falls back to the zone of Date if the formatter returns', () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    test.each([
+      ['a 12-hour time', '03/10/2026, 04:05 PM'],
+      ['a one-digit hour', '03/10/2026, 4:05'],
+      ['hour 24', '03/09/2026, 24:00'],
+      ['a Buddhist year', '03/10/2569, 16:05'],
+      ['an era', '03/10/2569 BE, 16:05'],
+      ['the day before the month', '10/03/2026, 16:05'],
+      ['a day that does not exist', '02/38/2026, 16:05'],
+      ['Arabic-Indic digits', '٠٣/١٠/٢٠٢٦, ١٦:٠٥'],
+      ['an empty string', ''],
+    ])('%s', (_description, formatted) => {
+      const timestamp = new Date(2026, 2, 10, 16, 5).getTime();
+      jest
+        .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+        .mockReturnValue((() => formatted) as never);
+
+      expect(toLocalDateTime(timestamp, 'Asia/Bangkok')).toEqual({
+        localDay: '2026-03-10',
+        localTime: '16:05',
+      });
+    });
+  });
 });
 
 describe('toTimestamp', () => {

@@ -14,6 +14,9 @@ export interface LocalDateTime {
   localTime: LocalTime;
 }
 
+/** "03/10/2026, 16:05". A 12-hour time has a suffix and does not match. */
+const NUMERIC_FORMAT_PATTERN = /^(\d\d)\D(\d\d)\D(\d{4})\D+(\d\d)\D(\d\d)$/;
+
 // Constructing an Intl.DateTimeFormat is slow, and every tap needs one.
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -33,24 +36,37 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+function parseAsUtc({ localDay, localTime }: LocalDateTime): Timestamp {
+  return Date.parse(`${localDay}T${localTime}:00Z`);
+}
+
+/** Throws if the formatter rejects `timeZone` or returns anything but the requested format. */
+function formatInTimeZone(timestamp: Timestamp, timeZone: string): LocalDateTime {
+  const formatted = getNumericFormat(timeZone).format(timestamp);
+  const [, month, day, year, hour, minute] = NUMERIC_FORMAT_PATTERN.exec(formatted) ?? [];
+  const dateTime = { localDay: `${year}-${month}-${day}`, localTime: `${hour}:${minute}` };
+
+  // The round trip rejects a date that does not exist, and the offset a date of another calendar.
+  const wallClock = parseAsUtc(dateTime);
+  const isValid =
+    Math.abs(wallClock - timestamp) < millisecondsInDay &&
+    new Date(wallClock).toISOString().startsWith(`${dateTime.localDay}T${dateTime.localTime}`);
+  if (!isValid) throw new RangeError(`"${formatted}" is not a Gregorian date and 24-hour time`);
+  return dateTime;
+}
+
 /** Returns the Gregorian date and wall-clock time of `timestamp` in `timeZone`, in ASCII digits. */
 export function toLocalDateTime(timestamp: Timestamp, timeZone: string): LocalDateTime {
   try {
-    const formatted = getNumericFormat(timeZone).format(timestamp);
-    const [month, day, year, hour, minute] = formatted.split(/\D+/);
-    return { localDay: `${year}-${month}-${day}`, localTime: `${hour}:${minute}` };
+    return formatInTimeZone(timestamp, timeZone);
   } catch {
-    // Hermes on iOS rejects some valid zone names (facebook/hermes#1607). Date uses the zone that
-    // was in effect at launch.
+    // Hermes on iOS rejects some valid zone names (facebook/hermes#1607), and the phone's calendar
+    // and clock settings can override the format. Date uses the zone that was in effect at launch.
     return {
       localDay: lightFormat(timestamp, 'yyyy-MM-dd'),
       localTime: lightFormat(timestamp, 'HH:mm'),
     };
   }
-}
-
-function parseAsUtc({ localDay, localTime }: LocalDateTime): Timestamp {
-  return Date.parse(`${localDay}T${localTime}:00Z`);
 }
 
 function getUtcOffsetMs(timestamp: Timestamp, timeZone: string): number {
