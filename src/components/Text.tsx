@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactNode, use } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import { MIN_LINE_HEIGHT_RATIOS } from '../theme/fonts';
 import { FontScaleContext } from '../theme/layout';
 import type { ColorRole } from '../theme/palettes/palette';
 import { useTheme } from '../theme/theme';
@@ -23,6 +24,8 @@ export function Text({
   const { colors, fontFamilies } = useTheme();
   const { fontRole, fontSize, lineHeight, maxScale, ...variantStyle } = TEXT_VARIANTS[variant];
   const scale = Math.min(use(FontScaleContext), maxScale);
+  const fontFamily = fontFamilies[fontRole];
+  const minLineHeight = fontSize * MIN_LINE_HEIGHT_RATIOS[fontFamily];
 
   return (
     <NativeText
@@ -32,9 +35,9 @@ export function Text({
         variantStyle,
         {
           color: colors[color],
-          fontFamily: fontFamilies[fontRole],
+          fontFamily,
           fontSize: fontSize * scale,
-          lineHeight: lineHeight * scale,
+          lineHeight: Math.max(lineHeight, minLineHeight) * scale,
         },
         isCentered && { textAlign: 'center' },
         style,

@@ -21,8 +21,25 @@ export const FONT_ASSETS = {
   Lexend_600SemiBold,
 };
 
+type FontFamily = keyof typeof FONT_ASSETS;
+
+/**
+ * Each font's ascent plus descent, as a multiple of its size. iOS clips the top of a shorter line,
+ * such as the accent of "É".
+ */
+export const MIN_LINE_HEIGHT_RATIOS: Record<FontFamily, number> = {
+  Anybody_700Bold: 1.035,
+  AtkinsonHyperlegible_400Regular: 1.24,
+  AtkinsonHyperlegible_700Bold: 1.24,
+  DMMono_400Regular: 1.302,
+  InstrumentSans_400Regular: 1.22,
+  InstrumentSans_600SemiBold: 1.22,
+  Lexend_400Regular: 1.25,
+  Lexend_600SemiBold: 1.25,
+};
+
 export type FontRole = 'display' | 'regular' | 'strong' | 'monospace';
-export type FontFamilies = Record<FontRole, keyof typeof FONT_ASSETS>;
+export type FontFamilies = Record<FontRole, FontFamily>;
 
 export const FONT_FAMILIES: Record<FontChoice, FontFamilies> = {
   standard: {
