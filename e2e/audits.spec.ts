@@ -30,6 +30,16 @@ test('findHorizontalOverflows reports text that is wider than its row', async ({
   expect(await findHorizontalOverflows(page)).toEqual(['WWWWWW']);
 });
 
+test('findHorizontalOverflows accepts the content of a horizontal scroll view', async ({
+  page,
+}) => {
+  await page.setContent(
+    '<div style="display: flex; width: 20px; overflow: auto hidden"><div>WWWWWW</div></div>',
+  );
+
+  expect(await findHorizontalOverflows(page)).toEqual([]);
+});
+
 test('findBoardButtonFaults reports a short button and one below the window', async ({ page }) => {
   await page.setContent(`
     <button aria-label="Add star for Mia" style="display: block; height: 63px"></button>

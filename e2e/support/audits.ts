@@ -19,7 +19,8 @@ const BROWSER_ONLY_RULES = [
   'scrollable-region-focusable',
 ];
 // Attribute selectors also match the buttons while a sheet hides them from the accessibility tree.
-const BOARD_BUTTON_SELECTOR = '[aria-label^="Add star for"], [aria-label^="Log setback for"]';
+const BOARD_BUTTON_SELECTOR =
+  ':is([aria-label^="Add star for"], [aria-label^="Log setback for"]):not([aria-label*=": "])';
 
 /**
  * axe expects a control's name to contain all of its text. A row of several lines is named by its
@@ -85,7 +86,13 @@ export function findHorizontalOverflows(page: Page): Promise<string[]> {
       return hasBox ? parent.getBoundingClientRect() : getParentBox(parent);
     }
 
+    function isInHorizontalScrollView({ parentElement }: Element): boolean {
+      const { overflowX, overflowY } = getComputedStyle(parentElement ?? document.body);
+      return overflowX === 'auto' && overflowY === 'hidden';
+    }
+
     function isOverflowing(element: Element): boolean {
+      if (isInHorizontalScrollView(element)) return false;
       const { position, transform, marginLeft, marginRight } = getComputedStyle(element);
       if (position === 'absolute' || position === 'fixed' || transform !== 'none') return false;
       const box = element.getBoundingClientRect();

@@ -10,8 +10,9 @@ export interface Box {
 /** A string matches the whole accessible name. */
 export type AccessibleName = string | RegExp;
 
-export const ADD_STAR = /^Add star for/;
-export const LOG_SETBACK = /^Log setback for/;
+// The name of a behaviour's button has a colon: "Add star for Leo: Waits".
+export const ADD_STAR = /^Add star for [^:]*$/;
+export const LOG_SETBACK = /^Log setback for [^:]*$/;
 
 export function getButton(page: Page, name: AccessibleName): Locator {
   return page.getByRole('button', { name, exact: true });

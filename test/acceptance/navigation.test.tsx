@@ -1,9 +1,10 @@
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { buildStars } from '../../dev/fixtures/builders';
 import { performEscapeGesture, pressAndroidBack } from '../support/device';
 import { getButton, getHeading, listEntryRows, queryModal } from '../support/elements';
 import { buildPupils } from '../support/recordBuilders';
+import { advanceTime } from '../support/renderApp';
 import {
   renderBoard,
   renderHistory,
@@ -12,9 +13,11 @@ import {
   renderSettings,
 } from '../support/renderScreens';
 import {
+  addStar,
   deleteAllData,
   enterText,
   goBack,
+  openCardSheet,
   performAction,
   pressButton,
 } from '../support/userActions';
@@ -63,6 +66,27 @@ test('the screen reader’s escape gesture closes a sheet', async () => {
   await performEscapeGesture();
 
   expect(queryModal()).not.toBeOnTheScreen();
+});
+
+test('a sheet that opens another screen leaves the screen reader’s focus there', async () => {
+  const { services } = await renderPeople();
+  await openCardSheet('Mia');
+
+  await pressButton('Edit');
+  await advanceTime(1000);
+
+  expect(services.focusedElements).toEqual([]);
+});
+
+test('an announcement waits for the one that is being spoken', async () => {
+  await renderBoard();
+
+  await addStar();
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Star for Mia',
+    { queue: true },
+  );
 });
 
 // BackHandler is a no-op under the iOS preset.

@@ -46,7 +46,7 @@ export function listButtonNames(name: Name) {
 }
 
 export const listDayRows = () => listButtonNames(/: (No entries|.*, net .*)$/);
-export const listEntryRows = () => listButtonNames(/^(Star|Setback) at /);
+export const listEntryRows = () => listButtonNames(/^(Star|Setback)( at |, time not known)/);
 export const listPastGoalRows = () => listButtonNames(/, (Achieved|Abandoned)/);
 
 /** Returns the names of the people on the list, in screen order. */

@@ -25,8 +25,8 @@ export const toggleCheckbox = (name: Name) => pressElement(getCheckbox(name));
 export const toggleSwitch = (name: Name) => pressElement(getSwitch(name));
 
 export const openBoard = (name: string) => pressElement(getCard(name));
-export const addStar = () => pressButton(/^Add star for /);
-export const logSetback = () => pressButton(/^Log setback for /);
+export const addStar = () => pressButton(/^Add star for [^:]*$/);
+export const logSetback = () => pressButton(/^Log setback for [^:]*$/);
 export const goBack = () => pressButton('Back');
 
 /** Presses one button `pressCount` times, and waits `intervalMs` after each press. */
@@ -85,7 +85,7 @@ export async function saveGoal(title: string, target: string) {
 /** Fills in and saves the open note sheet. */
 export async function saveNote(note: string) {
   await enterText('What happened?', note);
-  await pressButton('Save note');
+  await pressButton(/^Save/);
 }
 
 export async function deleteEntry(name: Name) {

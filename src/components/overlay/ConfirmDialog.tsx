@@ -46,9 +46,11 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { submitAction, isPending, failureReason } = useSubmit(operation);
-  const { isLandscapePhone, isNarrow } = useLayout();
+  const { isLandscapePhone, isLargeText, isNarrow } = useLayout();
   const dividerProps = useOverflowDivider({ hasFooter: true });
   const paddingHorizontal = isNarrow ? SPACING.md : SPACING.xl;
+  // A large message would push the field in `children` out of view.
+  const isMessageLast = isLargeText && (isNarrow || isLandscapePhone);
 
   return (
     <View style={[styles.container, { marginBottom: insets.bottom, paddingHorizontal }]}>
@@ -60,8 +62,9 @@ export function ConfirmDialog({
           contentContainerStyle={[styles.content, { paddingHorizontal }]}
         >
           <OverlayTitle title={title} />
-          <Text>{message}</Text>
+          {!isMessageLast && <Text>{message}</Text>}
           {children}
+          {isMessageLast && <Text>{message}</Text>}
         </ScrollView>
         <View style={[styles.footer, { paddingHorizontal }]}>
           {failureReason && <ErrorMessage message={t(`${failureMessageKey}.${failureReason}`)} />}

@@ -1,19 +1,16 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useRef, useState } from 'react';
 import { type HostInstance, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../hooks/useServices';
 import { layoutStyles } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { acceptTap } from '../doubleTapFilter';
-import { getLastPressedRef } from '../lastPressedControl';
+import { OverlayBannerContext } from './OverlayBannerContext';
 import { OverlayShownContext } from './OverlayTitle';
-
-// A view behind a modal cannot take focus until the modal's closing transition has ended.
-const FOCUS_RETURN_DELAY_MS = 400;
+import { useFocusReturn } from './useFocusReturn';
 
 interface OverlayProps extends PropsWithChildren {
   /** Called for a tap on the scrim, Android Back and the VoiceOver escape gesture. */
@@ -25,20 +22,12 @@ interface OverlayProps extends PropsWithChildren {
  * other, swap the children: iOS cannot present a modal while another is being dismissed.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactNode {
-  const services = useServices();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const banner = use(OverlayBannerContext);
   const [isShown, setIsShown] = useState(false);
   const scrimRef = useRef<HostInstance>(null);
-
-  useEffect(() => {
-    const openerRef = getLastPressedRef();
-    return () => {
-      setTimeout(() => {
-        if (openerRef.current) services.setAccessibilityFocus(openerRef.current);
-      }, FOCUS_RETURN_DELAY_MS);
-    };
-  }, [services]);
+  useFocusReturn();
 
   return (
     <Modal
@@ -64,6 +53,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
             onResponderRelease={(event) => acceptTap(scrimRef, event) && onClose()}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           />
+          {banner}
           <OverlayShownContext value={isShown}>{children}</OverlayShownContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

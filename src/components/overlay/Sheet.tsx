@@ -5,7 +5,13 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
-import { BORDER_WIDTH, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import {
+  BORDER_WIDTH,
+  MAX_CONTENT_WIDTH,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { ScreenFooter, useBodyStyle } from '../Screen';
 import { Text } from '../Text';
@@ -14,7 +20,7 @@ import { OverlayTitle } from './OverlayTitle';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   leading?: ReactNode;
   /** Stays above the keyboard while the rest scrolls. */
   footer?: ReactNode;
@@ -47,11 +53,13 @@ export function Sheet({
       >
         <View style={styles.header}>
           {leading}
-          <View style={layoutStyles.fill}>
+          <View style={styles.titles}>
             <OverlayTitle title={title} />
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
+            {subtitle !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
           </View>
           <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
         </View>
@@ -76,5 +84,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   inset: { borderLeftWidth: BORDER_WIDTH.medium, borderRightWidth: BORDER_WIDTH.medium },
   body: { gap: SPACING.lg },
+  titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
 }));

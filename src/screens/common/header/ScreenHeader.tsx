@@ -38,7 +38,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactNode {
         variant="headerTitle"
         color="onHeader"
         isCentered={!action}
-        numberOfLines={1}
+        numberOfLines={2}
         style={layoutStyles.fill}
       >
         {title}
