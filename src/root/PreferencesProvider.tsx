@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
@@ -29,6 +30,8 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
 
   return (
     <ThemeContext value={theme}>
+      {/* Android otherwise colours its navigation bar only when it creates the activity. */}
+      <NavigationBar style="auto" />
       <ReducedMotionContext value={isMotionReduced}>
         <LocaleProvider>{children}</LocaleProvider>
       </ReducedMotionContext>

@@ -1,5 +1,6 @@
 import { XML } from 'expo/config-plugins';
 
+import appConfig from '../../app.json';
 import { mergePermissions } from './mergePermissions';
 import { readDependencyFiles } from './readDependencyFiles';
 import { setUpNativeProject } from './setUpNativeProject';
@@ -106,4 +107,32 @@ describe('identity and appearance', () => {
       `<color name="splashscreen_background">${expectedColor}</color>`,
     );
   });
+});
+
+describe('languages', () => {
+  test('the layout is never mirrored', () => {
+    expect(readManifest('main')).toContain('android:supportsRtl="false"');
+  });
+
+  test('the phone can offer each language for this app', () => {
+    const locales = readResource('xml/locales_config.xml').matchAll(/android:name="(.+?)"/g);
+
+    expect(readManifest('main')).toContain('android:localeConfig="@xml/locales_config"');
+    expect([...locales].map(([, locale]) => locale)).toEqual(['en-GB', 'en-US', 'de', 'es']);
+  });
+});
+
+test.each(['fontScale', 'fontWeightAdjustment', 'locale', 'uiMode'])(
+  'a change of %s does not re-create the activity',
+  (configChange) => {
+    const [, configChanges] = readManifest('main').match(/android:configChanges="(.+?)"/);
+
+    expect(configChanges.split('|')).toContain(configChange);
+  },
+);
+
+test('the versionCode is that of app.json', () => {
+  expect(project.readFile('app/build.gradle')).toContain(
+    `versionCode ${appConfig.expo.android.versionCode}\n`,
+  );
 });

@@ -1,3 +1,5 @@
+import appConfig from '../../app.json';
+import packageConfig from '../../package.json';
 import { readDependencyFiles } from './readDependencyFiles';
 import { setUpNativeProject } from './setUpNativeProject';
 
@@ -143,5 +145,43 @@ describe('identity and appearance', () => {
       '#a78bfa',
       '#2a1d4e',
     ]);
+  });
+});
+
+test('each screen can set the status bar’s style', () => {
+  expect(readPlist('Info.plist')).toContain(
+    '<key>UIViewControllerBasedStatusBarAppearance</key><true/>',
+  );
+});
+
+describe('languages', () => {
+  test('the layout is never mirrored', () => {
+    expect(readPlist('Info.plist')).toContain('<key>ExpoLocalization_supportsRTL</key><false/>');
+  });
+
+  test('the phone can offer each language for this app', () => {
+    const locales = ['en-GB', 'en-US', 'de', 'es'].map((locale) => `<string>${locale}</string>`);
+
+    expect(readPlist('Info.plist')).toContain(
+      `<key>CFBundleLocalizations</key><array>${locales.join('')}</array>`,
+    );
+  });
+});
+
+describe('the App Store upload', () => {
+  test('declares that the app uses no non-exempt encryption', () => {
+    expect(readPlist('Info.plist')).toContain('<key>ITSAppUsesNonExemptEncryption</key><false/>');
+  });
+
+  test('has the version of package.json', () => {
+    expect(readPlist('Info.plist')).toContain(
+      `<key>CFBundleShortVersionString</key><string>${packageConfig.version}</string>`,
+    );
+  });
+
+  test('has the buildNumber of app.json', () => {
+    expect(readPlist('Info.plist')).toContain(
+      `<key>CFBundleVersion</key><string>${appConfig.expo.ios.buildNumber}</string>`,
+    );
   });
 });

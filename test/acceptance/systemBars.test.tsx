@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
+import { Platform, StatusBar } from 'react-native';
+
+import type { Settings } from '../../src/domain/settings';
+import { setSystemColorScheme } from '../support/device';
+import { advanceTime } from '../support/renderApp';
+import { renderBoard, renderPeople, renderSettings } from '../support/renderScreens';
+import { goBack, selectOption } from '../support/userActions';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+
+beforeEach(() => jest.mocked(isRunningInExpoGo).mockReturnValue(false));
+
+/** Returns the `statusBarStyle` that each native screen received, from the bottom of the stack. */
+function listStatusBarStyles() {
+  return screen.container
+    .queryAll((element) => element.type === 'RNSScreen')
+    .map((element) => element.props.statusBarStyle);
+}
+
+describe('the status bar', () => {
+  test.each<[Partial<Settings>, string]>([
+    [{ theme: 'light', palette: 'standard' }, 'dark'],
+    [{ theme: 'light', palette: 'soft' }, 'dark'],
+    [{ theme: 'light', palette: 'highContrast' }, 'light'],
+    [{ theme: 'dark', palette: 'standard' }, 'light'],
+  ])('with %j has %s content', async (settings, expectedStyle) => {
+    await renderPeople({ settings });
+
+    expect(listStatusBarStyles()).toEqual([expectedStyle]);
+  });
+
+  test('has dark content on the Board’s pastel header in the dark theme', async () => {
+    await renderBoard({ settings: { theme: 'dark' } });
+
+    expect(listStatusBarStyles()).toEqual(['light', 'dark']);
+  });
+
+  test('follows a new palette on every screen', async () => {
+    await renderSettings();
+
+    await selectOption('Colours: High contrast');
+    await goBack();
+
+    expect(listStatusBarStyles()).toEqual(['light']);
+  });
+
+  test('is set without the screen option in Expo Go', async () => {
+    jest.mocked(isRunningInExpoGo).mockReturnValue(true);
+    const pushStackEntry = jest.spyOn(StatusBar, 'pushStackEntry');
+
+    await renderPeople({ settings: { theme: 'dark' } });
+
+    expect(listStatusBarStyles()).toEqual([undefined]);
+    expect(pushStackEntry).toHaveBeenCalledWith(
+      expect.objectContaining({ barStyle: 'light-content' }),
+    );
+  });
+});
+
+if (Platform.OS === 'android') {
+  test('the navigation bar has light buttons under a dark colour scheme', async () => {
+    const { requireNativeModule } = jest.requireActual('expo');
+    const { setStyle } = requireNativeModule('ExpoNavigationBar');
+    setSystemColorScheme('dark');
+
+    await renderPeople();
+    await advanceTime(0);
+
+    expect(setStyle).toHaveBeenLastCalledWith('light');
+  });
+}
