@@ -12,12 +12,25 @@ import {
 } from './support/audits';
 import { COLOR_SCHEMES, DISPLAYS, setColorScheme, setDisplay } from './support/displays';
 import { getVisibleText } from './support/locators';
+import { setLocale } from './support/preview';
 import { sharedPageTest as test } from './support/test';
+
+/** German has the longest words and sentences of the app's languages. */
+const LONGEST_LOCALE = 'de-DE';
+const NARROW_DISPLAYS = DISPLAYS.filter((display) => display.width === 320);
 
 test('every preview scenario has a state', () => {
   const coveredScenarios = new Set(Object.values(STATES).map((state) => state.scenario));
 
   expect(coveredScenarios).toEqual(new Set(Object.keys(SCENARIOS)));
+});
+
+test('setLocale changes the language of the open screen', async ({ page }) => {
+  await openState(page, STATES['settings-typical']);
+
+  await setLocale(page, LONGEST_LOCALE);
+
+  await expect(getVisibleText(page, 'Einstellungen')).toBeVisible();
 });
 
 for (const [stateName, state] of Object.entries(STATES)) {
@@ -39,5 +52,13 @@ for (const [stateName, state] of Object.entries(STATES)) {
       }
     }
     await expect(getVisibleText(page, state.expectedText), 'the audited state').toBeVisible();
+
+    await setLocale(page, LONGEST_LOCALE);
+    for (const display of NARROW_DISPLAYS) {
+      await setDisplay(page, display);
+      expect
+        .soft(await findHorizontalOverflows(page), `overflows, ${LONGEST_LOCALE}, ${display.name}`)
+        .toEqual([]);
+    }
   });
 }

@@ -22,6 +22,11 @@ export const SETTINGS_STATES = {
     ],
     expectedText: 'This removes 6 people',
   },
+  'settings-privacy': {
+    scenario: 'empty',
+    steps: [tapButton('Settings'), tapButton('Privacy')],
+    expectedText: 'What is stored',
+  },
   'archive-empty': {
     scenario: 'empty',
     steps: [tapButton('Settings'), tapButton(/^Archived people/)],

@@ -82,7 +82,41 @@ describe('formatHour', () => {
     expect(createFormats('en-GB', false).formatHour(16)).toMatch(/^4\spm$/);
   });
 
+  test('keeps a day period that precedes the hour', () => {
+    expect(createFormats('ja-JP', false).formatHour(16)).toBe('午後4時');
+  });
+
   test('formats hour 24 as midnight', () => {
     expect(createFormats('en-GB', false).formatHour(24)).toMatch(/^12\sam$/);
   });
+});
+
+describe('under the Persian calendar', () => {
+  const formats = createDateFormats({
+    today: '2026-12-28',
+    locale: 'fa-IR',
+    uses24HourClock: true,
+  });
+
+  test('a date of the same Gregorian year has its year if the Persian year differs', () => {
+    expect(formats.formatShortDate('2026-01-03')).toContain('۱۴۰۴');
+  });
+
+  test('a date of another Gregorian year has no year if the Persian year is the same', () => {
+    expect(formats.formatShortDate('2027-01-03')).not.toContain('۱۴۰۵');
+  });
+});
+
+test('a right-to-left date is isolated', () => {
+  expect(createFormats('ar-EG').formatShortDate('2026-03-10')).toBe('\u200E\u2068١٠ مارس\u2069');
+});
+
+test.each([
+  [1, [1, 2, 3, 4, 5, 6, 7]],
+  [6, [6, 7, 1, 2, 3, 4, 5]],
+  [7, [7, 1, 2, 3, 4, 5, 6]],
+] as const)('weekdays from ISO weekday %i are %j', (firstWeekday, expectedWeekdays) => {
+  const options = { today: '2026-03-10', locale: 'en-GB', uses24HourClock: true, firstWeekday };
+
+  expect(createDateFormats(options).weekdays).toEqual(expectedWeekdays);
 });

@@ -31,6 +31,12 @@ test.each([
   expect(formatList(t, NAMES.slice(0, itemCount))).toBe(expectedText);
 });
 
+test('formatList keeps right-to-left names in list order', () => {
+  expect(formatList(t, ['مريم', 'علي', 'Leo'])).toMatch(
+    /\u2068مريم\u2069, \u200E\u2068علي\u2069\u2069 and Leo$/,
+  );
+});
+
 test.each([
   [3, 'Mia, Leo and Amara'],
   [4, 'Mia, Leo, Amara and 1 other'],

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildGoal, buildStars } from '../../dev/fixtures/builders';
 import { HIGH_CONTRAST_PALETTES } from '../../src/theme/palettes/highContrast';
@@ -13,6 +13,7 @@ import {
   getModal,
   getRadio,
   getSlider,
+  getSwitch,
 } from '../support/elements';
 import { renderSettings } from '../support/renderScreens';
 import {
@@ -24,6 +25,7 @@ import {
   pressButton,
   savePerson,
   selectOption,
+  toggleSwitch,
 } from '../support/userActions';
 
 const getScreenColor = () => getBackgroundColor(getHeading('Appearance'));
@@ -236,4 +238,39 @@ describe('Delete all data', () => {
 
     expect(getCard('Leo')).toHaveAccessibleName('Leo, Net +1, 1-day streak');
   });
+});
+
+test('Privacy shows the full statement', async () => {
+  await renderSettings();
+
+  await pressButton('Privacy');
+
+  for (const title of [
+    'What is stored',
+    'Nothing is sent',
+    'No backup',
+    'Who can see it',
+    'Deleting',
+  ]) {
+    expect(getHeading(title)).toBeOnTheScreen();
+  }
+});
+
+test('a VoiceOver double tap on a muted volume is handled and changes nothing', async () => {
+  await renderSettings({ settings: { setbackVolume: 0 } });
+  const slider = getSlider('Setback volume');
+
+  await fireEvent(slider, 'accessibilityTap');
+
+  expect(slider).toHaveProp('onAccessibilityTap');
+  expect(slider).toHaveAccessibilityValue({ now: 0 });
+});
+
+test('the native switch of Reduce motion shows the value that its row sets', async () => {
+  await renderSettings();
+
+  await toggleSwitch('Reduce motion');
+
+  const [nativeSwitch] = getSwitch('Reduce motion').queryAll(({ type }) => /Switch$/.test(type));
+  expect(nativeSwitch?.props.value ?? nativeSwitch?.props.on).toBe(true);
 });

@@ -44,8 +44,8 @@ export function DataSection(): ReactNode {
     <Section title={t('settings.data')}>
       <RowGroup>
         <ActionRow
-          title={t('archive.title')}
-          label={`${t('archive.title')}, ${archivedCount}`}
+          title={t('archivedPeople.title')}
+          label={t('settings.archivedLabel', { personCount: archivedCount })}
           trailing={
             <>
               <Text variant="monospace" color="textSecondary">
@@ -55,6 +55,11 @@ export function DataSection(): ReactNode {
             </>
           }
           onPress={() => navigation.navigate('ArchivedPeople')}
+        />
+        <ActionRow
+          title={t('privacy.title')}
+          trailing={<Icon glyph={CaretRightIcon} size={20} />}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <Notice icon={LockSimpleIcon} message={t('settings.privacy')} isInGroup />
       </RowGroup>

@@ -22,7 +22,7 @@ function VolumeRow({ cue }: { cue: Cue }): ReactNode {
   const dispatch = useAppDispatch();
   const { isLargeText } = useLayout();
   const storedVolume = useAppSelector((state) => selectSettings(state)[getVolumeKey(cue)]);
-  // The value under the finger, kept until its write has committed or failed.
+  // The dragged value, kept until its write has committed or failed.
   const [draftVolume, setDraftVolume] = useState<number | null>(null);
   const volume = draftVolume ?? storedVolume;
 

@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { createAdjustableProps } from '../../components/adjustableProps';
+import { clamp } from '../../domain/clamp';
 import { MAX_VOLUME } from '../../domain/settings';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { createStyles } from '../../theme/createStyles';
@@ -27,7 +28,7 @@ interface VolumeSliderProps {
 }
 
 function clampVolume(volume: number): number {
-  return Math.max(0, Math.min(MAX_VOLUME, Math.round(volume)));
+  return clamp(Math.round(volume), 0, MAX_VOLUME);
 }
 
 /** A vertical scroll that starts on the slider does not change its value. */
