@@ -15,6 +15,7 @@ import {
   removeBehavior,
 } from '../../src/store/thunks/behaviors';
 import { addDayEvent, editDayEvent, removeDayEvent } from '../../src/store/thunks/dayEvents';
+import { editReward } from '../../src/store/thunks/editReward';
 import { editEntry, removeEntries } from '../../src/store/thunks/entries';
 import {
   changeGoalReward,
@@ -101,6 +102,7 @@ const GOAL_CASES = [
   },
   { name: 'endActiveGoal', write: endActiveGoal('mia') },
   { name: 'removeGoals', write: removeGoals('mia', [activeGoal.id]) },
+  { name: 'editReward', write: editReward('mia', { text: 'Park', emoji: null }, reward) },
   { name: 'saveRewardList', write: saveRewardList('mia', [reward]) },
 ];
 

@@ -1,90 +1,63 @@
-import type { Entry } from '../../src/domain/entry';
-import type { Person } from '../../src/domain/person';
-import { calculateBestStreak } from '../../src/domain/streak';
-import {
-  selectCurrentGoal,
-  selectCurrentStreak,
-  selectTodayCounts,
-} from '../../src/store/selectors';
-import { selectToday } from '../../src/store/slices/device';
-import { selectUndoableBatch } from '../../src/store/slices/entryBatch';
-import { selectActivePeople, selectPeople } from '../../src/store/slices/people';
-import { selectWriteFailures } from '../../src/store/slices/writeFailures';
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { Entry, EntryKind } from '../../src/domain/entry';
+import { selectCurrentGoal } from '../../src/store/selectors';
+import { selectBehaviors } from '../../src/store/slices/boardSetups';
 import type { AppStore, AppThunk } from '../../src/store/store';
 import { syncClock } from '../../src/store/thunks/clock';
-import { loadHistory } from '../../src/store/thunks/history';
-import { loadAllRecordCounts } from '../../src/store/thunks/recordCounts';
 import { expireOverdueUndo } from '../../src/store/thunks/undo';
+import { flushPromises } from '../support/flushPromises';
 import { launchStore } from '../support/launchStore';
 import { recordCelebrations } from '../support/recordCelebrations';
 import type { startStore } from '../support/startStore';
 
 /** Drives the real store and SQLite as the screens do, across restarts. */
 export class AppDriver {
+  readonly celebrations: string[][];
   private store: AppStore;
-  private readonly celebrations: string[][];
-  private noteCount = 0;
 
   constructor(private readonly context: Awaited<ReturnType<typeof startStore>>) {
     this.store = context.store;
     this.celebrations = recordCelebrations(this.store);
   }
 
-  dispatch<Result>(thunk: AppThunk<Result>) {
-    return this.store.dispatch(thunk);
+  get state() {
+    return this.store.getState();
   }
 
-  createUniqueNote() {
-    this.noteCount += 1;
-    return `Note ${this.noteCount}`;
+  get services() {
+    return this.context.services;
   }
 
-  setClock(timestamp: number, timeZone: string) {
-    this.context.clock.setTime(new Date(timestamp).toISOString());
+  dispatch<Result>(action: AppThunk<Result> | UnknownAction) {
+    return this.store.dispatch(action as AppThunk<Result>);
+  }
+
+  async setClock({ now, timeZone }: { now: number; timeZone: string }) {
+    this.context.clock.setTime(new Date(now).toISOString());
     this.context.clock.timeZone = timeZone;
     this.dispatch(syncClock());
     this.dispatch(expireOverdueUndo());
+    // An earlier date starts a reload.
+    await flushPromises();
   }
 
   async restartApp() {
-    this.store = await launchStore(this.context.services);
+    this.store = await launchStore(this.services);
     recordCelebrations(this.store, this.celebrations);
   }
 
-  /** Returns the person's entries in insertion order. */
+  getCurrentGoal(personId: string) {
+    return selectCurrentGoal(this.state, personId);
+  }
+
+  listBehaviors(personId: string, kind: EntryKind) {
+    return selectBehaviors(this.state, personId).filter((behavior) => behavior.kind === kind);
+  }
+
+  /** Returns the person's rows in insertion order. */
   readEntries(personId: string) {
     const sql = 'SELECT * FROM Entry WHERE personId = ? ORDER BY rowid';
-    return this.context.database.getAllAsync<Entry>(sql, [personId]);
-  }
-
-  async readSnapshot() {
-    // Read first, because it waits in the queue behind any reload that `syncClock` started.
-    const recordCounts = await this.dispatch(loadAllRecordCounts());
-    const state = this.store.getState();
-    return {
-      people: selectPeople(state),
-      activePeople: await Promise.all(
-        selectActivePeople(state).map((person) => this.readPersonSnapshot(person)),
-      ),
-      recordCounts,
-      celebrations: this.celebrations,
-      hapticCount: this.context.services.hapticCount,
-      canUndo: selectUndoableBatch(state) !== null,
-      writeFailures: selectWriteFailures(state),
-    };
-  }
-
-  private async readPersonSnapshot({ id, streakWeekdays }: Person) {
-    const { dailyTotals, goals } = await this.dispatch(loadHistory(id));
-    const state = this.store.getState();
-    return {
-      todayCounts: selectTodayCounts(state, id),
-      dailyTotals,
-      currentStreak: selectCurrentStreak(state, id),
-      bestStreak: calculateBestStreak(dailyTotals, { today: selectToday(state), streakWeekdays }),
-      goals,
-      currentGoal: selectCurrentGoal(state, id),
-      entries: await this.readEntries(id),
-    };
+    return this.context.database.getAllAsync<Entry & { amount: number }>(sql, [personId]);
   }
 }

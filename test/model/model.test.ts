@@ -1,21 +1,32 @@
+/** `MODEL_RUN_COUNT` sets the number of sequences, and `MODEL_SEED` selects other sequences. */
 import * as fc from 'fast-check';
+import { isDeepStrictEqual } from 'node:util';
 
 import { buildPerson } from '../../dev/fixtures/builders';
 import { startStore } from '../support/startStore';
 import { AppDriver } from './AppDriver';
-import { TIME_ZONES } from './calendar';
+import { getAppState, readAppHistory } from './appSnapshots';
+import { BEHAVIOR_COMMANDS } from './commands/behaviorCommands';
 import { DEVICE_COMMANDS } from './commands/deviceCommands';
 import { ENTRY_COMMANDS } from './commands/entryCommands';
+import { EVENT_COMMANDS } from './commands/eventCommands';
+import { FEEDBACK_COMMANDS } from './commands/feedbackCommands';
 import { GOAL_COMMANDS } from './commands/goalCommands';
+import { GROUP_COMMANDS } from './commands/groupCommands';
 import { PERSON_COMMANDS } from './commands/personCommands';
-import { getExpectedSnapshot } from './expectedSnapshot';
-import { Model } from './Model';
+import { REWARD_COMMANDS } from './commands/rewardCommands';
+import { getExpectedHistory, getExpectedState } from './expectedSnapshots';
+import { TIME_ZONES } from './rules/calendar';
+import { Model } from './rules/Model';
 
-const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 100);
-const SEED = 20260310;
+const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 200);
+const SEED = Number(process.env.MODEL_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 1000;
+/** The store is compared after each command, and the histories after each run of this many. */
+const HISTORY_CHECK_INTERVAL = 10;
 
 const DEFAULT_OPTIONS = {
+  tokenEmoji: null,
   hideSetbacks: false,
   isFeedbackMuted: false,
   streakWeekdays: [1, 2, 3, 4, 5, 6, 7],
@@ -28,8 +39,18 @@ const startArbitrary = fc.record({
 });
 
 const commandsArbitrary = fc.array(
-  fc.oneof(...ENTRY_COMMANDS, ...GOAL_COMMANDS, ...PERSON_COMMANDS, ...DEVICE_COMMANDS),
-  { maxLength: 80, size: 'max' },
+  fc.oneof(
+    ...ENTRY_COMMANDS,
+    ...GOAL_COMMANDS,
+    ...REWARD_COMMANDS,
+    ...FEEDBACK_COMMANDS,
+    ...BEHAVIOR_COMMANDS,
+    ...EVENT_COMMANDS,
+    ...GROUP_COMMANDS,
+    ...PERSON_COMMANDS,
+    ...DEVICE_COMMANDS,
+  ),
+  { maxLength: 100, size: 'max' },
 );
 
 async function startModelAndApp({ time, timeZone }) {
@@ -39,20 +60,33 @@ async function startModelAndApp({ time, timeZone }) {
   return { model, app: new AppDriver(await startStore({ people, time, timeZone })) };
 }
 
+/** Node's comparison is the faster one, and Jest's prints the difference. */
+function expectEqual(actual, expected) {
+  if (!isDeepStrictEqual(actual, expected)) expect(actual).toEqual(expected);
+}
+
+async function expectEqualHistories({ model, app }) {
+  for (const person of model.people) {
+    expectEqual(await readAppHistory(app, person.id), getExpectedHistory(model, person));
+  }
+}
+
 test(
-  `the app agrees with the model after each command of ${RUN_COUNT} sequences`,
+  `the app agrees with the model in ${RUN_COUNT} sequences from seed ${SEED}`,
   async () => {
     await fc.assert(
       fc.property(startArbitrary, commandsArbitrary, async (start, commands) => {
-        const { model, app } = await startModelAndApp(start);
+        const context = await startModelAndApp(start);
 
-        for (const command of commands) {
-          await command.run({ model, app });
+        for (const [index, command] of commands.entries()) {
+          await command.run(context);
 
-          expect(await app.readSnapshot()).toMatchObject(getExpectedSnapshot(model));
+          expectEqual(getAppState(context.app), getExpectedState(context.model));
+          if ((index + 1) % HISTORY_CHECK_INTERVAL === 0) await expectEqualHistories(context);
         }
+        await expectEqualHistories(context);
       }),
-      { seed: SEED, numRuns: RUN_COUNT },
+      { seed: SEED, numRuns: RUN_COUNT, unbiased: true },
     );
   },
   TIMEOUT_MS,

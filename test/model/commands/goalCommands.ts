@@ -1,89 +1,91 @@
 import * as fc from 'fast-check';
 
+import { DEFAULT_GOAL_INPUT, validateGoalInput } from '../../../src/domain/goalInput';
 import {
   editGoal,
   endActiveGoal,
   loadGoals,
   removeGoals,
-  restartGoal,
+  restartGoals,
   startGoal,
 } from '../../../src/store/thunks/goals';
-import { findActiveGoal, findCurrentGoal } from '../Model';
-import {
-  defineCommand,
-  indexArbitrary,
-  indexesArbitrary,
-  pickDistinctItems,
-  pickItem,
-} from './defineCommand';
+import * as goalRules from '../rules/goals';
+import type { GoalFields } from '../rules/records';
+import { definePersonCommand, defineSelectionCommand } from './defineCommand';
+import { rewardArbitrary } from './rewardCommands';
 
-const OPTIONAL_FIELDS = { description: null, rewardText: null, rewardEmoji: null };
-
-const fieldsArbitrary = fc.record({
+const inputArbitrary = fc.record({
   title: fc.constantFrom('Reading', 'Tidying'),
-  targetStars: fc.integer({ min: 1, max: 4 }),
+  targetStars: fc.constantFrom(1, 2, 3, 4, 20, 21, 21, 25),
+  rewards: fc.record({ main: fc.option(rewardArbitrary), milestone: rewardArbitrary }),
+  milestoneInterval: fc.constantFrom(5, 5, 5, 10, 20, null),
 });
 
+/** Returns the fields that the app's goal form saves for the model's input. */
+function toAppFields({ title, targetStars, rewards, milestoneInterval }: GoalFields) {
+  return validateGoalInput({
+    ...DEFAULT_GOAL_INPUT,
+    title,
+    targetStars: String(targetStars),
+    rewardText: rewards.main?.text ?? '',
+    rewardEmoji: rewards.main?.emoji ?? '',
+    milestoneInterval,
+    milestoneRewardText: rewards.milestone.text ?? '',
+    milestoneRewardEmoji: rewards.milestone.emoji ?? '',
+  }).fields;
+}
+
 export const GOAL_COMMANDS = [
-  defineCommand({
+  defineSelectionCommand({
     name: 'startGoal',
-    weight: 14,
-    parameters: { personIndexes: indexesArbitrary, fields: fieldsArbitrary },
-    async run({ model, app }, { personIndexes, fields }) {
-      const people = pickDistinctItems(model.activePeople, personIndexes);
-      const personIds = people.map(({ id }) => id);
-
-      for (const person of people) model.startGoal(person, fields);
-      await app.dispatch(startGoal(personIds, { ...OPTIONAL_FIELDS, ...fields }));
+    weight: 18,
+    parameters: { input: inputArbitrary },
+    async run({ model, app, people, personIds }, { input }) {
+      for (const person of people) {
+        goalRules.startGoal(person, goalRules.submitGoalForm(person, input), model.now);
+      }
+      await app.dispatch(startGoal(personIds, toAppFields(input)));
     },
   }),
-  defineCommand({
-    name: 'restartGoal',
+  defineSelectionCommand({
+    name: 'restartGoals',
     weight: 8,
-    parameters: { personIndex: indexArbitrary, isDoubleTap: fc.boolean() },
-    async run({ model, app }, { personIndex, isDoubleTap }) {
-      const person = pickItem(model.activePeople, personIndex);
-      if (!person || findCurrentGoal(person)?.status !== 'achieved') return;
-
-      model.startGoal(person, person.goals[0]);
-      const [latestGoal] = await app.dispatch(loadGoals(person.id));
-      await app.dispatch(restartGoal(latestGoal));
-      if (isDoubleTap) await app.dispatch(restartGoal(latestGoal));
+    parameters: { isDoubleTap: fc.boolean() },
+    async run({ model, app, people, personIds }, { isDoubleTap }) {
+      for (const person of people) {
+        const goal = goalRules.findCurrentGoal(person);
+        if (goal?.status === 'achieved') goalRules.startGoal(person, goal, model.now);
+      }
+      const restart = restartGoals(personIds.flatMap((id) => app.getCurrentGoal(id) ?? []));
+      await Promise.all([app.dispatch(restart), isDoubleTap && app.dispatch(restart)]);
     },
   }),
-  defineCommand({
+  definePersonCommand({
     name: 'editGoal',
     weight: 6,
-    parameters: { personIndex: indexArbitrary, fields: fieldsArbitrary },
-    async run({ model, app }, { personIndex, fields }) {
-      const person = pickItem(model.activePeople, personIndex);
-      const goal = person && findActiveGoal(person);
+    parameters: { input: inputArbitrary },
+    async run({ model, app, person }, { input }) {
+      const goal = goalRules.findActiveGoal(person);
       if (!goal) return;
 
-      model.editGoal(person, goal, fields);
-      const [latestGoal] = await app.dispatch(loadGoals(person.id));
-      await app.dispatch(editGoal(latestGoal, { ...OPTIONAL_FIELDS, ...fields }));
+      model.editGoal(person, goal, goalRules.submitGoalForm(person, input));
+      await app.dispatch(editGoal(app.getCurrentGoal(person.id), toAppFields(input)));
     },
   }),
-  defineCommand({
+  definePersonCommand({
     name: 'endActiveGoal',
     weight: 3,
-    parameters: { personIndex: indexArbitrary },
-    async run({ model, app }, { personIndex }) {
-      const person = pickItem(model.activePeople, personIndex);
-      if (!person) return;
-
-      model.endActiveGoal(person, 'abandoned');
+    async run({ model, app, person }) {
+      goalRules.endActiveGoal(person, 'abandoned', model.now);
       await app.dispatch(endActiveGoal(person.id));
     },
   }),
-  defineCommand({
+  definePersonCommand({
     name: 'removeGoals',
     weight: 4,
-    parameters: { personIndex: indexArbitrary, goalIndex: fc.nat(2) },
-    async run({ model, app }, { personIndex, goalIndex }) {
-      const person = pickItem(model.activePeople, personIndex);
-      const goal = person && person.goals[goalIndex];
+    parameters: { goalIndex: fc.nat(2) },
+    async run({ app, person }, { goalIndex }) {
+      const goal = person.goals[goalIndex];
       if (!goal || goal.status === 'active') return;
 
       person.goals.splice(goalIndex, 1);

@@ -2,18 +2,21 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const YEAR_MS = 365.25 * DAY_MS;
 
 /** Every UTC offset is a multiple of this. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-export const TIME_ZONES = [
-  'UTC',
-  'America/Havana',
-  'America/Los_Angeles',
-  'Asia/Kathmandu',
-  'Pacific/Kiritimati',
-  'Pacific/Pago_Pago',
-];
+/** Each zone's UTC offsets in hours, largest first. */
+const UTC_OFFSETS = {
+  UTC: [0],
+  'America/Havana': [-4, -5],
+  'America/Los_Angeles': [-7, -8],
+  'Asia/Kathmandu': [5.75],
+  'Pacific/Kiritimati': [14],
+  'Pacific/Pago_Pago': [-11],
+};
+export const TIME_ZONES = Object.keys(UTC_OFFSETS);
 
 // The Swedish locale formats as YYYY-MM-DD HH:MM.
 const FORMATS = Object.fromEntries(
@@ -28,14 +31,14 @@ export function formatLocalDateTime(timestamp: number, timeZone: string) {
   return { localDay, localTime };
 }
 
-/** Tries every UTC offset, earliest instant first. Throws if `timeZone` skips the time. */
+/** Tries each of the zone's offsets, earliest instant first. Throws if `timeZone` skips the time. */
 export function findFirstOccurrence(
   { localDay, localTime }: { localDay: string; localTime: string },
   timeZone: string,
 ) {
   const wallClock = Date.parse(`${localDay}T${localTime}Z`);
-  for (let offsetMs = 14 * HOUR_MS; offsetMs >= -12 * HOUR_MS; offsetMs -= OFFSET_STEP_MS) {
-    const timestamp = wallClock - offsetMs;
+  for (const offsetHours of UTC_OFFSETS[timeZone]) {
+    const timestamp = wallClock - offsetHours * HOUR_MS;
     if (FORMATS[timeZone].format(timestamp) === `${localDay} ${localTime}`) return timestamp;
   }
   throw new RangeError(`${localDay} ${localTime} does not occur in ${timeZone}`);
