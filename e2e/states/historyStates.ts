@@ -37,6 +37,21 @@ export const HISTORY_STATES = {
     steps: [...openHistory('Mia'), tapControl('radio', '90 days')],
     expectedText: 'it has 300 stars',
   },
+  'history-behaviors': {
+    scenario: 'history-events',
+    steps: openHistory('Mia'),
+    expectedText: 'Asks for a break',
+  },
+  'history-90-days': {
+    scenario: 'history-events',
+    steps: [...openHistory('Mia'), tapControl('radio', '90 days')],
+    expectedText: 'Net, 7-day average',
+  },
+  'history-event-sheet': {
+    scenario: 'history-events',
+    steps: [...openHistory('Mia'), tapButton(/^Event: /)],
+    expectedText: 'Delete event',
+  },
   'history-long-text': {
     scenario: 'long-text',
     steps: openHistory(LONG_NAME),
@@ -49,8 +64,8 @@ export const HISTORY_STATES = {
     expectedText: 'Asked for help',
   },
   'history-entry-sheet': {
-    scenario: 'family',
-    steps: [...openHistory('Mia'), tapButton(/^Setback at/)],
+    scenario: 'history-events',
+    steps: [...openHistory('Mia'), tapButton(/^Star at .*Tidies up/)],
     expectedText: 'Recent notes',
   },
   'history-delete-dialog': {
@@ -59,9 +74,15 @@ export const HISTORY_STATES = {
     expectedText: 'Delete this entry?',
   },
   'missed-entry-typical': {
-    scenario: 'family',
-    steps: [...openHistory('Mia'), waitForText('Asked for help'), tapButton(/^Add missed entry/)],
-    expectedText: 'Recent notes',
+    scenario: 'history-events',
+    steps: [
+      ...openHistory('Mia'),
+      tapButton(/^Today/),
+      tapButton(/^Yesterday/),
+      waitForText('Asks for a break'),
+      tapButton(/^Add missed entry/),
+    ],
+    expectedText: 'will count toward',
   },
   'missed-entry-invalid': {
     scenario: 'new-person',

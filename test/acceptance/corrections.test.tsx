@@ -1,29 +1,34 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEntry, buildGoal, buildSetbacks, buildStars } from '../../dev/fixtures/builders';
-import type { TestOptions } from '../support/createTestServices';
+import {
+  buildBehavior,
+  buildEntry,
+  buildGoal,
+  buildSetbacks,
+  buildStars,
+} from '../../dev/fixtures/builders';
+import type { Entry } from '../../src/domain/entry';
 import {
   getButton,
   getCard,
   getField,
+  getLabel,
   getModal,
   getProgressBar,
-  listButtonNames,
+  getRadio,
   listEntryRows,
-  queryCelebration,
+  queryModal,
   readFigure,
 } from '../support/elements';
-import { countBurstParticles } from '../support/graphics';
-import { buildDailyStars, buildPastGoal } from '../support/recordBuilders';
-import { renderHistory, renderMissedEntry } from '../support/renderScreens';
+import { buildDailyStars } from '../support/recordBuilders';
+import { renderHistory } from '../support/renderScreens';
+import { failSql } from '../support/sqlInterceptors';
 import {
   deleteEntry,
   enterText,
   goBack,
   performAction,
   pressButton,
-  pressRepeatedly,
-  saveNote,
   selectOption,
 } from '../support/userActions';
 
@@ -74,134 +79,126 @@ describe('deleting an entry', () => {
   });
 });
 
-test.each([
-  ['changed', 'Waited calmly', 'Star at 12:00, Waited calmly'],
-  ['removed', '', 'Star at 12:00'],
-])('an entry’s note can be %s in its sheet', async (_change, note, expectedRow) => {
-  await renderHistory({ entries: [buildEntry({ note: 'Waited' })] });
-  await pressButton('Star at 12:00, Waited');
-  expect(getField('What happened?')).toHaveDisplayValue('Waited');
+describe('an entry’s note', () => {
+  const earlierEntry = buildEntry({ localDay: '2026-03-09', note: 'Shared' });
 
-  await saveNote(note);
-
-  expect(listEntryRows()).toEqual([expectedRow]);
-});
-
-describe('a missed entry', () => {
-  /** Opens the form for the row `dayName`. On a past day, the time starts at 12:00. */
-  async function renderPastDayForm(dayName: RegExp, options?: TestOptions) {
-    const app = await renderHistory(options);
-    await pressButton(/^Today/);
-    await pressButton(dayName);
-    await pressButton(/^Add missed entry/);
+  async function renderSheet(note: string | null) {
+    const app = await renderHistory({ entries: [earlierEntry, buildEntry({ note })] });
+    await pressButton(/^Star at 12:00/);
     return app;
   }
 
-  test('is stored with its kind, time and note, in the clock’s time zone', async () => {
-    const { getRows } = await renderPastDayForm(/^Yesterday/, { timeZone: 'Europe/Berlin' });
-    await selectOption('Setback');
-    await pressButton('Earlier hour');
-    await pressButton('Later minutes');
-    await enterText('Note (optional)', 'Loud room');
+  test.each([
+    ['changed', 'Waited calmly', 'Star at 12:00, Waited calmly'],
+    ['removed', '', 'Star at 12:00'],
+  ])('can be %s', async (_change, note, expectedRow) => {
+    await renderSheet('Waited');
+    expect(getField('What happened?')).toHaveDisplayValue('Waited');
 
-    await pressButton('Add entry');
+    await enterText('What happened?', note);
+    await pressButton('Save');
 
-    expect(listEntryRows()).toEqual(['Setback at 11:05, Loud room']);
-    expect(await getRows('Entry')).toMatchObject([
-      { localDay: '2026-03-09', occurredAt: Date.parse('2026-03-09T11:05:00+01:00') },
-    ]);
+    expect(listEntryRows()).toEqual([expectedRow]);
   });
 
-  test('has no cue, haptic or burst', async () => {
-    const { audio, services } = await renderPastDayForm(/^Yesterday/);
+  test('is set by one tap on a recent note, if it has none', async () => {
+    await renderSheet(null);
 
-    await pressButton('Add entry');
+    await pressButton('Shared');
 
-    expect(audio.playCalls).toEqual([]);
-    expect(services.hapticCount).toBe(0);
-    expect(countBurstParticles()).toBe(0);
+    expect(queryModal()).toBeNull();
+    expect(listEntryRows()).toEqual(['Star at 12:00, Shared']);
   });
 
-  test('cannot be in the future', async () => {
-    const { getRows } = await renderMissedEntry();
-    await pressButton('Later hour');
+  test('is unchanged after a recent note is tapped and the sheet is discarded', async () => {
+    const longNote = 'Waited for ten minutes in a loud queue, and asked for a break afterwards';
+    await renderSheet(longNote);
 
-    await pressButton('Add entry');
+    await pressButton('Shared');
+    await pressButton('Close');
+    await pressButton('Discard');
 
-    expect(screen.getByText(/^That time has not happened yet/)).toBeOnTheScreen();
-    expect(await getRows('Entry')).toEqual([]);
+    expect(listEntryRows()).toEqual([`Star at 12:00, ${longNote}`]);
   });
 
-  test('is not offered on a day after today', async () => {
-    await renderHistory({ entries: buildDailyStars('2026-03-20') });
+  test('stays in the field if a recent note is not saved', async () => {
+    const { services } = await renderSheet(null);
+    services.interceptSql = failSql();
 
-    await pressButton(/^Fri 20 Mar/);
+    await pressButton('Shared');
 
-    expect(listButtonNames(/^Add missed entry/)).toEqual(['Add missed entry, Tue 10 Mar']);
+    expect(getModal()).toHaveTextContent(/This was not saved/);
+    expect(getField('What happened?')).toHaveDisplayValue('Shared');
   });
+});
 
-  test('joins two streaks', async () => {
-    await renderPastDayForm(/^Yesterday/, { entries: buildDailyStars('2026-03-08', '2026-03-10') });
+describe('an entry’s behaviour', () => {
+  const behaviors = [
+    buildBehavior({ name: 'Waits' }),
+    buildBehavior({ name: 'Shares' }),
+    buildBehavior({ name: 'Tidies', removedDay: '2026-03-10' }),
+    buildBehavior({ name: 'Hitting', kind: 'setback' }),
+  ];
 
-    await pressButton('Add entry');
+  async function renderSheet(entry: Partial<Entry>) {
+    await renderHistory({ behaviors, entries: [buildEntry(entry)] });
+    await pressButton(/^Star at 12:00/);
+  }
 
-    expect(readFigure('Current streak')).toBe('3 days');
-    await goBack();
-    await goBack();
-    expect(getCard('Mia')).toHaveAccessibleName('Mia, Net +1, 3-day streak');
+  const listOptions = () =>
+    screen
+      .queryAllByRole('radio')
+      .map(getLabel)
+      .filter((label) => !label?.endsWith('days'));
+
+  test('is named in its row beside the note, also after it was removed', async () => {
+    await renderHistory({
+      behaviors,
+      entries: [buildEntry({ behaviorId: 'mia-tidies', note: 'Unasked' })],
+    });
+
+    expect(getButton('Star at 12:00, Tidies, Unasked')).toHaveTextContent('TidiesUnasked12:00');
   });
 
   test.each([
-    ['counts toward a goal that started before it', '2026-03-09T11:00:00Z', '1 / 5 stars'],
-    ['does not count toward a goal that started after it', '2026-03-09T13:00:00Z', '0 / 5 stars'],
-  ])('%s', async (_description, startTime, expectedProgress) => {
-    await renderPastDayForm(/^Yesterday/, {
-      goals: [buildGoal({ startedAt: Date.parse(startTime) })],
-    });
+    ['Shares', 'Star at 12:00, Shares, Calmly'],
+    ['No behaviour', 'Star at 12:00, Calmly'],
+  ])('can be corrected to "%s"', async (optionName, expectedRow) => {
+    await renderSheet({ behaviorId: 'mia-waits', note: 'Calmly' });
 
-    await pressButton('Add entry');
-    await goBack();
+    await selectOption(optionName);
+    await pressButton('Save');
 
-    expect(getProgressBar()).toHaveTextContent(expectedProgress);
+    expect(listEntryRows()).toEqual([expectedRow]);
   });
 
-  test('that completes the goal celebrates once', async () => {
-    const { audio } = await renderMissedEntry({ goals: [buildGoal({ targetStars: 1 })] });
+  test('is chosen from the current behaviours of the entry’s kind', async () => {
+    await renderSheet({});
 
-    await pressButton('Add entry');
-    expect(queryCelebration()).toBeOnTheScreen();
-
-    await goBack();
-    expect(queryCelebration()).not.toBeOnTheScreen();
-    expect(audio.playedCues).toEqual(['celebration']);
+    expect(listOptions()).toEqual(['Waits', 'Shares', 'No behaviour']);
   });
 
-  test('does not achieve an abandoned goal', async () => {
-    const { getRows } = await renderPastDayForm(/^Yesterday/, {
-      goals: [buildPastGoal('2026-03-09', { status: 'abandoned', targetStars: 1 })],
-    });
+  test('stays checked if it was removed', async () => {
+    await renderSheet({ behaviorId: 'mia-tidies' });
 
-    await pressButton('Add entry');
-
-    expect(listEntryRows()).toEqual(['Star at 12:00']);
-    expect(await getRows('Goal')).toMatchObject([{ status: 'abandoned' }]);
+    expect(getRadio('Tidies (removed)')).toBeChecked();
   });
 
-  test.each([
-    ['skipped', '2026-03-30T12:00:00Z', '2026-03-29'],
-    ['repeated', '2026-10-26T12:00:00Z', '2026-10-25'],
-  ])(
-    'at a time that a clock change %s stays on the chosen day',
-    async (_change, time, localDay) => {
-      const { getRows } = await renderPastDayForm(/^Yesterday/, {
-        time,
-        timeZone: 'Europe/Berlin',
-      });
-      await pressRepeatedly('Earlier hour', 10);
+  test('is not offered to a person without behaviours', async () => {
+    await renderHistory({ entries: buildStars(1) });
 
-      await pressButton('Add entry');
+    await pressButton('Star at 12:00');
 
-      expect(await getRows('Entry')).toMatchObject([{ localDay, localTime: '02:00' }]);
-    },
-  );
+    expect(listOptions()).toEqual([]);
+  });
+
+  test('is not discarded without a question', async () => {
+    await renderSheet({});
+    await selectOption('Shares');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(getRadio('Shares')).toBeChecked();
+  });
 });

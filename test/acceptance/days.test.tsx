@@ -1,6 +1,6 @@
 import type { FakeClock } from '../../dev/fakes/FakeClock';
 import { buildStars } from '../../dev/fixtures/builders';
-import { setAppState } from '../support/device';
+import { fireListLayoutEvent, setAppState } from '../support/device';
 import {
   getButton,
   getCard,
@@ -10,8 +10,9 @@ import {
   listEntryRows,
   readFigure,
 } from '../support/elements';
+import { renderDayList } from '../support/historyActions';
 import { advanceTime } from '../support/renderApp';
-import { renderBoard, renderHistory } from '../support/renderScreens';
+import { renderBoard } from '../support/renderScreens';
 import { addStar, deleteEntry, goBack, pressButton, saveGoal } from '../support/userActions';
 
 /** Sets the clock to `time` while the app is in the background, where no timer runs. */
@@ -95,7 +96,7 @@ describe('across a daylight-saving change', () => {
   });
 
   test('the 7-day range in Berlin lists each day once', async () => {
-    await renderHistory({ time: '2026-03-30T00:30:00+02:00', timeZone: 'Europe/Berlin' });
+    await renderDayList({ time: '2026-03-30T00:30:00+02:00', timeZone: 'Europe/Berlin' });
 
     expect(getHeading('24 Mar – 30 Mar 2026')).toBeOnTheScreen();
     expect(listDayRows()).toEqual([
@@ -154,6 +155,7 @@ describe('after a change from Singapore to Los Angeles, where it is still the da
     await logStarsInBothZones();
 
     await pressButton(/^Sun 12 Apr/);
+    await fireListLayoutEvent();
 
     expect(listEntryRows()).toEqual(['Star at 09:00', 'Star at 19:00', 'Star at 12:00']);
   });

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEntry, buildSetbacks, buildStars } from '../../dev/fixtures/builders';
-import type { TestOptions } from '../support/createTestServices';
+import { fireListLayoutEvent } from '../support/device';
 import {
   getButton,
   getDailyChart,
@@ -12,6 +12,13 @@ import {
   readFigure,
 } from '../support/elements';
 import { countNetMarks } from '../support/graphics';
+import {
+  CHART_WIDTH,
+  listChartNumbers,
+  queryChartText,
+  renderChart,
+  renderDayList,
+} from '../support/historyActions';
 import { buildDailyStars, buildPastGoal } from '../support/recordBuilders';
 import { renderBoard, renderHistory } from '../support/renderScreens';
 import { allowSql } from '../support/sqlInterceptors';
@@ -22,13 +29,6 @@ import {
   selectOption,
   tapChart,
 } from '../support/userActions';
-
-const CHART_SIZE = { width: 350, height: 184 };
-
-async function renderChart(options: TestOptions) {
-  await renderHistory(options);
-  await fireEvent.layout(getDailyChart(), CHART_SIZE);
-}
 
 test.each([
   ['7 days', '4 Mar – 10 Mar 2026: 2 stars'],
@@ -81,14 +81,44 @@ describe('the chart', () => {
 
   test.each([
     [0, 'Wed 4 Mar: 3 stars, 0 setbacks, net +3'],
-    [CHART_SIZE.width / 2, 'Sat 7 Mar: No entries'],
-    [CHART_SIZE.width, 'Tue 10 Mar: 1 star, 1 setback, net 0'],
+    [CHART_WIDTH / 2, 'Sat 7 Mar: No entries'],
+    [CHART_WIDTH, 'Tue 10 Mar: 1 star, 1 setback, net 0'],
   ])('shows the figures of the day nearest to a tap at x = %i', async (x, expectedText) => {
     await renderChart({ entries });
 
     await tapChart(x);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [7, ['7', '0']],
+    [20, ['20', '10', '0']],
+    [1001, ['1001', '0']],
+  ])('of %i stars labels 0, and no setback', async (starCount, expectedLabels) => {
+    await renderChart({ entries: buildStars(starCount) });
+
+    expect(listChartNumbers()).toEqual(expectedLabels);
+  });
+
+  test('replaces the net marks with the 7-day average at 90 days', async () => {
+    await renderChart({ entries });
+
+    await selectOption('90 days');
+
+    expect(countNetMarks()).toBe(0);
+    expect(queryChartText('Net, 7-day average')).toBeOnTheScreen();
+  });
+
+  test('gives the 7-day average of a tapped day at 90 days', async () => {
+    await renderChart({ entries });
+    await selectOption('90 days');
+
+    await tapChart(CHART_WIDTH);
+
+    expect(
+      screen.getByText('Tue 10 Mar: 1 star, 1 setback, net 0. 7-day average: 1.5.'),
+    ).toBeOnTheScreen();
   });
 
   test('says that it shortens the bar of a day with 300 stars', async () => {
@@ -123,7 +153,7 @@ describe('the day list', () => {
   ];
 
   test('expands a day to its entries, with their time and note', async () => {
-    await renderHistory({ entries });
+    await renderDayList({ entries });
 
     await pressButton('Yesterday: 1 star, 1 setback, net 0');
 
@@ -132,7 +162,7 @@ describe('the day list', () => {
   });
 
   test('collapses an expanded day', async () => {
-    await renderHistory({ entries });
+    await renderDayList({ entries });
     await pressButton(/^Yesterday/);
 
     await pressButton(/^Yesterday/);
@@ -153,12 +183,13 @@ describe('an earlier period', () => {
   const entries = [...buildStars(2, { localDay: '2026-02-25' }), ...buildStars(5)];
 
   async function renderEarlierPeriod() {
-    await renderHistory({ entries });
+    await renderDayList({ entries });
     await pressButton('Earlier period');
   }
 
   test('is shown by the chart and the day list', async () => {
     await renderEarlierPeriod();
+    await fireListLayoutEvent();
 
     expect(getDailyChart()).toHaveAccessibleName(/25 Feb – 3 Mar 2026: 2 stars/);
     expect(listDayRows().at(0)).toBe('Tue 3 Mar: No entries');
@@ -182,10 +213,15 @@ describe('an earlier period', () => {
     expect(screen.getByText(/: 2 stars and no setbacks/)).toBeOnTheScreen();
   });
 
-  test('is not offered before the first entry', async () => {
-    await renderEarlierPeriod();
+  test('can be filled in for a person without entries', async () => {
+    await renderHistory();
+    await pressButton('Earlier period');
 
-    expect(getButton('Earlier period')).toBeDisabled();
+    await pressButton(/^Tue 3 Mar/);
+    await pressButton('Add missed entry, Tue 3 Mar');
+    await pressButton('Add entry');
+
+    expect(getDailyChart()).toHaveAccessibleName(/25 Feb – 3 Mar 2026: 1 star/);
   });
 
   test('steps forward as far as today', async () => {

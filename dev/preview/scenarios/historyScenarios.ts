@@ -1,3 +1,6 @@
+import { createHistoryFixture } from '../../fixtures/historyFixture';
 import type { Scenario } from './scenario';
 
-export const HISTORY_SCENARIOS: Record<string, Scenario> = {};
+export const HISTORY_SCENARIOS: Record<string, Scenario> = {
+  'history-events': { createFixture: createHistoryFixture },
+};

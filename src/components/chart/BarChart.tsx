@@ -9,17 +9,19 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { Text } from '../Text';
 import { ChartLabels } from './ChartLabels';
-import { type ChartBar, createChartLayout } from './chartLayout';
+import { type ChartBar, createChartLayout, type NetDisplay } from './chartLayout';
 import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
 
 const MAX_SHORT_CHART_BAR_COUNT = 30;
+const PLOT_HEIGHTS = { short: 136, tall: 200 };
 
 interface BarChartProps {
   bars: ChartBar[];
   /** The role and the text alternative. */
   accessibilityProps: ViewProps;
-  hasNetMarks?: boolean;
+  /** Without it, the chart shows no net. */
+  netDisplay?: NetDisplay;
   /** Whether a bar far above all others is shortened. */
   canCutOutlier?: boolean;
   selectedIndex: number | null;
@@ -31,48 +33,48 @@ interface BarChartProps {
 export function BarChart({
   bars,
   accessibilityProps,
-  hasNetMarks = false,
+  netDisplay,
   canCutOutlier,
   selectedIndex,
   onSelect,
 }: BarChartProps): ReactNode {
   const { t } = useTranslation();
   const isTall = useLayout().sizeClass === 'expanded' || bars.length > MAX_SHORT_CHART_BAR_COUNT;
-  const height = isTall ? 260 : 184;
+  const plotHeight = isTall ? PLOT_HEIGHTS.tall : PLOT_HEIGHTS.short;
   const [{ width }, handleLayout] = useMeasuredSize();
-  const layout = createChartLayout(bars, width, height, canCutOutlier);
+  const layout = createChartLayout(bars, { width, plotHeight, canCutOutlier });
   const tapGesture = useTapGesture({
     testID: 'chart-tap',
     runOnJS: true,
     onActivate: ({ x }) => onSelect(layout.getIndex(x)),
   });
 
-  const cutBarAmounts = ENTRY_KINDS.flatMap((kind) => {
+  const cutBarMessages = ENTRY_KINDS.flatMap((kind) => {
     const count = Math.max(...bars.map((bar) => getKindCount(bar, kind)));
-    return count > layout[`${kind}Limit`] ? [t(`common.count.${kind}`, { count })] : [];
+    return count > layout.limits[kind] ? [t(`history.chart.cutBar.${kind}`, { total: count })] : [];
   });
 
   return (
     <View style={layoutStyles.stack}>
       <GestureDetector gesture={tapGesture}>
-        <View {...accessibilityProps} onLayout={handleLayout} style={{ height }}>
+        <View {...accessibilityProps} onLayout={handleLayout} style={{ height: layout.height }}>
           {width > 0 && (
             <View aria-hidden style={layoutStyles.overlay}>
               <ChartPlot
                 bars={bars}
                 layout={layout}
-                hasNetMarks={hasNetMarks}
+                netDisplay={netDisplay}
                 selectedIndex={selectedIndex}
               />
-              <ChartLabels bars={bars} layout={layout} />
+              <ChartLabels layout={layout} />
             </View>
           )}
         </View>
       </GestureDetector>
-      <ChartLegend hasNetMarks={hasNetMarks} />
-      {cutBarAmounts.map((amount) => (
-        <Text key={amount} variant="caption" color="textSecondary" isCentered>
-          {t('history.chart.cutBar', { amount })}
+      <ChartLegend layout={layout} netDisplay={netDisplay} />
+      {cutBarMessages.map((message) => (
+        <Text key={message} variant="caption" color="textSecondary" isCentered>
+          {message}
         </Text>
       ))}
     </View>

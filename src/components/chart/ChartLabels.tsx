@@ -1,79 +1,27 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '../../theme/createStyles';
 import { layoutStyles } from '../../theme/layout';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { Text } from '../Text';
-import {
-  AXIS_LABEL_HEIGHT,
-  type ChartBar,
-  type ChartLayout,
-  estimateLabelWidth,
-  listTicks,
-} from './chartLayout';
+import type { ChartLayout } from './chartLayout';
+import { LABEL_HEIGHT } from './labelLayout';
+import { MarkerBadge } from './MarkerBadge';
 
-/** Fits two digits at the largest font scale. */
-const BADGE_WIDTH = 17;
-
-interface ChartLabelsProps {
-  bars: ChartBar[];
-  layout: ChartLayout;
-}
-
-interface PositionedLabel {
-  text: string;
-  left: number;
-  width: number;
-}
-
-/**
- * Centres each text on its bar plus `offsetX`, inside the chart. Where two labels would overlap,
- * keeps the later one.
- */
-function positionLabels(
-  texts: (string | undefined)[],
-  layout: ChartLayout,
-  offsetX: number,
-  getWidth: (text: string) => number,
-): PositionedLabel[] {
-  return texts.reduceRight<PositionedLabel[]>((labels, text, index) => {
-    if (text === undefined) return labels;
-    const width = getWidth(text);
-    const left = Math.max(
-      0,
-      Math.min(layout.width - width, layout.getX(index) + offsetX - width / 2),
-    );
-    const isOverlapping = left + width > (labels[0]?.left ?? Infinity);
-    return isOverlapping ? labels : [{ text, left, width }, ...labels];
-  }, []);
-}
+/** Added to each side of an axis label, so that text wider than its estimate is still whole. */
+const LABEL_MARGIN = SPACING.md;
 
 /** The text of a chart, outside the SVG so that it uses the app's fonts and font scale. */
-export function ChartLabels({ bars, layout }: ChartLabelsProps): ReactNode {
-  const styles = useStyles();
-  const axisLabels = positionLabels(
-    bars.map((bar) => bar.axisLabel),
-    layout,
-    0,
-    estimateLabelWidth,
-  );
-  const markerLabels = positionLabels(
-    bars.map((bar) => bar.markerLabel),
-    layout,
-    -layout.slotWidth / 2,
-    () => BADGE_WIDTH,
-  );
-
+export function ChartLabels({ layout }: { layout: ChartLayout }): ReactNode {
   return (
     <>
-      {listTicks(layout).map((tick) => (
+      {layout.ticks.map((tick) => (
         <View
           key={tick}
           style={[
             styles.label,
             styles.tick,
-            { top: layout.getY(tick) - AXIS_LABEL_HEIGHT / 2, width: layout.plotLeft },
+            { top: layout.getY(tick) - LABEL_HEIGHT / 2, width: layout.plotLeft },
           ]}
         >
           <Text variant="axis" color="textSecondary">
@@ -81,15 +29,21 @@ export function ChartLabels({ bars, layout }: ChartLabelsProps): ReactNode {
           </Text>
         </View>
       ))}
-      {axisLabels.map(({ text, left, width }) => (
-        <View key={left} style={[styles.label, { bottom: 0, left, width }]}>
-          <Text variant="axis" color="textSecondary" numberOfLines={1}>
+      {layout.axisLabels.map(({ text, left, width }) => (
+        <View
+          key={left}
+          style={[
+            styles.label,
+            { bottom: 0, left: left - LABEL_MARGIN, width: width + 2 * LABEL_MARGIN },
+          ]}
+        >
+          <Text variant="axis" color="textSecondary">
             {text}
           </Text>
         </View>
       ))}
-      {markerLabels.map(({ text, left, width }) => (
-        <View key={left} style={[styles.label, { top: 0, left, width }]}>
+      {layout.badges.map(({ text, left, top }) => (
+        <View key={text} style={[styles.badge, { left, top }]}>
           <MarkerBadge text={text} />
         </View>
       ))}
@@ -97,26 +51,8 @@ export function ChartLabels({ bars, layout }: ChartLabelsProps): ReactNode {
   );
 }
 
-/** The label at the top of a vertical line, and its key under the chart. */
-export function MarkerBadge({ text }: { text: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.badge}>
-      <Text variant="axis" color="onPrimary">
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
-  label: { ...layoutStyles.centered, position: 'absolute', height: AXIS_LABEL_HEIGHT },
+const styles = StyleSheet.create({
+  label: { ...layoutStyles.centered, position: 'absolute', height: LABEL_HEIGHT },
   tick: { left: 0, alignItems: 'flex-end', paddingRight: SPACING.xs },
-  badge: {
-    ...layoutStyles.centered,
-    width: BADGE_WIDTH,
-    height: AXIS_LABEL_HEIGHT,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.primary,
-  },
-}));
+  badge: { position: 'absolute' },
+});

@@ -1,24 +1,27 @@
-import { Fragment, type ReactNode } from 'react';
-import { Circle, Line, Path, Rect, Svg } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Line, Path, Rect, Svg } from 'react-native-svg';
 
-import { calculateNet } from '../../domain/dailyTotal';
+import { getKindCount } from '../../domain/dailyTotal';
+import { ENTRY_KINDS, type EntryKind } from '../../domain/entry';
 import { useTheme } from '../../theme/theme';
-import {
-  AXIS_LABEL_HEIGHT,
-  type ChartBar,
-  type ChartLayout,
-  createBarsPath,
-  listTicks,
-} from './chartLayout';
+import { getBarPaint } from './barPaint';
+import type { ChartBar, ChartLayout, NetDisplay } from './chartLayout';
+import { createBarsPath } from './chartPaths';
+import { BADGE_SIZE } from './labelLayout';
+import { NetLine, NetMarks } from './NetPlot';
 
 const CUT_MARK_INSET = 10;
-const MIN_RINGED_BAR_WIDTH = 10;
+const SELECTION_OUTSET = 4;
 
 interface ChartPlotProps {
   bars: ChartBar[];
   layout: ChartLayout;
-  hasNetMarks: boolean;
+  netDisplay: NetDisplay | undefined;
   selectedIndex: number | null;
+}
+
+interface KindBarsProps extends Pick<ChartPlotProps, 'bars' | 'layout'> {
+  kind: EntryKind;
 }
 
 /** A slanted gap across a bar whose value is beyond the scale. */
@@ -34,99 +37,60 @@ function CutMark({ x, y, barWidth }: { x: number; y: number; barWidth: number })
   );
 }
 
-export function ChartPlot({ bars, layout, hasNetMarks, selectedIndex }: ChartPlotProps): ReactNode {
+function KindBars({ kind, bars, layout }: KindBarsProps): ReactNode {
   const { colors } = useTheme();
-  const { width, height, plotLeft, plotTop, plotBottom, slotWidth, barWidth, getX, getY } = layout;
-  // On a narrow bar, a ring would hide the net mark.
-  const isDense = barWidth < MIN_RINGED_BAR_WIDTH;
-  const outline = {
-    stroke: colors.outline,
-    strokeWidth: Math.max(0.5, Math.min(2, barWidth / 9)),
-  };
-  const netMarkRadius = Math.max(1.6, Math.min(5, barWidth * 0.4));
+  const { limits, barWidth, getX, getY } = layout;
+  const sign = kind === 'star' ? 1 : -1;
+  const values = bars.map((bar) => sign * getKindCount(bar, kind));
+  const cutMarkY = getY(sign * limits[kind]) + sign * CUT_MARK_INSET;
+
+  return (
+    <>
+      <Path d={createBarsPath(values, layout)} {...getBarPaint(kind, barWidth, colors)} />
+      {values.map(
+        (value, index) =>
+          Math.abs(value) > limits[kind] && (
+            <CutMark key={index} x={getX(index)} y={cutMarkY} barWidth={barWidth} />
+          ),
+      )}
+    </>
+  );
+}
+
+export function ChartPlot({ bars, layout, netDisplay, selectedIndex }: ChartPlotProps): ReactNode {
+  const { colors } = useTheme();
+  const { width, height, plotLeft, plotTop, plotBottom, slotWidth, getX, getY } = layout;
 
   return (
     <Svg width={width} height={height}>
       {selectedIndex !== null && (
         <Rect
           x={getX(selectedIndex) - slotWidth / 2}
-          y={plotTop - 4}
+          y={plotTop - SELECTION_OUTSET}
           width={slotWidth}
-          height={plotBottom - plotTop + 8}
+          height={plotBottom - plotTop + 2 * SELECTION_OUTSET}
           fill={colors.surfaceAccent}
           stroke={colors.primary}
           strokeWidth={1.5}
         />
       )}
-      {listTicks(layout).map((tick) => (
-        <Line
-          key={tick}
-          x1={plotLeft}
-          x2={width}
-          y1={getY(tick)}
-          y2={getY(tick)}
-          stroke={colors.divider}
+      {layout.ticks.map((tick) => (
+        <Path key={tick} d={`M${plotLeft} ${getY(tick)}H${width}`} stroke={colors.divider} />
+      ))}
+      {ENTRY_KINDS.filter((kind) => layout.limits[kind] > 0).map((kind) => (
+        <KindBars key={kind} kind={kind} bars={bars} layout={layout} />
+      ))}
+      <Path d={`M${plotLeft} ${getY(0)}H${width}`} stroke={colors.outline} strokeWidth={2} />
+      {layout.badges.map(({ text, x, top }) => (
+        <Path
+          key={text}
+          d={`M${x} ${top + BADGE_SIZE}V${plotBottom}`}
+          stroke={colors.primary}
+          strokeWidth={1.5}
         />
       ))}
-      {bars.map(
-        ({ markerLabel }, index) =>
-          markerLabel !== undefined && (
-            <Path
-              key={index}
-              d={`M${getX(index) - slotWidth / 2} ${AXIS_LABEL_HEIGHT}V${plotBottom}`}
-              stroke={colors.primary}
-              strokeWidth={isDense ? 1 : 1.5}
-            />
-          ),
-      )}
-      <Path
-        d={createBarsPath(
-          bars.map((bar) => bar.starCount),
-          layout,
-        )}
-        fill={colors.star}
-        {...outline}
-      />
-      <Path
-        d={createBarsPath(
-          bars.map((bar) => -bar.setbackCount),
-          layout,
-        )}
-        fill={colors.setback}
-        {...outline}
-      />
-      <Line
-        x1={plotLeft}
-        x2={width}
-        y1={getY(0)}
-        y2={getY(0)}
-        stroke={colors.outline}
-        strokeWidth={2}
-      />
-      {bars.map((bar, index) => {
-        const x = getX(index);
-        return (
-          <Fragment key={index}>
-            {bar.starCount > layout.starLimit && (
-              <CutMark x={x} y={plotTop + CUT_MARK_INSET} barWidth={barWidth} />
-            )}
-            {bar.setbackCount > layout.setbackLimit && (
-              <CutMark x={x} y={plotBottom - CUT_MARK_INSET} barWidth={barWidth} />
-            )}
-            {hasNetMarks && bar.starCount + bar.setbackCount > 0 && (
-              <Circle
-                testID="net-mark"
-                cx={x}
-                cy={getY(calculateNet(bar))}
-                r={netMarkRadius}
-                fill={colors.onStar}
-                stroke={colors.markRing}
-                strokeWidth={isDense ? 0 : netMarkRadius / 3}
-              />
-            )}
-          </Fragment>
-        );
-      })}
+      {netDisplay === 'marks' && <NetMarks bars={bars} layout={layout} />}
+      {netDisplay === 'line' && <NetLine bars={bars} layout={layout} />}
     </Svg>
   );
 }

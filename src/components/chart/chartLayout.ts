@@ -1,18 +1,40 @@
+import { clamp } from '../../domain/clamp';
 import type { EntryCounts } from '../../domain/dailyTotal';
-import { type ChartScale, createChartScale } from './chartScale';
+import { calculateLimits, type ChartScale, createChartScale, listTicks } from './chartScale';
+import {
+  type AxisLabel,
+  type Badge,
+  BADGE_GAP,
+  BADGE_SIZE,
+  estimateLabelWidth,
+  type Label,
+  LABEL_GAP,
+  LABEL_HEIGHT,
+  positionAxisLabels,
+  positionBadges,
+} from './labelLayout';
 
-export const AXIS_LABEL_HEIGHT = 18;
-const AXIS_CHARACTER_WIDTH = 8.5;
-const AXIS_GAP = 6;
+const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 40;
-/** Below this slot width, bars touch and share one outline. */
-const MIN_SEPARATED_SLOT_WIDTH = 7;
+const BADGE_ROW_HEIGHT = BADGE_SIZE + BADGE_GAP;
 
 export interface ChartBar extends EntryCounts {
   /** The text under the bar. */
   axisLabel?: string;
   /** Draws a vertical line at the start of the bar, with this text at its top. */
   markerLabel?: string;
+  /** The value of the net line at this bar. The line has a gap where it is undefined. */
+  averageNet?: number;
+}
+
+/** `marks` is a dot at the net of each bar with entries. `line` joins each bar's `averageNet`. */
+export type NetDisplay = 'marks' | 'line';
+
+interface ChartOptions {
+  width: number;
+  /** The height of the bars' area. The labels and each row of badges add to it. */
+  plotHeight: number;
+  canCutOutlier?: boolean;
 }
 
 export interface ChartLayout extends ChartScale {
@@ -23,63 +45,53 @@ export interface ChartLayout extends ChartScale {
   plotBottom: number;
   slotWidth: number;
   barWidth: number;
+  ticks: number[];
+  axisLabels: AxisLabel[];
+  badges: (Badge & { top: number })[];
   /** Returns the x coordinate of the centre of the bar at `index`. */
   getX(index: number): number;
   /** Returns the index of the bar nearest to `x`. */
   getIndex(x: number): number;
 }
 
-export function estimateLabelWidth(text: string): number {
-  return text.length * AXIS_CHARACTER_WIDTH + AXIS_GAP;
-}
-
 export function createChartLayout(
   bars: ChartBar[],
-  width: number,
-  height: number,
-  canCutOutlier?: boolean,
+  { width, plotHeight, canCutOutlier }: ChartOptions,
 ): ChartLayout {
-  const plotTop = AXIS_LABEL_HEIGHT + AXIS_GAP;
-  const plotBottom = height - AXIS_LABEL_HEIGHT - AXIS_GAP;
-  const scale = createChartScale(bars, plotTop, plotBottom - plotTop, canCutOutlier);
-  const plotLeft = estimateLabelWidth(String(Math.max(scale.starLimit, scale.setbackLimit)));
+  const limits = calculateLimits(bars, canCutOutlier);
+  const plotLeft = estimateLabelWidth(String(Math.max(limits.star, limits.setback)));
   const slotWidth = Math.max(width - plotLeft - 1, 0) / bars.length;
-  const barWidth =
-    slotWidth < MIN_SEPARATED_SLOT_WIDTH ? slotWidth : Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
+  const getX = (index: number): number => plotLeft + (index + 0.5) * slotWidth;
+
+  function listLabels(key: 'axisLabel' | 'markerLabel', offsetX: number): Label[] {
+    return bars.flatMap(({ [key]: text }, index) =>
+      text === undefined ? [] : [{ text, x: getX(index) + offsetX }],
+    );
+  }
+
+  // Before the first measurement, `width` is 0 and each badge would take a row of its own.
+  const badges = width > 0 ? positionBadges(listLabels('markerLabel', -slotWidth / 2), width) : [];
+  const badgeRowCount = Math.max(1, ...badges.map((badge) => badge.rowIndex + 1));
+  const plotTop = badgeRowCount * BADGE_ROW_HEIGHT + LABEL_GAP;
+  const plotBottom = plotTop + plotHeight;
+  const scale = createChartScale(limits, plotTop, plotHeight);
 
   return {
     ...scale,
     width,
-    height,
+    height: plotBottom + LABEL_GAP + LABEL_HEIGHT,
     plotLeft,
     plotTop,
     plotBottom,
     slotWidth,
-    barWidth,
-    getX: (index) => plotLeft + (index + 0.5) * slotWidth,
-    getIndex: (x) => Math.max(0, Math.min(bars.length - 1, Math.floor((x - plotLeft) / slotWidth))),
+    barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
+    ticks: listTicks(scale, LABEL_HEIGHT),
+    axisLabels: positionAxisLabels(listLabels('axisLabel', 0), width),
+    badges: badges.map((badge) => ({
+      ...badge,
+      top: (badgeRowCount - 1 - badge.rowIndex) * BADGE_ROW_HEIGHT,
+    })),
+    getX,
+    getIndex: (x) => clamp(Math.floor((x - plotLeft) / slotWidth), 0, bars.length - 1),
   };
-}
-
-/** Returns one closed SVG path that outlines the bars of `values`, which all have the same sign. */
-export function createBarsPath(values: number[], layout: ChartLayout): string {
-  const axisY = layout.getY(0);
-  const returnToAxis = layout.barWidth < layout.slotWidth ? `V${axisY}` : '';
-  const segments = values.map((value, index) => {
-    const left = layout.getX(index) - layout.barWidth / 2;
-    return `H${left}V${layout.getY(value)}h${layout.barWidth}${returnToAxis}`;
-  });
-  return `M${layout.plotLeft} ${axisY}${segments.join('')}V${axisY}Z`;
-}
-
-/** Returns the values that get a grid line and a label. Setbacks are negative. */
-export function listTicks({ starLimit, setbackLimit, getY }: ChartLayout): number[] {
-  const ticks = [starLimit, -setbackLimit];
-  for (const value of [0, Math.floor(starLimit / 2)]) {
-    const hasMinimumSpacing = ticks.every(
-      (tick) => Math.abs(getY(tick) - getY(value)) >= AXIS_LABEL_HEIGHT,
-    );
-    if (hasMinimumSpacing) ticks.push(value);
-  }
-  return ticks.sort((first, second) => second - first);
 }

@@ -1,28 +1,27 @@
-import { createChartScale } from './chartScale';
+import { calculateLimits, createChartScale, listTicks } from './chartScale';
 
 const TOP = 20;
 const HEIGHT = 100;
 
-function createScale(...counts: [starCount: number, setbackCount: number][]) {
-  const bars = counts.map(([starCount, setbackCount]) => ({ starCount, setbackCount }));
-  return createChartScale(bars, TOP, HEIGHT);
+function getLimits(...counts: [starCount: number, setbackCount: number][]) {
+  return calculateLimits(counts.map(([starCount, setbackCount]) => ({ starCount, setbackCount })));
 }
 
 describe('the limits', () => {
   test('are the highest count of each kind', () => {
-    expect(createScale([8, 1], [10, 0], [3, 2])).toMatchObject({ starLimit: 10, setbackLimit: 2 });
+    expect(getLimits([8, 1], [10, 0], [3, 2])).toEqual({ star: 10, setback: 2 });
   });
 
-  test('are 1 for a kind without entries', () => {
-    expect(createScale([0, 0])).toMatchObject({ starLimit: 1, setbackLimit: 1 });
+  test('are 0 for a kind without entries', () => {
+    expect(getLimits([7, 0])).toEqual({ star: 7, setback: 0 });
   });
 
   test('exclude one day of 300 stars, so that ordinary days stay readable', () => {
-    expect(createScale([300, 0], [10, 0], [6, 0]).starLimit).toBe(15);
+    expect(getLimits([300, 0], [10, 0], [6, 0]).star).toBe(15);
   });
 
   test('exclude an outlier among the setbacks', () => {
-    expect(createScale([5, 90], [5, 4])).toMatchObject({ starLimit: 5, setbackLimit: 6 });
+    expect(getLimits([5, 90], [5, 4])).toEqual({ star: 5, setback: 6 });
   });
 
   test.each([
@@ -31,12 +30,12 @@ describe('the limits', () => {
     ['a day with exactly 4 times the next', 40, 10],
     ['a day below 30 stars', 29, 1],
   ])('include %s', (_description, highestCount, nextCount) => {
-    expect(createScale([highestCount, 0], [nextCount, 0]).starLimit).toBe(highestCount);
+    expect(getLimits([highestCount, 0], [nextCount, 0]).star).toBe(highestCount);
   });
 });
 
 describe('getY', () => {
-  const { getY } = createScale([8, 2]);
+  const { getY } = createChartScale({ star: 8, setback: 2 }, TOP, HEIGHT);
 
   test('maps the limits to the top and the bottom', () => {
     expect([getY(8), getY(-2)]).toEqual([TOP, TOP + HEIGHT]);
@@ -49,4 +48,19 @@ describe('getY', () => {
   test('clamps a value beyond a limit', () => {
     expect([getY(300), getY(-300)]).toEqual([TOP, TOP + HEIGHT]);
   });
+
+  test('puts the axis at the bottom of a chart without bars', () => {
+    expect(createChartScale({ star: 0, setback: 0 }, TOP, HEIGHT).getY(0)).toBe(TOP + HEIGHT);
+  });
+});
+
+test.each([
+  ['both limits and 0', 9, 3, [9, 0, -3]],
+  ['half of an even limit', 8, 0, [8, 4, 0]],
+  ['no setback if there is none', 7, 0, [7, 0]],
+  ['no star if there is none', 0, 6, [0, -3, -6]],
+  ['0 rather than a limit that would overlap it', 101, 1, [101, 0]],
+  ['only 0 without bars', 0, 0, [0]],
+])('the ticks have %s', (_description, star, setback, expectedTicks) => {
+  expect(listTicks(createChartScale({ star, setback }, TOP, HEIGHT), 18)).toEqual(expectedTicks);
 });

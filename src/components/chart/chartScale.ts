@@ -1,46 +1,56 @@
-import type { EntryCounts } from '../../domain/dailyTotal';
+import { clamp } from '../../domain/clamp';
+import { type EntryCounts, getKindCount } from '../../domain/dailyTotal';
+import type { EntryKind } from '../../domain/entry';
 
 /** A highest value this many times the next is cut, so that the other bars stay readable. */
 const OUTLIER_RATIO = 4;
 const MIN_OUTLIER_VALUE = 30;
 const OUTLIER_HEADROOM_RATIO = 1.5;
 
+/** The largest count that each side shows in full. It is 0 for a side without bars. */
+type ChartLimits = Record<EntryKind, number>;
+
 /** One linear scale for stars, above the axis, and setbacks, below it. */
 export interface ChartScale {
-  starLimit: number;
-  setbackLimit: number;
+  limits: ChartLimits;
   /** Returns the y coordinate of `value`, clamped to the limits. Setbacks are negative values. */
   getY(value: number): number;
 }
 
-function calculateLimit(values: number[], canCutOutlier: boolean): number {
-  const [highest = 0, secondHighest = 0] = [...values].sort((first, second) => second - first);
+function calculateLimit(bars: EntryCounts[], kind: EntryKind, canCutOutlier: boolean): number {
+  const [highest = 0, secondHighest = 0] = bars
+    .map((bar) => getKindCount(bar, kind))
+    .sort((first, second) => second - first);
   const isOutlier =
     secondHighest > 0 && highest >= MIN_OUTLIER_VALUE && highest > secondHighest * OUTLIER_RATIO;
-  return isOutlier && canCutOutlier
-    ? Math.ceil(secondHighest * OUTLIER_HEADROOM_RATIO)
-    : Math.max(highest, 1);
+  return isOutlier && canCutOutlier ? Math.ceil(secondHighest * OUTLIER_HEADROOM_RATIO) : highest;
 }
 
-export function createChartScale(
-  bars: EntryCounts[],
-  top: number,
-  height: number,
-  canCutOutlier = true,
-): ChartScale {
-  const starLimit = calculateLimit(
-    bars.map((bar) => bar.starCount),
-    canCutOutlier,
-  );
-  const setbackLimit = calculateLimit(
-    bars.map((bar) => bar.setbackCount),
-    canCutOutlier,
-  );
-  const unitHeight = height / (starLimit + setbackLimit);
+export function calculateLimits(bars: EntryCounts[], canCutOutlier = true): ChartLimits {
   return {
-    starLimit,
-    setbackLimit,
-    getY: (value) =>
-      top + (starLimit - Math.max(-setbackLimit, Math.min(starLimit, value))) * unitHeight,
+    star: calculateLimit(bars, 'star', canCutOutlier),
+    setback: calculateLimit(bars, 'setback', canCutOutlier),
   };
+}
+
+export function createChartScale(limits: ChartLimits, top: number, height: number): ChartScale {
+  const { star, setback } = limits;
+  const unitHeight = height / Math.max(star + setback, 1);
+  return {
+    limits,
+    getY: (value) => top + height - (clamp(value, -setback, star) + setback) * unitHeight,
+  };
+}
+
+/**
+ * Returns the values that get a grid line and a label, in descending order: 0, then each limit and
+ * its half if that is a whole number at least `minSpacing` from the others. Setbacks are negative.
+ */
+export function listTicks({ limits, getY }: ChartScale, minSpacing: number): number[] {
+  const ticks = [0];
+  for (const value of [limits.star, -limits.setback, limits.star / 2, -limits.setback / 2]) {
+    const hasMinSpacing = ticks.every((tick) => Math.abs(getY(tick) - getY(value)) >= minSpacing);
+    if (Number.isInteger(value) && hasMinSpacing) ticks.push(value);
+  }
+  return ticks.sort((first, second) => second - first);
 }

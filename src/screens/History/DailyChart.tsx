@@ -1,72 +1,65 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createAdjustableProps } from '../../components/adjustableProps';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
-import type { ChartBar } from '../../components/chart/chartLayout';
+import { createDayBars } from '../../components/chart/dayBars';
+import { MarkerLegend } from '../../components/chart/MarkerLegend';
 import { Text } from '../../components/Text';
-import { type DailyTotal, ZERO_COUNTS } from '../../domain/dailyTotal';
-import type { Goal } from '../../domain/goal';
-import { findGoalChanges } from '../../domain/goalHistory';
-import { getWeekday, type LocalDay, WEEKDAYS } from '../../domain/localDay';
+import { listChartMarkers } from '../../domain/chartMarkers';
+import type { LocalDay } from '../../domain/localDay';
+import { calculateMovingAverages, hasMovingAverage } from '../../domain/movingAverage';
 import { listDays, type Period } from '../../domain/period';
 import { filterByPeriod, sumDailyTotals } from '../../domain/statistics/periodTotals';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { describeCounts } from '../../i18n/phrases';
 import { useAppSelector } from '../../store/hooks/redux';
 import { selectDevice } from '../../store/slices/device';
+import type { History } from '../../store/thunks/history';
 import { SPACING } from '../../theme/tokens';
 import { EmptyChart } from './EmptyChart';
-import { GoalChangeLegend } from './GoalChangeLegend';
-
-const DATE_LABEL_COUNT = 4;
 
 interface DailyChartProps extends PropsWithChildren {
   period: Period;
-  dailyTotals: DailyTotal[];
-  goals: Goal[];
+  history: History;
 }
 
 /** The chart card, with `children` above the chart. A tap on the chart selects a day. */
-export function DailyChart({ period, dailyTotals, goals, children }: DailyChartProps): ReactNode {
+export function DailyChart({ period, history, children }: DailyChartProps): ReactNode {
   const { t } = useTranslation();
   const formats = useDateFormats();
   const device = useAppSelector(selectDevice);
   const [tappedDay, setTappedDay] = useState<LocalDay | undefined>();
+  // Memoised because it converts the start of every goal to a date.
+  const markers = useMemo(
+    () => listChartMarkers(history, period, device),
+    [history, period, device],
+  );
 
   const days = listDays(period);
-  const periodTotals = filterByPeriod(dailyTotals, period);
-  const totalsByDay = new Map(periodTotals.map((total) => [total.localDay, total]));
-  const goalChanges = findGoalChanges(goals, period, device);
+  const periodTotals = filterByPeriod(history.dailyTotals, period);
+  const averages = hasMovingAverage(period)
+    ? calculateMovingAverages(history.dailyTotals, period)
+    : null;
+  const bars = createDayBars(period, periodTotals, markers, formats).map((bar) => ({
+    ...bar,
+    averageNet: averages?.get(bar.localDay),
+  }));
   const selectedDay = days.find((day) => day === tappedDay);
   // A screen reader starts at the last day, before any day is selected.
   const focusedDay = selectedDay ?? period.lastDay;
   const focusedIndex = days.indexOf(focusedDay);
 
-  function getAxisLabel(day: LocalDay, index: number): string | undefined {
-    if (days.length === WEEKDAYS.length) return formats.formatWeekday(getWeekday(day), 'narrow');
-    const interval = Math.ceil(days.length / DATE_LABEL_COUNT);
-    return index % interval === Math.floor(interval / 2)
-      ? formats.formatDayAndMonth(day)
-      : undefined;
-  }
-
-  function createBar(day: LocalDay, index: number): ChartBar {
-    const changeNumber = goalChanges.findIndex((change) => change.localDay === day) + 1;
-    return {
-      ...(totalsByDay.get(day) ?? ZERO_COUNTS),
-      axisLabel: getAxisLabel(day, index),
-      markerLabel: changeNumber > 0 ? String(changeNumber) : undefined,
-    };
-  }
-
-  function describeDay(day: LocalDay): string {
-    return t('history.dayLabel', {
-      day: formats.formatMediumDate(day),
-      figures: describeCounts(t, totalsByDay.get(day)),
-    });
+  function describeDay(localDay: LocalDay): string {
+    const day = formats.formatMediumDate(localDay);
+    const total = periodTotals.find((dayTotal) => dayTotal.localDay === localDay);
+    const figures = describeCounts(t, total);
+    const average = averages?.get(localDay);
+    return average === undefined
+      ? t('history.dayLabel', { day, figures })
+      : t('history.chart.dayWithAverage', { day, figures, average });
   }
 
   const accessibilityProps = createAdjustableProps({
@@ -89,9 +82,9 @@ export function DailyChart({ period, dailyTotals, goals, children }: DailyChartP
         ) : (
           <>
             <BarChart
-              bars={days.map(createBar)}
+              bars={bars}
               accessibilityProps={accessibilityProps}
-              hasNetMarks
+              netDisplay={averages ? 'line' : 'marks'}
               selectedIndex={selectedDay ? focusedIndex : null}
               onSelect={(index) => setTappedDay(days[index])}
             />
@@ -102,7 +95,7 @@ export function DailyChart({ period, dailyTotals, goals, children }: DailyChartP
             )}
           </>
         )}
-        <GoalChangeLegend goalChanges={goalChanges} selectedDay={selectedDay} />
+        <MarkerLegend markers={markers} selectedDay={selectedDay} />
       </View>
     </Card>
   );

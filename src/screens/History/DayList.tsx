@@ -1,66 +1,59 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { ActionRow } from '../../components/ActionRow';
 import { ListCell } from '../../components/ListCell';
 import { useBodyStyle } from '../../components/Screen';
-import type { DailyTotal } from '../../domain/dailyTotal';
-import type { Entry } from '../../domain/entry';
-import type { LocalDay } from '../../domain/localDay';
 import type { Period } from '../../domain/period';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToggleSet } from '../../hooks/useToggleSet';
-import { useDateFormats } from '../../i18n/dateFormats';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../store/hooks/redux';
 import { useQuery } from '../../store/hooks/useQuery';
 import { selectToday } from '../../store/slices/device';
-import type { AppAsyncThunk } from '../../store/store';
-import { loadDayEntries } from '../../store/thunks/entries';
+import { type History, loadEntriesOfDays } from '../../store/thunks/history';
+import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
+import { DayActionsRow } from './DayActionsRow';
+import { DayEventRow } from './DayEventRow';
 import { createDayListItems, type DayListItem } from './dayListItems';
+import { DayListOverlay, type RowAction } from './DayListOverlay';
 import { DayRow } from './DayRow';
-import { type EntryAction, EntryOverlay } from './EntryOverlay';
 import { EntryRow } from './EntryRow';
 
-interface DayListProps extends PropsWithChildren {
+/** The rows that fit on a phone's first screen. The rest render after the first layout. */
+const INITIAL_ROW_COUNT = 4;
+
+interface DayListProps {
   personId: string;
   period: Period;
-  dailyTotals: DailyTotal[];
+  history: History;
+  /** Scrolls with the list, above its first row. */
+  header: ReactElement | undefined;
 }
 
-function loadEntries(personId: string, localDays: LocalDay[]): AppAsyncThunk<Entry[]> {
-  return async (dispatch) => {
-    const requests = localDays.map((localDay) => dispatch(loadDayEntries(personId, localDay)));
-    return (await Promise.all(requests)).flat();
-  };
-}
-
-/** The scrolling body of History: `children`, then the days, which expand to their entries. */
-export function DayList({ personId, period, dailyTotals, children }: DayListProps): ReactNode {
+/** The days of `period`, which expand to their events and entries. */
+export function DayList({ personId, period, history, header }: DayListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatMediumDate } = useDateFormats();
   const bodyStyle = useBodyStyle({ hasFooter: false });
   const today = useAppSelector(selectToday);
   const { items: expandedDays, toggleItem: toggleDay } = useToggleSet([today]);
-  const [entryAction, setEntryAction] = useState<EntryAction | null>(null);
-  const {
-    data: entries = [],
-    hasFailed,
-    retryQuery,
-  } = useQuery(loadEntries, personId, expandedDays);
-  useAnnouncement(hasFailed ? t('history.entry.loadFailed') : null);
+  const [action, setAction] = useState<RowAction | null>(null);
+  const entriesQuery = useQuery(loadEntriesOfDays, personId, expandedDays);
+  useAnnouncement(entriesQuery.hasFailed ? t('history.entry.loadFailed') : null);
 
+  const { dailyTotals, dayEvents, behaviors } = history;
+  const entries = entriesQuery.hasFailed ? null : (entriesQuery.data ?? []);
   const items = createDayListItems({
     period,
     today,
     dailyTotals,
+    dayEvents,
     expandedDays,
-    entries: hasFailed ? null : entries,
+    entries,
   });
 
   function renderRow(item: DayListItem): ReactNode {
@@ -71,32 +64,44 @@ export function DayList({ personId, period, dailyTotals, children }: DayListProp
             localDay={item.localDay}
             today={today}
             total={item.total}
+            eventCount={item.eventCount}
             isExpanded={item.isExpanded}
             onToggle={toggleDay}
           />
         );
-      case 'entry':
-        return <EntryRow entry={item.entry} onAction={setEntryAction} />;
+      case 'event': {
+        const { dayEvent } = item;
+        return (
+          <DayEventRow
+            text={dayEvent.text}
+            onPress={() => setAction({ type: 'editEvent', localDay: dayEvent.localDay, dayEvent })}
+          />
+        );
+      }
+      case 'entry': {
+        const behavior = behaviors.find(({ id }) => id === item.entry.behaviorId);
+        return <EntryRow entry={item.entry} behavior={behavior} onAction={setAction} />;
+      }
       case 'retry':
         return (
           <ActionRow
             icon={ArrowClockwiseIcon}
             title={t('common.retry')}
             detail={t('history.entry.loadFailed')}
-            onPress={retryQuery}
+            onPress={entriesQuery.retryQuery}
           />
         );
-      case 'add':
+      case 'actions': {
+        const { localDay } = item;
         return (
-          <ActionRow
-            icon={PlusIcon}
-            title={t('missedEntry.title')}
-            label={t('missedEntry.openLabel', { day: formatMediumDate(item.localDay) })}
-            onPress={() =>
-              navigation.navigate('MissedEntry', { personId, localDay: item.localDay })
-            }
+          <DayActionsRow
+            localDay={localDay}
+            canAddEntry={localDay <= today}
+            onAddEntry={() => navigation.navigate('MissedEntry', { personId, localDay })}
+            onAddEvent={() => setAction({ type: 'editEvent', localDay })}
           />
         );
+      }
     }
   }
 
@@ -104,19 +109,26 @@ export function DayList({ personId, period, dailyTotals, children }: DayListProp
     <>
       <FlatList
         data={items}
-        initialNumToRender={12}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={7}
+        style={layoutStyles.fill}
         contentContainerStyle={bodyStyle}
-        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ paddingBottom: SPACING.lg }}
         renderItem={({ item, index }) => (
           <ListCell index={index} cellCount={items.length}>
             {renderRow(item)}
           </ListCell>
         )}
       />
-      {entryAction && <EntryOverlay {...entryAction} onClose={() => setEntryAction(null)} />}
+      {action && (
+        <DayListOverlay
+          action={action}
+          personId={personId}
+          behaviors={behaviors}
+          onClose={() => setAction(null)}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.lg } });

@@ -1,5 +1,6 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +22,7 @@ interface DayRowProps {
   today: LocalDay;
   /** Undefined for a day without entries. */
   total: DailyTotal | undefined;
+  eventCount: number;
   isExpanded: boolean;
   onToggle: (localDay: LocalDay) => void;
 }
@@ -29,6 +31,7 @@ export const DayRow = memo(function DayRow({
   localDay,
   today,
   total,
+  eventCount,
   isExpanded,
   onToggle,
 }: DayRowProps): ReactNode {
@@ -45,12 +48,18 @@ export const DayRow = memo(function DayRow({
   return (
     <Pressable
       label={t('history.dayLabel', { day, figures: describeCounts(t, total) })}
+      accessibilityHint={eventCount > 0 ? t('dayEvent.count', { count: eventCount }) : undefined}
       aria-expanded={isExpanded}
       onPress={() => onToggle(localDay)}
       style={[rowStyles.row, styles.row, isExpanded && styles.expanded]}
     >
       <View style={[layoutStyles.fill, !isLargeText && !isNarrow && styles.inline]}>
-        <Text variant="bodyStrong">{day}</Text>
+        <View style={styles.day}>
+          <Text variant="bodyStrong" style={layoutStyles.shrink}>
+            {day}
+          </Text>
+          {eventCount > 0 && <Icon glyph={FlagIcon} color="primary" size={16} />}
+        </View>
         <Text variant="caption" color="textSecondary">
           {total ? formatCounts(t, total) : t('history.noEntries')}
         </Text>
@@ -69,5 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: { gap: SPACING.sm },
   expanded: { backgroundColor: colors.surfaceAccent },
   inline: { ...layoutStyles.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
+  day: { ...layoutStyles.row, gap: SPACING.xs },
   net: { minWidth: SPACING.xxl, textAlign: 'right' },
 }));

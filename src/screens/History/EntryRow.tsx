@@ -8,33 +8,41 @@ import { rowStyles } from '../../components/ActionRow';
 import { EntryKindIcon } from '../../components/EntryKindIcon';
 import { Icon } from '../../components/Icon';
 import { Pressable } from '../../components/Pressable';
-import { Text } from '../../components/Text';
+import { Emoji, Text } from '../../components/Text';
+import type { Behavior } from '../../domain/behavior';
 import type { Entry } from '../../domain/entry';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import type { EntryAction } from './EntryOverlay';
+import type { RowAction } from './DayListOverlay';
+import { describeEntry } from './describeEntry';
 
 interface EntryRowProps {
   entry: Entry;
-  onAction: (action: EntryAction) => void;
+  /** The entry's behaviour, which may have been removed. */
+  behavior: Behavior | undefined;
+  onAction: (action: RowAction) => void;
 }
 
 /** A tap edits the entry. A swipe to the left, or the accessibility action, asks to delete it. */
-export const EntryRow = memo(function EntryRow({ entry, onAction }: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow({
+  entry,
+  behavior,
+  onAction,
+}: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useLayout();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  const kind = t(`common.kind.${entry.kind}`);
-  const time = useDateFormats().formatTime(entry.localTime);
-  const description = t('history.entry.label', { kind, time });
+  const formats = useDateFormats();
+  const details = [behavior?.name, entry.note].filter((text) => typeof text === 'string');
+  const [title = t(`common.kind.${entry.kind}`), subtitle] = details;
 
   function requestDelete(): void {
     swipeableRef.current?.close();
-    onAction({ entry, type: 'delete' });
+    onAction({ type: 'deleteEntry', entry });
   }
 
   return (
@@ -55,20 +63,34 @@ export const EntryRow = memo(function EntryRow({ entry, onAction }: EntryRowProp
       )}
     >
       <Pressable
-        label={entry.note === null ? description : `${description}, ${entry.note}`}
-        accessibilityHint={t('history.entry.hint')}
+        label={[describeEntry(t, formats, entry), ...details].join(', ')}
+        accessibilityHint={t('history.editHint')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={requestDelete}
         // The release that ends a swipe is not a press.
-        onPress={() => !isSwiping && onAction({ entry, type: 'edit' })}
+        onPress={() => !isSwiping && onAction({ type: 'editEntry', entry })}
         style={rowStyles.row}
       >
         <EntryKindIcon kind={entry.kind} />
         <View style={[layoutStyles.fill, !isLargeText && layoutStyles.row]}>
-          <Text style={!isLargeText && layoutStyles.fill}>{entry.note ?? kind}</Text>
-          <Text variant="monospace" color="textSecondary">
-            {time}
-          </Text>
+          <View style={!isLargeText && layoutStyles.fill}>
+            <View style={layoutStyles.row}>
+              {behavior?.emoji && <Emoji emoji={behavior.emoji} size={18} />}
+              <Text variant={behavior ? 'bodyStrong' : 'body'} style={layoutStyles.fill}>
+                {title}
+              </Text>
+            </View>
+            {subtitle !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {entry.isTimeKnown && (
+            <Text variant="monospace" color="textSecondary">
+              {formats.formatTime(entry.localTime)}
+            </Text>
+          )}
         </View>
       </Pressable>
     </Swipeable>

@@ -18,7 +18,7 @@ import { QueryBoundary } from '../common/failure/QueryBoundary';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { ScreenHeader } from '../common/header/ScreenHeader';
 import { DailyChart } from './DailyChart';
-import { DayList } from './DayList';
+import { HistoryBody } from './HistoryBody';
 import { PatternsLink } from './PatternsLink';
 import { PeriodStepper } from './PeriodStepper';
 import { Streaks } from './Streaks';
@@ -61,8 +61,8 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
     >
       <WriteFailureBanner />
       <QueryBoundary query={query}>
-        {({ dailyTotals, goals }) => (
-          <DayList personId={personId} period={period} dailyTotals={dailyTotals}>
+        {(history) => (
+          <HistoryBody personId={personId} period={period} history={history}>
             <SegmentedControl
               label={t('history.range')}
               segments={PERIOD_DAY_COUNTS.map((count) => ({
@@ -72,24 +72,23 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
               value={dayCount}
               onChange={changeRange}
             />
-            <DailyChart period={period} dailyTotals={dailyTotals} goals={goals}>
+            <DailyChart period={period} history={history}>
               <PeriodStepper
                 period={period}
-                hasEarlier={dailyTotals.some((total) => total.localDay < period.firstDay)}
                 hasLater={periodOffset < 0}
                 onStep={(direction) => setPeriodOffset(periodOffset + direction)}
               />
             </DailyChart>
             <Streaks
-              dailyTotals={dailyTotals}
+              dailyTotals={history.dailyTotals}
               today={today}
               streakWeekdays={person.streakWeekdays}
             />
             <PatternsLink onPress={() => navigation.navigate('Patterns', { personId, period })} />
-          </DayList>
+          </HistoryBody>
         )}
       </QueryBoundary>
-      <CelebrationBanner placement="bottomEdge" />
+      <CelebrationBanner personId={personId} placement="bottomEdge" />
     </Screen>
   );
 }

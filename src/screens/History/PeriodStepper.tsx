@@ -12,27 +12,16 @@ import { SPACING } from '../../theme/tokens';
 
 interface PeriodStepperProps {
   period: Period;
-  hasEarlier: boolean;
   hasLater: boolean;
   onStep: (direction: -1 | 1) => void;
 }
 
-export function PeriodStepper({
-  period,
-  hasEarlier,
-  hasLater,
-  onStep,
-}: PeriodStepperProps): ReactNode {
+export function PeriodStepper({ period, hasLater, onStep }: PeriodStepperProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useDateFormats();
   return (
     <View style={styles.stepper}>
-      <IconButton
-        icon={CaretLeftIcon}
-        label={t('history.earlier')}
-        disabled={!hasEarlier}
-        onPress={() => onStep(-1)}
-      />
+      <IconButton icon={CaretLeftIcon} label={t('history.earlier')} onPress={() => onStep(-1)} />
       <Text role="heading" variant="control" isCentered style={styles.dates}>
         {formatDateRange(period.firstDay, period.lastDay)}
       </Text>

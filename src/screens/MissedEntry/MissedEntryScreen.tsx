@@ -11,6 +11,7 @@ import { TextField } from '../../components/TextField';
 import {
   type BackdatedEntry,
   type BackdatedEntryInput,
+  type ClockContext,
   createBackdatedEntryInput,
   validateBackdatedEntryInput,
 } from '../../domain/backdatedEntry';
@@ -18,12 +19,16 @@ import { NOTE_RULE } from '../../domain/note';
 import { useServices } from '../../hooks/useServices';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks/redux';
+import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { usePerson } from '../../store/hooks/usePerson';
+import { selectBehaviors } from '../../store/slices/boardSetups';
+import { selectToday } from '../../store/slices/device';
 import { insertBackdatedEntry } from '../../store/thunks/backdatedEntries';
 import { FormScreen } from '../common/form/FormScreen';
 import { useForm } from '../common/form/useForm';
+import { BehaviorField } from '../common/note/BehaviorField';
 import { RecentNotes } from '../common/note/RecentNotes';
+import { GoalNotice } from './GoalNotice';
 import { TimeField } from './TimeField';
 
 export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactNode {
@@ -33,18 +38,18 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
   const { formatFullDate } = useDateFormats();
   const { personId, localDay } = route.params;
   const person = usePerson(personId);
+  const today = useAppSelector(selectToday);
+  const behaviors = useAppSelector((state) => selectBehaviors(state, personId));
   const [isSaved, setIsSaved] = useState(false);
+
+  function readClock(): ClockContext {
+    return { now: clock.getTimestamp(), timeZone: clock.getTimeZone() };
+  }
+
   const { firstInputRef, input, changeInput, ...form } = useForm({
     operation: 'insertBackdatedEntry',
-    initialInput: createBackdatedEntryInput(route.params, {
-      now: clock.getTimestamp(),
-      timeZone: clock.getTimeZone(),
-    }),
-    validateInput: (value: BackdatedEntryInput) =>
-      validateBackdatedEntryInput(value, {
-        now: clock.getTimestamp(),
-        timeZone: clock.getTimeZone(),
-      }),
+    initialInput: createBackdatedEntryInput(route.params, readClock()),
+    validateInput: (value: BackdatedEntryInput) => validateBackdatedEntryInput(value, readClock()),
     firstField: 'note',
   });
 
@@ -76,13 +81,20 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
           { value: 'setback', title: t('common.kind.setback'), icon: MinusCircleIcon },
         ]}
         value={input.kind}
-        onChange={(kind) => changeInput({ kind })}
+        onChange={(kind) => kind !== input.kind && changeInput({ kind, behaviorId: null })}
+      />
+      <BehaviorField
+        behaviors={behaviors.filter((behavior) => behavior.kind === input.kind)}
+        value={input.behaviorId}
+        onChange={(behaviorId) => changeInput({ behaviorId })}
       />
       <TimeField
-        value={input.localTime}
+        value={input}
+        isOptional={localDay < today}
         isInFuture={form.errors.localTime !== undefined}
-        onChange={(localTime) => changeInput({ localTime, isTimeKnown: true })}
+        onChange={changeInput}
       />
+      {input.kind === 'star' && <GoalNotice star={input} clock={readClock()} />}
       <TextField
         ref={firstInputRef}
         label={t('missedEntry.note')}

@@ -1,65 +1,51 @@
-import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
-import { Stepper } from '../../components/Stepper';
-import { Text } from '../../components/Text';
-import { addLocalMinutes } from '../../domain/backdatedEntry';
-import type { LocalTime } from '../../domain/localDateTime';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useDateFormats } from '../../i18n/dateFormats';
-import { useTheme } from '../../theme/theme';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { NewEntry } from '../../domain/entry';
+import { layoutStyles } from '../../theme/layout';
+import { TimeSteppers } from './TimeSteppers';
 
-const MINUTE_STEP = 5;
+type EntryTime = Pick<NewEntry, 'isTimeKnown' | 'localTime'>;
 
 interface TimeFieldProps {
-  value: LocalTime;
+  value: EntryTime;
+  /** Whether "Time not known" is offered. */
+  isOptional: boolean;
   isInFuture: boolean;
-  onChange: (value: LocalTime) => void;
+  onChange: (changes: Partial<EntryTime>) => void;
 }
 
-/** Returns the signed minutes from `localTime` to the next multiple of `MINUTE_STEP` in `direction`. */
-function getMinuteStep(localTime: LocalTime, direction: -1 | 1): number {
-  const remainder = Number(localTime.slice(-2)) % MINUTE_STEP;
-  return direction === 1 ? MINUTE_STEP - remainder : -(remainder || MINUTE_STEP);
-}
-
-export function TimeField({ value, isInFuture, onChange }: TimeFieldProps): ReactNode {
+export function TimeField({ value, isOptional, isInFuture, onChange }: TimeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const formattedTime = useDateFormats().formatTime(value);
-  useAnnouncement(formattedTime);
-
-  function stepTime(unit: 'hour' | 'minute', direction: -1 | 1): void {
-    const minuteCount =
-      unit === 'hour' ? direction * minutesInHour : getMinuteStep(value, direction);
-    onChange(addLocalMinutes(value, minuteCount));
-  }
-
   return (
     <Field
       label={t('missedEntry.time')}
+      hint={value.isTimeKnown ? undefined : t('missedEntry.timeNotKnownHint')}
       errorMessage={isInFuture ? t('missedEntry.inFuture') : undefined}
     >
-      <Card isPadded style={isInFuture && { borderColor: colors.error }}>
-        <Text variant="display" isCentered>
-          {formattedTime}
-        </Text>
-        {(['hour', 'minute'] as const).map((unit) => (
-          <Stepper
-            key={unit}
-            decreaseLabel={t(`missedEntry.${unit}.decrease`)}
-            increaseLabel={t(`missedEntry.${unit}.increase`)}
-            onStep={(direction) => stepTime(unit, direction)}
-          >
-            <Text variant="title" isCentered>
-              {t(`missedEntry.${unit}.label`)}
-            </Text>
-          </Stepper>
-        ))}
-      </Card>
+      <View style={layoutStyles.stack}>
+        {isOptional && (
+          <SegmentedControl
+            label={t('missedEntry.time')}
+            segments={[
+              { value: 'unknown', title: t('missedEntry.timeNotKnown') },
+              { value: 'known', title: t('missedEntry.setTime') },
+            ]}
+            value={value.isTimeKnown ? 'known' : 'unknown'}
+            onChange={(choice) => onChange({ isTimeKnown: choice === 'known' })}
+          />
+        )}
+        {value.isTimeKnown && (
+          <TimeSteppers
+            value={value.localTime}
+            isInvalid={isInFuture}
+            onChange={(localTime) => onChange({ localTime })}
+          />
+        )}
+      </View>
     </Field>
   );
 }

@@ -6,8 +6,11 @@ import { getGoals } from '../../db/goals';
 import type { Behavior } from '../../domain/behavior';
 import type { DailyTotal } from '../../domain/dailyTotal';
 import type { DayEvent } from '../../domain/dayEvent';
+import type { Entry } from '../../domain/entry';
 import type { Goal } from '../../domain/goal';
+import type { LocalDay } from '../../domain/localDay';
 import type { AppAsyncThunk } from '../store';
+import { loadDayEntries } from './entries';
 
 /** A person's whole history, without the entry log. */
 export interface History {
@@ -33,4 +36,12 @@ export async function getHistory(database: Database, personId: string): Promise<
 export function loadHistory(personId: string): AppAsyncThunk<History> {
   return (_dispatch, _getState, { queue }) =>
     queue.read((database) => getHistory(database, personId));
+}
+
+/** Returns the entries of each of `localDays`, newest first within a day. */
+export function loadEntriesOfDays(personId: string, localDays: LocalDay[]): AppAsyncThunk<Entry[]> {
+  return async (dispatch) => {
+    const requests = localDays.map((localDay) => dispatch(loadDayEntries(personId, localDay)));
+    return (await Promise.all(requests)).flat();
+  };
 }

@@ -1,37 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { EntryKind } from '../../../domain/entry';
-import type { Person } from '../../../domain/person';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks/redux';
+import { useAppSelector } from '../../../store/hooks/redux';
 import { useQuery } from '../../../store/hooks/useQuery';
 import { selectToday } from '../../../store/slices/device';
-import { editEntry, loadLatestEntry } from '../../../store/thunks/entries';
-import { NoteEditor } from './NoteEditor';
+import { loadLatestEntry } from '../../../store/thunks/entries';
+import { NoteTabs, type NoteTabsProps } from './NoteTabs';
 
-interface NoteSheetProps {
-  person: Person;
-  /** Logs an entry with the Board's feedback, and resolves to whether it was stored. */
-  onLog: (kind: EntryKind, note: string | null) => Promise<boolean>;
-  onClose: () => void;
-}
+type NoteSheetProps = Pick<NoteTabsProps, 'onClose' | 'onLog' | 'person'>;
 
-export function NoteSheet({ person, onLog, onClose }: NoteSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { data: entry } = useQuery(loadLatestEntry, person.id, useAppSelector(selectToday));
+/** The Board's note sheet. It opens once the latest entry is read, which decides its first tab. */
+export function NoteSheet(props: NoteSheetProps): ReactNode {
+  const today = useAppSelector(selectToday);
+  const { data: latestEntry, hasFailed } = useQuery(loadLatestEntry, props.person.id, today);
+  if (latestEntry === undefined && !hasFailed) return null;
 
-  return (
-    <NoteEditor
-      personId={person.id}
-      kind={entry?.kind}
-      title={t('note.title')}
-      subtitle={person.name}
-      storedNote={entry?.note ?? null}
-      onSave={async (note) => {
-        await (entry ? dispatch(editEntry(entry, { note })) : onLog('star', note));
-      }}
-      onClose={onClose}
-    />
-  );
+  return <NoteTabs {...props} initialEntry={latestEntry ?? null} hasLoadFailed={hasFailed} />;
 }

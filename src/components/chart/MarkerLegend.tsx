@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartMarker } from '../../domain/chartMarkers';
+import type { LocalDay } from '../../domain/localDay';
+import { useDateFormats } from '../../i18n/dateFormats';
+import { layoutStyles } from '../../theme/layout';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { MarkerBadge } from './MarkerBadge';
+
+const COLLAPSED_MARKER_COUNT = 3;
+
+interface MarkerLegendProps {
+  markers: ChartMarker[];
+  selectedDay: LocalDay | undefined;
+}
+
+function MarkerRow({ marker }: { marker: ChartMarker }): ReactNode {
+  const { t } = useTranslation();
+  const { number, localDay, startedGoal, dayEvents } = marker;
+  const date = useDateFormats().formatShortDate(localDay);
+
+  return (
+    <View style={styles.row}>
+      <MarkerBadge text={String(number)} />
+      <View style={layoutStyles.fill}>
+        {dayEvents.map(({ id, text }) => (
+          <Text key={id} variant="caption" color="textSecondary">
+            {t('history.chart.event', { date, text })}
+          </Text>
+        ))}
+        {startedGoal && (
+          <Text variant="caption" color="textSecondary">
+            {t('history.chart.goalChange', {
+              date,
+              title: startedGoal.title,
+              count: startedGoal.targetStars,
+            })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Names the chart's numbered lines: the latest few and the selected day's, or all on request. */
+export function MarkerLegend({ markers, selectedDay }: MarkerLegendProps): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const firstListedIndex = isExpanded ? 0 : markers.length - COLLAPSED_MARKER_COUNT;
+
+  return (
+    <>
+      {markers
+        .filter((marker, index) => index >= firstListedIndex || marker.localDay === selectedDay)
+        .map((marker) => (
+          <MarkerRow key={marker.localDay} marker={marker} />
+        ))}
+      {firstListedIndex > 0 && (
+        <TextButton
+          title={t('history.chart.showAllMarkers', { markerCount: markers.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { ...layoutStyles.row, alignItems: 'flex-start' } });
