@@ -2,6 +2,7 @@ import { buildGoal } from '../../dev/fixtures/builders';
 import { findGoalChanges, groupRepeatedGoals, summarizeGoals } from './goalHistory';
 
 const PERIOD = { firstDay: '2026-03-04', lastDay: '2026-03-10', dayCount: 7 };
+const CALENDAR = { today: '2026-03-20', timeZone: 'UTC' };
 
 /** `start` and `end` are a day of March 2026 and an hour in UTC, as DDTHH. */
 function buildMarchGoal(start, end, overrides = {}) {
@@ -40,7 +41,9 @@ describe('groupRepeatedGoals', () => {
 
 describe('findGoalChanges', () => {
   function findChangeDays(goals, timeZone = 'UTC') {
-    return findGoalChanges(goals, PERIOD, timeZone).map((change) => change.localDay);
+    return findGoalChanges(goals, PERIOD, { ...CALENDAR, timeZone }).map(
+      (change) => change.localDay,
+    );
   }
 
   test.each([{ title: 'Reading' }, { targetStars: 6 }])('marks a change to %j', (difference) => {
@@ -61,7 +64,7 @@ describe('findGoalChanges', () => {
       buildMarchGoal('05T09', '05T10'),
     ];
 
-    expect(findGoalChanges(goals, PERIOD, 'UTC')).toEqual([
+    expect(findGoalChanges(goals, PERIOD, CALENDAR)).toEqual([
       { localDay: '2026-03-05', goal: goals[0] },
     ]);
   });
@@ -86,21 +89,31 @@ describe('summarizeGoals', () => {
       buildMarchGoal('01T09', '02T10'),
     ];
 
-    expect(summarizeGoals(goals, PERIOD, 'UTC')).toEqual([
-      { latestGoal: goals[0], hasEnded: false, achievedCount: 2 },
-      { latestGoal: goals[1], hasEnded: true, achievedCount: 0 },
+    expect(summarizeGoals(goals, PERIOD, CALENDAR)).toEqual([
+      { latestGoal: goals[0], hasEnded: false, achievedCount: 2, reusedCount: 0 },
+      { latestGoal: goals[1], hasEnded: true, achievedCount: 0, reusedCount: 0 },
     ]);
+  });
+
+  test('counts a goal that was abandoned in the period and then used again', () => {
+    const goals = [
+      buildMarchGoal('09T09', '09T10', { status: 'abandoned' }),
+      buildMarchGoal('05T09', '06T10', { status: 'abandoned' }),
+      buildMarchGoal('01T09', '02T10', { status: 'abandoned' }),
+    ];
+
+    expect(summarizeGoals(goals, PERIOD, CALENDAR)).toMatchObject([{ reusedCount: 1 }]);
   });
 
   test('treats a goal achieved after the period as still running', () => {
     const goal = buildMarchGoal('09T09', '11T00');
 
-    expect(summarizeGoals([goal], PERIOD, 'UTC')).toEqual([
-      { latestGoal: goal, hasEnded: false, achievedCount: 0 },
+    expect(summarizeGoals([goal], PERIOD, CALENDAR)).toEqual([
+      { latestGoal: goal, hasEnded: false, achievedCount: 0, reusedCount: 0 },
     ]);
   });
 
   test('omits a goal that started after the period', () => {
-    expect(summarizeGoals([buildMarchGoal('11T00', null)], PERIOD, 'UTC')).toEqual([]);
+    expect(summarizeGoals([buildMarchGoal('11T00', null)], PERIOD, CALENDAR)).toEqual([]);
   });
 });

@@ -24,6 +24,8 @@ export interface GoalOutcome {
   /** Whether `latestGoal` ended within the period. */
   hasEnded: boolean;
   achievedCount: number;
+  /** The number of these goals that were abandoned within the period, before `latestGoal`. */
+  reusedCount: number;
 }
 
 function getRepeatKey({ targetStars, title }: Goal): string {
@@ -80,8 +82,12 @@ export function summarizeGoals(
       latestGoal: goal,
       hasEnded,
       achievedCount: 0,
+      reusedCount: 0,
     };
     if (hasEnded && goal.status === 'achieved') outcome.achievedCount += 1;
+    if (hasEnded && goal.status === 'abandoned' && goal !== outcome.latestGoal) {
+      outcome.reusedCount += 1;
+    }
     outcomesByKey.set(key, outcome);
   }
   return [...outcomesByKey.values()];

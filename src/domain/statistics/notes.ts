@@ -1,10 +1,17 @@
 import type { EntryKind } from '../entry';
 import { toComparisonKey } from '../text';
 
+const MIN_TOP_NOTE_COUNT = 2;
+
 export interface NoteCount {
   kind: EntryKind;
   note: string;
   entryCount: number;
+}
+
+interface TopNote extends NoteCount {
+  /** Whether another note has the same `entryCount`. */
+  isTied: boolean;
 }
 
 function compareByCountDescending(first: NoteCount, second: NoteCount): number {
@@ -24,4 +31,10 @@ export function rankNotes(noteCounts: NoteCount[], kind: EntryKind): NoteCount[]
     mergedByKey.set(key, { ...merged, entryCount: merged.entryCount + spelling.entryCount });
   }
   return [...mergedByKey.values()].sort(compareByCountDescending);
+}
+
+/** Returns the first of `rankedNotes`, or null if no note was used more than once. */
+export function findTopNote([first, second]: NoteCount[]): TopNote | null {
+  if (!first || first.entryCount < MIN_TOP_NOTE_COUNT) return null;
+  return { ...first, isTied: first.entryCount === second?.entryCount };
 }

@@ -11,6 +11,7 @@ import {
   filterByPeriod,
   type PeriodTotals,
   sumByWeekday,
+  sumCounts,
   sumDailyTotals,
   type WeekdayTotals,
 } from './periodTotals';
@@ -18,7 +19,7 @@ import {
 interface Aggregates {
   /** Covers at least the period and the one before it. */
   dailyTotals: DailyTotal[];
-  /** Covers exactly the period. */
+  /** Covers exactly the period, without the entries whose time is not known. */
   hourlyTotals: HourlyTotal[];
   /** Covers exactly the period. */
   noteCounts: NoteCount[];
@@ -32,6 +33,8 @@ export interface PeriodStatistics {
   comparison: PeriodComparison | null;
   starsPerSetback: number | null;
   hourlyTotals: HourlyTotal[];
+  /** The entries that are in `totals` but in no hourly figure. */
+  unknownTimeCounts: EntryCounts;
   weekdayTotals: WeekdayTotals[];
   busiestHours: Record<EntryKind, BusiestHours | null>;
   rankedNotes: Record<EntryKind, NoteCount[]>;
@@ -44,6 +47,7 @@ export function calculatePeriodStatistics(
   const periodDailyTotals = filterByPeriod(dailyTotals, period);
   const totals = sumDailyTotals(periodDailyTotals);
   const previousTotals = sumDailyTotals(filterByPeriod(dailyTotals, shiftPeriod(period, -1)));
+  const knownTimeCounts = sumCounts(hourlyTotals);
   return {
     totals,
     previousTotals,
@@ -51,6 +55,10 @@ export function calculatePeriodStatistics(
     comparison: comparePeriods(totals, previousTotals),
     starsPerSetback: calculateStarsPerSetback(totals),
     hourlyTotals: fillHourlyTotals(hourlyTotals),
+    unknownTimeCounts: {
+      starCount: totals.starCount - knownTimeCounts.starCount,
+      setbackCount: totals.setbackCount - knownTimeCounts.setbackCount,
+    },
     weekdayTotals: sumByWeekday(periodDailyTotals),
     busiestHours: {
       star: findBusiestHours(hourlyTotals, 'star'),

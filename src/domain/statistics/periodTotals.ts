@@ -19,6 +19,8 @@ export interface PeriodComparison {
   previous: EntryCounts;
 }
 
+export type ChangeDirection = 'up' | 'down' | 'equal';
+
 /**
  * Rounds to the precision that is shown, so that equal values never read as a change: one decimal,
  * or one significant digit for a value that would otherwise read as 0.
@@ -27,16 +29,28 @@ function roundForDisplay(value: number): number {
   return Math.round(value * 10) / 10 || Number(value.toPrecision(1));
 }
 
+export function countEntries({ starCount, setbackCount }: EntryCounts): number {
+  return starCount + setbackCount;
+}
+
+export function getChangeDirection(current: number, previous: number): ChangeDirection {
+  if (current === previous) return 'equal';
+  return current > previous ? 'up' : 'down';
+}
+
 export function filterByPeriod(dailyTotals: DailyTotal[], period: Period): DailyTotal[] {
   return dailyTotals.filter((total) => containsDay(period, total.localDay));
 }
 
-export function sumDailyTotals(dailyTotals: DailyTotal[]): PeriodTotals {
+export function sumCounts(totals: EntryCounts[]): EntryCounts {
   return {
-    starCount: dailyTotals.reduce((sum, total) => sum + total.starCount, 0),
-    setbackCount: dailyTotals.reduce((sum, total) => sum + total.setbackCount, 0),
-    recordedDayCount: dailyTotals.length,
+    starCount: totals.reduce((sum, total) => sum + total.starCount, 0),
+    setbackCount: totals.reduce((sum, total) => sum + total.setbackCount, 0),
   };
+}
+
+export function sumDailyTotals(dailyTotals: DailyTotal[]): PeriodTotals {
+  return { ...sumCounts(dailyTotals), recordedDayCount: dailyTotals.length };
 }
 
 export function sumByWeekday(dailyTotals: DailyTotal[]): WeekdayTotals[] {

@@ -6,21 +6,27 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { getKindCount } from '../../domain/dailyTotal';
-import { ENTRY_KINDS } from '../../domain/entry';
+import type { EntryKind } from '../../domain/entry';
 import type { Period } from '../../domain/period';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
-import type { PeriodComparison } from '../../domain/statistics/periodTotals';
+import {
+  MIN_COMPARISON_DAY_COUNT,
+  type PeriodComparison,
+} from '../../domain/statistics/periodTotals';
 import { layoutStyles } from '../../theme/layout';
-import { describeMissingComparison } from '../common/report/reportSentences';
 import { ValueBar } from './ValueBar';
+
+interface ComparisonBarsProps {
+  comparison: PeriodComparison;
+  period: Period;
+  kinds: readonly EntryKind[];
+}
 
 function ComparisonBars({
   comparison: { current, previous },
   period,
-}: {
-  comparison: PeriodComparison;
-  period: Period;
-}): ReactNode {
+  kinds,
+}: ComparisonBarsProps): ReactNode {
   const { t } = useTranslation();
   const maxValue = Math.max(
     current.starCount,
@@ -28,17 +34,17 @@ function ComparisonBars({
     previous.starCount,
     previous.setbackCount,
   );
-  return ENTRY_KINDS.map((kind) => (
+  return kinds.map((kind) => (
     <View key={kind} style={layoutStyles.stack}>
       <Text variant="bodyStrong">{t(`patterns.comparison.average.${kind}`)}</Text>
       <ValueBar
-        title={t('patterns.comparison.current', { count: period.dayCount })}
+        title={t('patterns.comparison.current', { total: period.dayCount })}
         kind={kind}
         value={getKindCount(current, kind)}
         maxValue={maxValue}
       />
       <ValueBar
-        title={t('patterns.comparison.previous', { count: period.dayCount })}
+        title={t('patterns.comparison.previous', { total: period.dayCount })}
         kind={kind}
         value={getKindCount(previous, kind)}
         maxValue={maxValue}
@@ -47,23 +53,23 @@ function ComparisonBars({
   ));
 }
 
-interface ComparisonSectionProps {
+interface ComparisonSectionProps extends Omit<ComparisonBarsProps, 'comparison'> {
   statistics: PeriodStatistics;
-  period: Period;
 }
 
 export function ComparisonSection({
   statistics: { comparison, totals, previousTotals },
   period,
+  kinds,
 }: ComparisonSectionProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('patterns.comparison.title')}>
       <Card isPadded>
         {comparison ? (
-          <ComparisonBars comparison={comparison} period={period} />
+          <ComparisonBars comparison={comparison} period={period} kinds={kinds} />
         ) : (
-          <Text>{describeMissingComparison(t, period)}</Text>
+          <Text>{t('patterns.comparison.missing', { minimum: MIN_COMPARISON_DAY_COUNT })}</Text>
         )}
         <Text variant="caption" color="textSecondary">
           {t('patterns.comparison.recordedDays', {

@@ -4,47 +4,48 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { getKindCount } from '../../domain/dailyTotal';
-import { ENTRY_KINDS } from '../../domain/entry';
+import { trimHourlyTotals } from '../../domain/statistics/hours';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
+import { countEntries } from '../../domain/statistics/periodTotals';
 import { useDateFormats } from '../../i18n/dateFormats';
-import { describeBusiestHours } from '../common/report/reportSentences';
-import { PatternChart } from './PatternChart';
+import { describeBusiestHours } from '../common/report/describeBusiestHours';
+import { type ChartSeries, PatternChart } from './PatternChart';
 
-// The chart always spans these hours, and widens to include any entry outside them.
-const DEFAULT_FIRST_HOUR = 7;
-const DEFAULT_LAST_HOUR = 20;
 const LABEL_INTERVAL_HOURS = 4;
 
-export function HoursSection({
-  statistics: { hourlyTotals, busiestHours, totals },
-}: {
+interface HoursSectionProps {
   statistics: PeriodStatistics;
-}): ReactNode {
+  series: ChartSeries;
+}
+
+export function HoursSection({ statistics, series }: HoursSectionProps): ReactNode {
   const { t } = useTranslation();
   const formats = useDateFormats();
+  const unknownTimeCount = countEntries(statistics.unknownTimeCounts);
 
-  const recordedTotals = hourlyTotals.filter((total) => total.starCount + total.setbackCount > 0);
-  const recordedHours = recordedTotals.map((total) => total.hour);
-  const bars = hourlyTotals
-    .slice(
-      Math.min(DEFAULT_FIRST_HOUR, ...recordedHours),
-      Math.max(DEFAULT_LAST_HOUR, ...recordedHours) + 1,
-    )
-    .map((total) => ({
+  const bars = trimHourlyTotals(statistics.hourlyTotals).map((total) => {
+    const name = formats.formatHour(total.hour);
+    return {
       ...total,
-      name: formats.formatHour(total.hour),
-      axisLabel:
-        total.hour % LABEL_INTERVAL_HOURS === 0 ? formats.formatHour(total.hour) : undefined,
-    }));
+      name,
+      axisLabel: total.hour % LABEL_INTERVAL_HOURS === 0 ? name : undefined,
+    };
+  });
 
   return (
     <Section title={t('patterns.hours.title')}>
       <Card isPadded>
-        <PatternChart dimension="hours" bars={bars} />
-        {ENTRY_KINDS.filter((kind) => getKindCount(totals, kind) > 0).map((kind) => (
-          <Text key={kind}>{describeBusiestHours(t, formats, kind, busiestHours[kind])}</Text>
+        {bars.some((bar) => countEntries(bar) > 0) && (
+          <PatternChart dimension="hours" series={series} bars={bars} />
+        )}
+        {describeBusiestHours(t, formats, statistics).map((sentence) => (
+          <Text key={sentence}>{sentence}</Text>
         ))}
+        {unknownTimeCount > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('patterns.hours.unknownTime', { count: unknownTimeCount })}
+          </Text>
+        )}
       </Card>
     </Section>
   );

@@ -4,27 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import type { EntryKind } from '../../domain/entry';
 import type { NoteCount } from '../../domain/statistics/notes';
 import { ValueBar } from './ValueBar';
 
 const MAX_NOTE_COUNT = 5;
 
 interface NotesSectionProps {
-  kind: EntryKind;
+  title: string;
   rankedNotes: NoteCount[];
 }
 
-export function NotesSection({ kind, rankedNotes }: NotesSectionProps): ReactNode {
+export function NotesSection({ title, rankedNotes }: NotesSectionProps): ReactNode {
   const { t } = useTranslation();
   const [topNote] = rankedNotes;
   return (
-    <Section title={t(`patterns.notes.title.${kind}`)}>
+    <Section title={title}>
       <Card isPadded>
         {topNote ? (
           rankedNotes
             .slice(0, MAX_NOTE_COUNT)
-            .map(({ note, entryCount }) => (
+            .map(({ kind, note, entryCount }) => (
               <ValueBar
                 key={note}
                 title={note}

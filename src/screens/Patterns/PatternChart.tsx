@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '../../components/chart/BarChart';
 import type { ChartBar } from '../../components/chart/chartLayout';
-import { Text } from '../../components/Text';
+import { getKindCount } from '../../domain/dailyTotal';
+import type { EntryKind } from '../../domain/entry';
+import { countEntries } from '../../domain/statistics/periodTotals';
 import { describeCounts } from '../../i18n/phrases';
+import { SelectionCaption } from './SelectionCaption';
+
+/** The kinds that a chart's bars can hold. */
+export type ChartSeries = EntryKind | 'all';
 
 interface NamedBar extends ChartBar {
   name: string;
@@ -12,43 +18,38 @@ interface NamedBar extends ChartBar {
 
 interface PatternChartProps {
   dimension: 'hours' | 'weekdays';
+  series: ChartSeries;
   bars: NamedBar[];
 }
 
-function hasEntries(bar: NamedBar): boolean {
-  return bar.starCount + bar.setbackCount > 0;
-}
-
 /** A tap shows the counts of one bar. The text alternative lists them all. */
-export function PatternChart({ dimension, bars }: PatternChartProps): ReactNode {
+export function PatternChart({ dimension, series, bars }: PatternChartProps): ReactNode {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedBar = bars.find((_, index) => index === selectedIndex);
 
   function describeBar(bar: NamedBar): string {
-    return `${bar.name}: ${describeCounts(t, hasEntries(bar) ? bar : undefined)}`;
+    const value =
+      series === 'all'
+        ? describeCounts(t, countEntries(bar) > 0 ? bar : undefined)
+        : t(`common.count.${series}`, { count: getKindCount(bar, series) });
+    return t('patterns.labeledValue', { title: bar.name, value });
   }
-  const figures = bars
-    .filter(hasEntries)
-    .map((bar) => `${describeBar(bar)}.`)
-    .join(' ');
+  const facts = [
+    t(`patterns.${dimension}.label.${series}`),
+    ...bars.filter((bar) => countEntries(bar) > 0).map(describeBar),
+  ];
 
   return (
     <>
       <BarChart
         bars={bars}
-        accessibilityProps={{
-          accessible: true,
-          role: 'img',
-          'aria-label': t(`patterns.${dimension}.label`, { figures }),
-        }}
+        accessibilityProps={{ accessible: true, role: 'img', 'aria-label': facts.join('. ') }}
         canCutOutlier={false}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
-      <Text variant={selectedBar ? 'label' : 'caption'} isCentered>
-        {selectedBar ? describeBar(selectedBar) : t('patterns.tapHint')}
-      </Text>
+      <SelectionCaption text={selectedBar && describeBar(selectedBar)} />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function ValueBar({ title, kind, value, maxValue }: ValueBarProps): React
     <View
       accessible
       role="group"
-      aria-label={`${title}: ${formattedValue}`}
+      aria-label={t('patterns.labeledValue', { title, value: formattedValue })}
       style={styles.container}
     >
       <View style={layoutStyles.row}>

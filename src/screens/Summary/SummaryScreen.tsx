@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Text } from '../../components/Text';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks/redux';
 import { usePerson } from '../../store/hooks/usePerson';
 import { useQuery } from '../../store/hooks/useQuery';
 import { selectDevice } from '../../store/slices/device';
-import { loadPeriodReport } from '../../store/thunks/reports';
+import { loadSummaryReport } from '../../store/thunks/reports';
 import { QueryBoundary } from '../common/failure/QueryBoundary';
 import { ScreenHeader } from '../common/header/ScreenHeader';
 import { ReportHeading } from '../common/report/ReportHeading';
-import { createSummaryParagraphs } from './summaryParagraphs';
+import { createSummarySections } from './summarySections';
+import { SummaryText } from './SummaryText';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,8 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const { personId, period } = route.params;
   const { name, streakWeekdays } = usePerson(personId);
   const { today, timeZone } = useAppSelector(selectDevice);
-  const query = useQuery(loadPeriodReport, personId, period);
+  const query = useQuery(loadSummaryReport, personId, period);
+  const context = { t, formats, period, today, timeZone, streakWeekdays };
 
   return (
     <Screen header={<ScreenHeader title={t('summary.title')} />}>
@@ -31,20 +32,8 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
         {(report) => (
           <ScrollBody>
             <Card isPadded>
-              <ReportHeading name={name} period={period} />
-              {createSummaryParagraphs({
-                ...report,
-                t,
-                formats,
-                period,
-                today,
-                timeZone,
-                streakWeekdays,
-              }).map((paragraph) => (
-                <Text key={paragraph} selectable variant="lead">
-                  {paragraph}
-                </Text>
-              ))}
+              <ReportHeading title={name} period={period} />
+              <SummaryText sections={createSummarySections({ ...report, ...context })} />
             </Card>
           </ScrollBody>
         )}

@@ -1,25 +1,44 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '../../../components/Text';
+import { Emoji, Text } from '../../../components/Text';
 import type { Period } from '../../../domain/period';
 import { useDateFormats } from '../../../i18n/dateFormats';
+import { layoutStyles } from '../../../theme/layout';
 
-interface ReportHeadingProps {
-  name: string;
+interface ReportHeadingProps extends PropsWithChildren {
+  title: string;
+  emoji?: string | null;
   period: Period;
+  /** Follows the dates. */
+  recordedDayCount?: number;
 }
 
-export function ReportHeading({ name, period }: ReportHeadingProps): ReactNode {
-  const { formatDateRange } = useDateFormats();
+/** The dates and the subject of a report, with `children` below them. */
+export function ReportHeading({
+  title,
+  emoji,
+  period,
+  recordedDayCount,
+  children,
+}: ReportHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateFormats().formatDateRange(period.firstDay, period.lastDay);
   return (
     <View>
       <Text selectable variant="overline" color="textSecondary">
-        {formatDateRange(period.firstDay, period.lastDay)}
+        {recordedDayCount === undefined
+          ? dates
+          : t('patterns.datesAndRecordedDays', { dates, count: recordedDayCount })}
       </Text>
-      <Text selectable role="heading" variant="headline">
-        {name}
-      </Text>
+      <View style={layoutStyles.row}>
+        {emoji ? <Emoji emoji={emoji} size={28} /> : null}
+        <Text selectable role="heading" variant="headline" style={layoutStyles.shrink}>
+          {title}
+        </Text>
+      </View>
+      {children}
     </View>
   );
 }

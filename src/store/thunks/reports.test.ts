@@ -6,14 +6,14 @@ import { WEEKDAYS } from '../../domain/localDay';
 import { createPeriod, listDays } from '../../domain/period';
 import { calculateBestStreak } from '../../domain/streak';
 import { selectCurrentStreak } from '../selectors';
-import { loadHistory, loadPeriodReport } from './history';
+import { loadSummaryReport } from './reports';
 
 const people = [buildPerson(), buildPerson({ name: 'Leo' })];
 const PERIOD = { firstDay: '2026-02-09', lastDay: '2026-03-10', dayCount: 30 };
 
 async function loadReport(entries, goals = []) {
   const { store } = await startStore({ people, entries, goals });
-  return store.dispatch(loadPeriodReport('mia', PERIOD));
+  return store.dispatch(loadSummaryReport('mia', PERIOD));
 }
 
 test('400 positive days give a current and a best streak of 400', async () => {
@@ -22,7 +22,7 @@ test('400 positive days give a current and a best streak of 400', async () => {
   );
   const { store } = await startStore({ people, entries });
 
-  const { dailyTotals } = await store.dispatch(loadHistory('mia'));
+  const { dailyTotals } = await store.dispatch(loadSummaryReport('mia', PERIOD));
 
   expect(selectCurrentStreak(store.getState(), 'mia')).toBe(400);
   expect(calculateBestStreak(dailyTotals, { today: DEFAULT_DAY, streakWeekdays: WEEKDAYS })).toBe(
@@ -190,18 +190,21 @@ test.each(['star', 'setback'])(
     const sumCounts = (totals) => totals.reduce((sum, total) => sum + total[`${kind}Count`], 0);
 
     await fc.assert(
-      fc.property(fc.array(entryArbitrary, { maxLength: 100, size: 'max' }), async (entries) => {
-        const expectedCount = entries.filter(
-          (entry) => entry.personId === 'mia' && entry.kind === kind && isInPeriod(entry),
-        ).length;
+      fc.asyncProperty(
+        fc.array(entryArbitrary, { maxLength: 100, size: 'max' }),
+        async (entries) => {
+          const expectedCount = entries.filter(
+            (entry) => entry.personId === 'mia' && entry.kind === kind && isInPeriod(entry),
+          ).length;
 
-        const { statistics, dailyTotals } = await loadReport(entries.map(buildEntry));
+          const { statistics, dailyTotals } = await loadReport(entries.map(buildEntry));
 
-        expect(sumCounts(statistics.hourlyTotals)).toBe(expectedCount);
-        expect(sumCounts(statistics.weekdayTotals)).toBe(expectedCount);
-        expect(sumCounts(dailyTotals.filter(isInPeriod))).toBe(expectedCount);
-        expect(sumCounts([statistics.totals])).toBe(expectedCount);
-      }),
+          expect(sumCounts(statistics.hourlyTotals)).toBe(expectedCount);
+          expect(sumCounts(statistics.weekdayTotals)).toBe(expectedCount);
+          expect(sumCounts(dailyTotals.filter(isInPeriod))).toBe(expectedCount);
+          expect(sumCounts([statistics.totals])).toBe(expectedCount);
+        },
+      ),
       { seed: 1, numRuns: 50 },
     );
   },
