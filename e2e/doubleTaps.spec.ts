@@ -17,7 +17,7 @@ test('a double tap on Save note does not reach Log setback under it', async ({ p
   await expect(getButton(page, 'Undo')).toBeHidden();
 });
 
-test('the celebration on the list leaves the lowest star button free', async ({ page }) => {
+test('the celebration on the list does not move a star button', async ({ page }) => {
   await openState(page, STATES['people-crowded']);
 
   await tapRepeatedly(getButton(page, 'Add star for Dara, today 0'), 7);

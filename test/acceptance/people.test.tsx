@@ -72,12 +72,12 @@ describe('a card', () => {
     expect(getCard(name)).toHaveTextContent(/W{30}.*Net \+1.*1-day streak/);
   });
 
-  test('offers Edit, Archive and Delete on a long press', async () => {
+  test('offers Edit, Behaviours, Archive and Delete on a long press', async () => {
     await renderPeople();
 
     await longPressCard('Mia');
 
-    expect(listButtonNames(/./)).toEqual(['Close', 'Edit', 'Archive', 'Delete']);
+    expect(listButtonNames(/./)).toEqual(['Close', 'Edit', 'Behaviours', 'Archive', 'Delete']);
   });
 });
 
@@ -180,6 +180,21 @@ describe('deleting a person', () => {
     expect(await getRows('Goal')).toEqual([]);
   });
 
+  test('is offered on Archived people', async () => {
+    const { getRows } = await renderSettings({
+      people: [buildPerson({ archived: true }), buildPerson({ name: 'Leo' })],
+      entries: buildStars(2),
+    });
+    await pressButton('Archived people, 1');
+    await pressButton('Delete Mia');
+    expect(getModal()).toHaveTextContent(/This removes Mia, 2 entries and 0 goals\./);
+
+    await pressButton('Delete');
+
+    expect(getHeading('No one is archived')).toBeOnTheScreen();
+    expect(await getRows('Person')).toMatchObject([{ name: 'Leo' }]);
+  });
+
   test('can be cancelled', async () => {
     await renderDeleteDialog();
 
@@ -223,6 +238,90 @@ describe('search', () => {
     await pressButton('Clear search');
     expect(getCard('Émile')).toBeOnTheScreen();
   });
+
+  const archivedZola = buildPerson({ name: 'Zola', archived: true });
+
+  test('says that the only match is archived, and links to the archived people', async () => {
+    await renderPeople({ people: [...thirteenPeople, archivedZola] });
+
+    await enterText('Search people', 'zola');
+
+    expect(getHeading('Zola is archived')).toBeOnTheScreen();
+    await pressButton('Archived people');
+    expect(getButton('Restore Zola')).toBeOnTheScreen();
+  });
+
+  test('names an archived match below the active ones', async () => {
+    await renderPeople({ people: [...thirteenPeople, archivedZola] });
+
+    await enterText('Search people', 'zo');
+
+    expect(listCardNames()).toEqual(['Zoë']);
+    expect(getButton('Zola is archived')).toBeOnTheScreen();
+  });
+
+  test('ends when a person is added', async () => {
+    await renderPeople({ people: thirteenPeople });
+    await enterText('Search people', 'zo');
+
+    await pressButton('Add person');
+    await savePerson('Harry');
+
+    expect(getCard('Harry')).toBeOnTheScreen();
+  });
+
+  test('does not return after the list has shrunk to 12 people and grown again', async () => {
+    await renderPeople({ people: thirteenPeople });
+    await enterText('Search people', 'zo');
+    await openCardSheet('Zoë');
+    await pressButton('Archive');
+
+    await pressButton('Add person');
+    await savePerson('Harry');
+
+    expect(getCard('Harry')).toBeOnTheScreen();
+  });
+
+  test('makes Move up pass the previous match', async () => {
+    await renderPeople({ people: [buildPerson({ name: 'Zola' }), ...thirteenPeople] });
+    await enterText('Search people', 'zo');
+    await openCardSheet('Zoë');
+
+    await pressButton('Move up');
+
+    expect(listCardNames()).toEqual(['Zoë', 'Zola']);
+  });
+
+  test('makes Select none keep the selected people whom it hides', async () => {
+    await renderPeople({ people: thirteenPeople });
+    await pressButton('Select');
+    await pressButton('Select all');
+    await enterText('Search people', 'zo');
+
+    await pressButton('Select none');
+
+    expect(getHeading('12 selected')).toBeOnTheScreen();
+  });
+});
+
+test('the list of one person has no control for a class', async () => {
+  await renderPeople();
+
+  expect(listButtonNames(/./)).toEqual([
+    'Settings',
+    'Add person',
+    'Mia, Net 0, No streak',
+    'Add star for Mia, today 0',
+  ]);
+});
+
+test('the sheet of a card leads to the person’s behaviours', async () => {
+  await renderPeople();
+  await openCardSheet('Mia');
+
+  await pressButton('Behaviours');
+
+  expect(getHeading(/behaviours/i)).toBeOnTheScreen();
 });
 
 test('the sheet of a card restarts its achieved goal', async () => {

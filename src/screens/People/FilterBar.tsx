@@ -58,8 +58,8 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  chipRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
-  searchButton: { paddingLeft: SPACING.sm },
+  chipRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm },
+  searchButton: { paddingHorizontal: SPACING.xs },
   searchRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',

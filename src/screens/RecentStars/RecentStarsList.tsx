@@ -60,7 +60,7 @@ export function RecentStarsList({
       data={orderedRows}
       keyExtractor={(row) => row.personId}
       style={layoutStyles.fill}
-      contentContainerStyle={bodyStyle}
+      contentContainerStyle={[bodyStyle, styles.body]}
       ListHeaderComponent={header}
       renderItem={({ item: row, index }) => (
         <ListCell index={index} cellCount={orderedRows.length}>
@@ -72,6 +72,7 @@ export function RecentStarsList({
 }
 
 const styles = StyleSheet.create({
+  body: { paddingHorizontal: SPACING.md },
   header: { gap: SPACING.xs, marginBottom: SPACING.sm },
   order: { marginTop: SPACING.sm },
 });

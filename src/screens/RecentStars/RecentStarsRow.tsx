@@ -61,7 +61,7 @@ export const RecentStarsRow = memo(function RecentStarsRow({
         <View style={layoutStyles.row}>
           {!isNarrow && <Avatar person={person} size={36} />}
           <View accessible style={layoutStyles.fill}>
-            <Text variant="control">{person.name}</Text>
+            <Text variant={isLargeText ? 'bodyStrong' : 'control'}>{person.name}</Text>
             <NonShrinkingView>
               <Text variant="caption" color="textSecondary">
                 {describeLastStar(t, row.lastStar, period.lastDay)}
@@ -78,5 +78,5 @@ export const RecentStarsRow = memo(function RecentStarsRow({
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, padding: SPACING.sm, paddingRight: SPACING.md },
+  row: { gap: SPACING.sm, padding: SPACING.sm },
 });

@@ -10,6 +10,7 @@ import { selectToday } from '../../store/slices/device';
 import { selectGroups } from '../../store/slices/groups';
 import { selectActivePeople } from '../../store/slices/people';
 import { loadRecentStars } from '../../store/thunks/recentStars';
+import { layoutStyles } from '../../theme/layout';
 import { BottomBar } from '../common/bottomBar/BottomBar';
 import { TodayCaption, UndoSlot } from '../common/bottomBar/UndoSlot';
 import { QueryBoundary } from '../common/failure/QueryBoundary';
@@ -31,7 +32,7 @@ export function RecentStarsScreen({ route }: ScreenProps<'RecentStars'>): ReactN
         )}
       </QueryBoundary>
       <BottomBar>
-        <UndoSlot>
+        <UndoSlot style={layoutStyles.readableWidth}>
           <TodayCaption textAlign="center" />
         </UndoSlot>
       </BottomBar>

@@ -70,5 +70,10 @@ export function GroupChips({ groups, shownGroupId, onChoose }: GroupChipsProps):
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, padding: SPACING.sm, paddingRight: SPACING.md },
+  content: {
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
 });

@@ -15,7 +15,7 @@ import { SPACING } from '../../../theme/tokens';
 import type { PersonFigures } from './usePersonFigures';
 
 /** A longer name is set smaller, so that it breaks between words rather than inside one. */
-const MAX_FULL_SIZE_NAME_LENGTH = 10;
+const MAX_FULL_SIZE_NAME_LENGTHS = { compact: 8, regular: 10, expanded: 12 };
 
 interface TileTextProps {
   person: Person;
@@ -26,14 +26,15 @@ interface TileTextProps {
 export function TileText({ person, figures: { counts, streak, goal } }: TileTextProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText, sizeClass } = useLayout();
-  const isNameLong = countNormalizedGraphemes(person.name, NAME_RULE) > MAX_FULL_SIZE_NAME_LENGTH;
-  const isNameReduced = isNameLong && !isLargeText && sizeClass !== 'expanded';
+  const isNameLong =
+    countNormalizedGraphemes(person.name, NAME_RULE) > MAX_FULL_SIZE_NAME_LENGTHS[sizeClass];
+  const nameVariant = isNameLong ? 'iconLabel' : 'control';
   const figureVariant = isLargeText ? 'control' : 'iconLabel';
   const isStarsOnly = isKindHidden(person, 'setback');
 
   return (
     <View style={styles.text}>
-      <Text variant={isNameReduced ? 'iconLabel' : 'control'}>{person.name}</Text>
+      <Text variant={isLargeText ? 'bodyStrong' : nameVariant}>{person.name}</Text>
       <View style={styles.figures}>
         {isStarsOnly && <StarShape size={isLargeText ? 20 : 12} />}
         <Text variant={figureVariant} color="textSecondary" style={styles.figureText}>

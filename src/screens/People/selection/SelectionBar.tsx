@@ -11,7 +11,7 @@ import { StarBurst } from '../../../components/motion/StarBurst';
 import { Text } from '../../../components/Text';
 import type { Person } from '../../../domain/person';
 import { layoutStyles, useLayout } from '../../../theme/layout';
-import { SPACING } from '../../../theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
 import { UndoSlot } from '../../common/bottomBar/UndoSlot';
 import { useAddStar } from '../../common/star/useAddStar';
 import { useNames } from '../useNames';
@@ -47,13 +47,14 @@ interface SelectionBarProps {
 /** The content of the bottom bar in selection mode. */
 export function SelectionBar({ people, onMore }: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
-  const { isLandscapePhone, isLargeText, sizeClass } = useLayout();
+  const { isLargeText, sizeClass, width } = useLayout();
+  const isSlotInline = width >= MAX_CONTENT_WIDTH;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const names = useNames(people);
   const personIds = people.map((person) => person.id);
 
   const undoSlot = (
-    <UndoSlot style={isLandscapePhone && layoutStyles.fill}>
+    <UndoSlot style={isSlotInline && layoutStyles.fill}>
       <Text variant="iconLabel" color="textSecondary" isCentered numberOfLines={2}>
         {people.length > 0 ? names : t('selection.hint')}
       </Text>
@@ -77,9 +78,9 @@ export function SelectionBar({ people, onMore }: SelectionBarProps): ReactNode {
           disabled={people.length === 0}
           onPress={onMore}
         />
-        {isLandscapePhone && undoSlot}
+        {isSlotInline && undoSlot}
       </View>
-      {!isLandscapePhone && undoSlot}
+      {!isSlotInline && undoSlot}
     </ReducedMotionScope>
   );
 }

@@ -19,7 +19,7 @@ import { useAddStar } from '../../common/star/useAddStar';
 
 const PICTURE_SIZE = 26;
 const BURST_RADIUS = 56;
-const TALL_BUTTON_HEIGHT = 72;
+const TALL_BUTTON_HEIGHT = 64;
 
 function selectHasStarBehaviors(state: RootState): boolean {
   return selectActivePeople(state).some(({ id }) =>
@@ -61,7 +61,7 @@ function BehaviorButton({ sharedBehavior, isTall }: BehaviorButtonProps): ReactN
 export function SharedBehaviorRow({ personIds }: { personIds: string[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText, sizeClass } = useLayout();
+  const { isLandscapePhone, isLargeText } = useLayout();
   const hasStarBehaviors = useAppSelector(selectHasStarBehaviors);
   const behaviorLists = useAppSelector(
     (state) => personIds.map((personId) => selectBehaviors(state, personId)),
@@ -70,7 +70,7 @@ export function SharedBehaviorRow({ personIds }: { personIds: string[] }): React
   if (!hasStarBehaviors) return null;
 
   const sharedBehaviors = findSharedStarBehaviors(behaviorLists);
-  const isTall = sizeClass !== 'compact' && !isLargeText;
+  const isTall = !isLandscapePhone && !isLargeText;
   if (sharedBehaviors.length === 0) {
     return (
       <View style={[styles.placeholder, isTall && styles.tall]}>
@@ -107,7 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
   button: {
     ...layoutStyles.centered,
     flexGrow: 1,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: RADIUS.control,
     borderColor: colors.outline,

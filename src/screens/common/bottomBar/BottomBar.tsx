@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFullBleedStyle } from '../../../components/Screen';
 import { createStyles } from '../../../theme/createStyles';
-import { layoutStyles, useLayout } from '../../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../../theme/tokens';
 import { CelebrationBanner } from '../celebration/CelebrationBanner';
 import { WriteFailureBanner } from '../failure/WriteFailureBanner';
@@ -17,7 +16,6 @@ export function BottomBar({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const fullBleedStyle = useFullBleedStyle();
-  const { isLandscapePhone } = useLayout();
   const insetStyle = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -27,7 +25,7 @@ export function BottomBar({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={[styles.bar, fullBleedStyle, insetStyle]}>
       <WriteFailureBanner />
-      <View style={[styles.content, !isLandscapePhone && layoutStyles.readableWidth]}>
+      <View style={styles.content}>
         <CelebrationBanner />
         {children}
       </View>

@@ -1,0 +1,68 @@
+import { expect, type Page } from '@playwright/test';
+
+import { STATES } from './states/allStates';
+import { openState } from './states/appState';
+import { type Box, getBox, getButton, getVisibleText } from './support/locators';
+import { sharedPageTest as test } from './support/test';
+import { tapOnce } from './support/touch';
+
+function countTilesInView(page: Page): Promise<number> {
+  return getButton(page, /^Add star for/).evaluateAll(
+    (buttons) =>
+      buttons.filter((button) => {
+        const { left, bottom } = button.getBoundingClientRect();
+        return button.contains(document.elementFromPoint(left + 1, bottom - 1));
+      }).length,
+  );
+}
+
+function isControlAtCenter(page: Page, box: Box): Promise<boolean> {
+  return page.evaluate(
+    ({ x, y, width, height }) =>
+      document
+        .elementFromPoint(x + width / 2, y + height / 2)
+        ?.closest('button, [role=checkbox]') !== null,
+    box,
+  );
+}
+
+test('16 tiles are in view at 390 × 844', async ({ page }) => {
+  await openState(page, STATES['people-two-hundred']);
+
+  expect(await countTilesInView(page)).toBeGreaterThanOrEqual(16);
+});
+
+test('the search and the chips stay in view at the end of the list', async ({ page }) => {
+  await openState(page, { scenario: 'school-30', expectedText: 'Aarav' });
+
+  await getButton(page, 'Edit groups').scrollIntoViewIfNeeded();
+
+  await expect(getButton(page, 'Search')).toBeInViewport();
+  await expect(page.getByRole('radio', { name: 'Class 4B' })).toBeInViewport();
+});
+
+for (const stateName of ['people-two-hundred', 'people-group-selected', 'recent-stars'] as const) {
+  test(`no control takes the position of Undo in ${stateName}`, async ({ page }) => {
+    await openState(page, STATES[stateName]);
+    await tapOnce(getButton(page, /^Add star for (Amara|5 people)/));
+    const undoBox = await getBox(getButton(page, 'Undo'));
+
+    await tapOnce(getButton(page, 'Undo'));
+
+    await expect(getButton(page, 'Undo')).toBeHidden();
+    expect(await isControlAtCenter(page, undoBox)).toBe(false);
+  });
+}
+
+test('stars do not move the rows of Last 7 days', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openState(page, STATES['recent-stars']);
+  const button = getButton(page, /^Add star for Uma/);
+  const initialBox = await getBox(button);
+
+  await tapOnce(button);
+  await tapOnce(getButton(page, /^Add star for Ben/));
+  await getVisibleText(page, 'Everyone has had a star').waitFor();
+
+  await expect.poll(() => getBox(button)).toEqual(initialBox);
+});
