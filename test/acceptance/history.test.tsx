@@ -121,6 +121,16 @@ describe('the chart', () => {
     ).toBeOnTheScreen();
   });
 
+  test('isolates an Arabic date, so that a net of +1 cannot join the star count', async () => {
+    await renderChart({ entries: buildStars(1), locale: 'ar-EG' });
+
+    await tapChart(CHART_WIDTH);
+
+    expect(
+      screen.getByText(/^\u200E\u2068.*مارس.*\u2069: 1 star, 0 setbacks, net \+1$/),
+    ).toBeOnTheScreen();
+  });
+
   test('says that it shortens the bar of a day with 300 stars', async () => {
     await renderChart({ entries: [...entries, ...buildStars(300, { localDay: '2026-03-06' })] });
 
