@@ -13,6 +13,12 @@ function openGoals(personName: string): Step[] {
   return [openBoard(personName), tapButton('Goals')];
 }
 
+function openRewardSheet(personName: string, rewardName: RegExp): Step[] {
+  return [openBoard(personName), tapButton(rewardName)];
+}
+
+const OPEN_LEO_REWARDS = [...openRewardSheet('Leo', /Trip to the park/), tapButton('Edit rewards')];
+
 export const GOAL_STATES = {
   'goals-empty': { scenario: 'new-person', steps: openGoals('Mia'), expectedText: 'No goals yet' },
   'goals-loading': { scenario: 'loading', steps: openGoals('Mia'), expectedText: 'Mia’s goals' },
@@ -43,9 +49,14 @@ export const GOAL_STATES = {
     ],
     expectedText: 'No goal is active',
   },
+  'goals-milestone': {
+    scenario: 'board-setup',
+    steps: openGoals('Ava'),
+    expectedText: 'Every 10 stars',
+  },
   'goals-sheet': {
-    scenario: 'family',
-    steps: [...openGoals('Mia'), tapButton(/^Taking turns/)],
+    scenario: 'board-setup',
+    steps: [...openGoals('Leo'), tapButton(/^Table work, Achieved/)],
     expectedText: 'Use again',
   },
   'goals-delete-dialog': {
@@ -68,9 +79,14 @@ export const GOAL_STATES = {
     ],
     expectedText: 'Enter a title',
   },
+  'goal-edit-milestone': {
+    scenario: 'board-setup',
+    steps: [...openGoals('Ava'), tapButton('Edit goal')],
+    expectedText: 'Small reward picture',
+  },
   'goal-edit-typical': {
-    scenario: 'family',
-    steps: [...openGoals('Mia'), tapButton('Edit goal')],
+    scenario: 'board-setup',
+    steps: [...openGoals('Leo'), tapButton('Edit goal')],
     expectedText: 'Stars to earn',
   },
   'goal-edit-long-text': {
@@ -80,7 +96,7 @@ export const GOAL_STATES = {
   },
   'goal-edit-group': {
     scenario: 'class',
-    steps: [tapButton('Select'), tapButton('Select all'), tapButton('Set goal')],
+    steps: [tapButton('Select'), tapButton('Select all'), tapButton('More'), tapButton('Set goal')],
     expectedText: '27 others',
   },
   'goal-edit-replace-dialog': {
@@ -102,5 +118,31 @@ export const GOAL_STATES = {
       tapButton('Save goal'),
     ],
     expectedText: 'Achieve the goal now?',
+  },
+  'rewards-sheet': {
+    scenario: 'board-setup',
+    steps: openRewardSheet('Leo', /Trip to the park/),
+    expectedText: 'Choose a reward',
+  },
+  'rewards-sheet-full': {
+    scenario: 'board-setup',
+    steps: openRewardSheet('Ava', /Ice cream/),
+    expectedText: 'Choose a small reward',
+  },
+  'rewards-sheet-single': {
+    scenario: 'board-setup',
+    steps: openRewardSheet('Mia', /Trip to the park/),
+    expectedText: 'to add more',
+  },
+  'rewards-list': { scenario: 'board-setup', steps: OPEN_LEO_REWARDS, expectedText: 'Add reward' },
+  'rewards-list-full': {
+    scenario: 'board-setup',
+    steps: [...openRewardSheet('Ava', /Ice cream/), tapButton('Edit rewards')],
+    expectedText: 'This list holds up to 6',
+  },
+  'rewards-editor': {
+    scenario: 'board-setup',
+    steps: [...OPEN_LEO_REWARDS, tapButton('Edit Bubbles')],
+    expectedText: 'Remove reward',
   },
 } satisfies Record<string, AppState>;

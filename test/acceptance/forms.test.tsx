@@ -6,6 +6,7 @@ import { buildPupils } from '../support/recordBuilders';
 import { advanceTime } from '../support/renderApp';
 import {
   renderBoard,
+  renderGoals,
   renderHistory,
   renderMissedEntry,
   renderNewGoal,
@@ -22,7 +23,21 @@ import {
   selectOption,
 } from '../support/userActions';
 
+async function renderNewBehavior() {
+  const app = await renderGoals();
+  await pressButton('Behaviours');
+  await pressButton('Add behaviour: Earns a star');
+  return app;
+}
+
 describe.each([
+  {
+    form: 'Add behaviour',
+    renderForm: renderNewBehavior,
+    label: 'Name',
+    saveButton: 'Save',
+    table: 'Behavior',
+  },
   {
     form: 'Person Edit',
     renderForm: renderNewPerson,

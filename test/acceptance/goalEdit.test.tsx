@@ -11,6 +11,7 @@ import {
 } from '../support/elements';
 import { renderBoard, renderGoals, renderNewGoal } from '../support/renderScreens';
 import { enterText, pressButton, saveGoal, selectOption } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 describe('a new goal', () => {
   test('shows all of its fields on the Board', async () => {
@@ -107,12 +108,12 @@ describe('the target', () => {
     expect(getField('Stars to earn')).toHaveDisplayValue(expectedText);
   });
 
-  test('can be chosen from the presets', async () => {
+  test.each([3, 20, 50, 100])('can be the preset %i', async (count) => {
     await renderNewGoal();
 
-    await selectOption('20 stars');
+    await selectOption(`${count} stars`);
 
-    expect(getField('Stars to earn')).toHaveDisplayValue('20');
+    expect(getField('Stars to earn')).toHaveDisplayValue(String(count));
   });
 });
 
@@ -158,6 +159,7 @@ describe('editing the active goal', () => {
       await saveGoal('Morning routine', target);
 
       await pressButton('Achieve goal');
+      await waitForCelebration();
 
       expect(getButton(/^Morning routine, Achieved/)).toBeOnTheScreen();
       expect(queryCelebration()).toBeOnTheScreen();

@@ -5,7 +5,7 @@ export const form = {
   invalid: 'Correct the marked field, then save again.',
   forPeople: 'For {{names}}',
   editItem: 'Edit {{name}}',
-  listFull: 'There is room for {{maxCount}}. Remove one to add another.',
+  listFull: 'This list holds up to {{maxCount}}. Remove one to add another.',
   remove: 'Remove',
   off: 'Off',
   emoji: {

@@ -30,11 +30,13 @@ export function SuggestionChips({ suggestions, onAdd }: SuggestionChipsProps): R
           onPress={() => onAdd(suggestion)}
           style={styles.chip}
         >
-          {suggestion.emoji === null ? (
-            <Icon glyph={PlusIcon} size={16} />
-          ) : (
-            <Emoji emoji={suggestion.emoji} size={18} />
-          )}
+          <View>
+            {suggestion.emoji === null ? (
+              <Icon glyph={PlusIcon} size={16} />
+            ) : (
+              <Emoji emoji={suggestion.emoji} size={18} />
+            )}
+          </View>
           <Text variant="control" style={layoutStyles.shrink}>
             {suggestion.name}
           </Text>

@@ -44,7 +44,11 @@ export function SavedRewardsField({
             style={styles.tile}
           >
             <View style={styles.content}>
-              {reward.emoji !== null && <Emoji emoji={reward.emoji} size={22} />}
+              {reward.emoji !== null && (
+                <View>
+                  <Emoji emoji={reward.emoji} size={22} />
+                </View>
+              )}
               {reward.text !== null && (
                 <Text variant="control" style={layoutStyles.shrink}>
                   {reward.text}

@@ -20,7 +20,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectDevice } from '../../store/slices/device';
 import { endActiveGoal } from '../../store/thunks/goals';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { GoalRewardRow } from './GoalRewardRow';
 
@@ -29,6 +29,7 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { formatShortDate } = useDateFormats();
+  const { isLargeText } = useLayout();
   const calendar = useAppSelector(selectDevice);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const { startDay } = getGoalDates(goal, calendar);
@@ -63,7 +64,7 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
           />
         )}
       </Card>
-      <Grid columnCount={2}>
+      <Grid columnCount={isLargeText ? 1 : 2}>
         <Button
           title={t('goals.edit')}
           icon={PencilSimpleIcon}
