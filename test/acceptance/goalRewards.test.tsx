@@ -89,7 +89,7 @@ describe('the small reward', () => {
     expect(await getRows('Goal')).toEqual([]);
   });
 
-  test.each(['20 stars', 'No small reward'])('is cleared by "%s"', async (optionName) => {
+  test.each(['20 stars', 'Off, no small reward'])('is cleared by "%s"', async (optionName) => {
     const { getRows } = await renderGoals({ goals: [buildGoal(LONG_GOAL_FIELDS)] });
     await pressButton('Edit goal');
 

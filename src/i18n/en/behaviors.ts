@@ -32,6 +32,7 @@ export const behaviors = {
     full_other: '{{names}} have no room for another behaviour of this kind.',
     duplicate_one: '{{names}} already has a behaviour with this name.',
     duplicate_other: '{{names}} already have a behaviour with this name.',
+    confirm: 'Add',
   },
   remove: {
     action: 'Remove behaviour',

@@ -55,7 +55,7 @@ export const goalEdit = {
   rewardEmoji: { main: 'Reward picture (optional)', milestone: 'Small reward picture' },
   milestone: {
     interval: 'Stars for a small reward (optional)',
-    none: 'No small reward',
+    none: 'Off, no small reward',
     hint: 'Something to earn on the way to the target.',
     intervalHint: 'It is earned every {{interval}} stars, on the way to the target.',
   },

@@ -66,7 +66,7 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     return {
       title: t('behaviors.conflict.title', { count }),
       message: paragraphs.join('\n\n'),
-      confirmTitle: t('behaviors.add'),
+      confirmTitle: t('behaviors.conflict.confirm'),
     };
   }
 

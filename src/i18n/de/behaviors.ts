@@ -1,0 +1,55 @@
+import type * as en from '../en/behaviors';
+import type { Messages } from '../messages';
+
+export const behaviors: Messages<typeof en.behaviors> = {
+  title: 'Verhalten von {{name}}',
+  intro:
+    'Jedes Verhalten ist eine Taste auf der Tafel von {{name}} und hat im Verlauf eigene Zahlen.',
+  link: 'Verhalten',
+  linkDetail: 'Benenne, wofür es einen Stern gibt',
+  section: { star: 'Gibt einen Stern', setback: 'Ist ein Ausrutscher' },
+  add: 'Neues Verhalten',
+  addLabel: 'Neues Verhalten: {{section}}',
+  addSuggestion: 'Vorschlag hinzufügen: {{name}}',
+  added: '„{{name}}“ wurde hinzugefügt.',
+  reorder: 'Ordnen',
+  reorderLabel: 'Ordnen: {{section}}',
+  endReorder: 'Fertig',
+  endReorderLabel: 'Fertig mit Ordnen: {{section}}',
+  moveUp: 'Nach oben: {{name}}',
+  moveDown: 'Nach unten: {{name}}',
+  moved: '„{{name}}“ ist jetzt Nummer {{position}}.',
+  edit: 'Verhalten ändern',
+  kind: 'Wie zählt es?',
+  name: 'Name',
+  nameHint: {
+    star: 'Nenne etwas, das du sehen kannst, etwa „Wartet“.',
+    setback: 'Nenne etwas, das du sehen kannst, etwa „Läuft weg“.',
+  },
+  nameRequired: 'Gib einen Namen ein.',
+  nameDuplicate: 'Es gibt schon ein Verhalten mit diesem Namen.',
+  emoji: 'Bild (optional)',
+  conflict: {
+    title_one: 'Für {{count}} Person hinzufügen?',
+    title_other: 'Für {{count}} Personen hinzufügen?',
+    full_one: '{{names}} hat keinen Platz für ein weiteres Verhalten dieser Art.',
+    full_other: '{{names}} haben keinen Platz für ein weiteres Verhalten dieser Art.',
+    duplicate_one: '{{names}} hat schon ein Verhalten mit diesem Namen.',
+    duplicate_other: '{{names}} haben schon ein Verhalten mit diesem Namen.',
+    confirm: 'Hinzufügen',
+  },
+  remove: {
+    action: 'Verhalten entfernen',
+    title: 'Dieses Verhalten entfernen?',
+    message: '„{{name}}“ wird von der Tafel genommen. Die Einträge behalten den Namen im Verlauf.',
+  },
+  common: {
+    brushesTeeth: 'Putzt Zähne',
+    getsDressed: 'Zieht sich an',
+    shares: 'Teilt',
+    tidiesUp: 'Räumt auf',
+    waits: 'Wartet',
+    asksForBreak: 'Bittet um Pause',
+    finishesTask: 'Beendet eine Aufgabe',
+  },
+};

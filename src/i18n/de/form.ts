@@ -1,0 +1,26 @@
+import type * as en from '../en/form';
+import type { Messages } from '../messages';
+
+export const form: Messages<typeof en.form> = {
+  counter: '{{length}} / {{maxLength}}',
+  counterOverflow: '{{maxLength}}+ / {{maxLength}}',
+  tooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
+  invalid: 'Korrigiere das markierte Feld und speichere erneut.',
+  forPeople: 'Für {{names}}',
+  editItem: '{{name}} bearbeiten',
+  listFull: 'Die Liste ist mit {{maxCount}} voll. Entferne etwas, um Platz zu schaffen.',
+  remove: 'Entfernen',
+  off: 'Aus',
+  emoji: {
+    none: 'Keins',
+    type: 'Emoji eingeben',
+    typed: 'Dein eigenes Emoji',
+    notOneEmoji: 'Gib ein Emoji ein oder lass das Feld leer.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+};
