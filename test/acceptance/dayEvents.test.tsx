@@ -116,8 +116,8 @@ describe('an event', () => {
 });
 
 describe('the chart', () => {
-  /** The ticks are 7 and 0. */
-  const entries = buildStars(7);
+  const entries = buildStars(20);
+  const ticks = ['20', '10', '0'];
 
   test('numbers events and goal changes in one sequence, with one number for a day', async () => {
     await renderChart({
@@ -131,7 +131,7 @@ describe('the chart', () => {
       ],
     });
 
-    expect(listChartNumbers()).toEqual(['7', '0', '1', '2', '3']);
+    expect(listChartNumbers()).toEqual([...ticks, '1', '2', '3']);
     expect(listLegendLines()).toEqual([
       '5 Mar: New teacher',
       '6 Mar: New room',
@@ -152,7 +152,7 @@ describe('the chart', () => {
     test('has a badge for each', async () => {
       await renderCrowdedChart();
 
-      expect(listChartNumbers()).toEqual(['7', '0', '1', '2', '3', '4', '5']);
+      expect(listChartNumbers()).toEqual([...ticks, '1', '2', '3', '4', '5']);
     });
 
     test('names the earlier ones on request', async () => {

@@ -92,9 +92,9 @@ describe('the chart', () => {
   });
 
   test.each([
-    [7, ['7', '0']],
+    [7, ['7', '4', '0']],
     [20, ['20', '10', '0']],
-    [1001, ['1001', '0']],
+    [1001, ['1001', '501', '0']],
   ])('of %i stars labels 0, and no setback', async (starCount, expectedLabels) => {
     await renderChart({ entries: buildStars(starCount) });
 

@@ -12,6 +12,7 @@ import { NetLine, NetMarks } from './NetPlot';
 
 const CUT_MARK_INSET = 10;
 const SELECTION_OUTSET = 4;
+const SIGNS: Record<EntryKind, number> = { star: 1, setback: -1 };
 
 interface ChartPlotProps {
   bars: ChartBar[];
@@ -20,7 +21,7 @@ interface ChartPlotProps {
   selectedIndex: number | null;
 }
 
-interface KindBarsProps extends Pick<ChartPlotProps, 'bars' | 'layout'> {
+interface KindProps extends Pick<ChartPlotProps, 'bars' | 'layout'> {
   kind: EntryKind;
 }
 
@@ -37,29 +38,29 @@ function CutMark({ x, y, barWidth }: { x: number; y: number; barWidth: number })
   );
 }
 
-function KindBars({ kind, bars, layout }: KindBarsProps): ReactNode {
+function KindBars({ kind, bars, layout }: KindProps): ReactNode {
   const { colors } = useTheme();
-  const { limits, barWidth, getX, getY } = layout;
-  const sign = kind === 'star' ? 1 : -1;
-  const values = bars.map((bar) => sign * getKindCount(bar, kind));
-  const cutMarkY = getY(sign * limits[kind]) + sign * CUT_MARK_INSET;
-
+  const values = bars.map((bar) => SIGNS[kind] * getKindCount(bar, kind));
   return (
-    <>
-      <Path d={createBarsPath(values, layout)} {...getBarPaint(kind, barWidth, colors)} />
-      {values.map(
-        (value, index) =>
-          Math.abs(value) > limits[kind] && (
-            <CutMark key={index} x={getX(index)} y={cutMarkY} barWidth={barWidth} />
-          ),
-      )}
-    </>
+    <Path d={createBarsPath(values, layout)} {...getBarPaint(kind, layout.barWidth, colors)} />
+  );
+}
+
+function CutMarks({ kind, bars, layout }: KindProps): ReactNode {
+  const { limits, barWidth, getX, getY } = layout;
+  const y = getY(SIGNS[kind] * limits[kind]) + SIGNS[kind] * CUT_MARK_INSET;
+  return bars.map(
+    (bar, index) =>
+      getKindCount(bar, kind) > limits[kind] && (
+        <CutMark key={index} x={getX(index)} y={y} barWidth={barWidth} />
+      ),
   );
 }
 
 export function ChartPlot({ bars, layout, netDisplay, selectedIndex }: ChartPlotProps): ReactNode {
   const { colors } = useTheme();
   const { width, height, plotLeft, plotTop, plotBottom, slotWidth, getX, getY } = layout;
+  const kinds = ENTRY_KINDS.filter((kind) => layout.limits[kind] > 0);
 
   return (
     <Svg width={width} height={height}>
@@ -77,7 +78,7 @@ export function ChartPlot({ bars, layout, netDisplay, selectedIndex }: ChartPlot
       {layout.ticks.map((tick) => (
         <Path key={tick} d={`M${plotLeft} ${getY(tick)}H${width}`} stroke={colors.divider} />
       ))}
-      {ENTRY_KINDS.filter((kind) => layout.limits[kind] > 0).map((kind) => (
+      {kinds.map((kind) => (
         <KindBars key={kind} kind={kind} bars={bars} layout={layout} />
       ))}
       <Path d={`M${plotLeft} ${getY(0)}H${width}`} stroke={colors.outline} strokeWidth={2} />
@@ -91,6 +92,9 @@ export function ChartPlot({ bars, layout, netDisplay, selectedIndex }: ChartPlot
       ))}
       {netDisplay === 'marks' && <NetMarks bars={bars} layout={layout} />}
       {netDisplay === 'line' && <NetLine bars={bars} layout={layout} />}
+      {kinds.map((kind) => (
+        <CutMarks key={kind} kind={kind} bars={bars} layout={layout} />
+      ))}
     </Svg>
   );
 }

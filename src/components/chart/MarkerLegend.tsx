@@ -11,6 +11,8 @@ import { TextButton } from '../TextButton';
 import { MarkerBadge } from './MarkerBadge';
 
 const COLLAPSED_MARKER_COUNT = 3;
+/** Hiding a single marker would save no space, because the button takes its row. */
+const MIN_HIDDEN_MARKER_COUNT = 2;
 
 interface MarkerLegendProps {
   markers: ChartMarker[];
@@ -49,7 +51,8 @@ function MarkerRow({ marker }: { marker: ChartMarker }): ReactNode {
 export function MarkerLegend({ markers, selectedDay }: MarkerLegendProps): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const firstListedIndex = isExpanded ? 0 : markers.length - COLLAPSED_MARKER_COUNT;
+  const earlierCount = markers.length - COLLAPSED_MARKER_COUNT;
+  const firstListedIndex = isExpanded || earlierCount < MIN_HIDDEN_MARKER_COUNT ? 0 : earlierCount;
 
   return (
     <>

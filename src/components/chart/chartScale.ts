@@ -44,13 +44,14 @@ export function createChartScale(limits: ChartLimits, top: number, height: numbe
 
 /**
  * Returns the values that get a grid line and a label, in descending order: 0, then each limit and
- * its half if that is a whole number at least `minSpacing` from the others. Setbacks are negative.
+ * its half, rounded up, if at least `minSpacing` from the others. Setbacks are negative.
  */
 export function listTicks({ limits, getY }: ChartScale, minSpacing: number): number[] {
+  const { star, setback } = limits;
   const ticks = [0];
-  for (const value of [limits.star, -limits.setback, limits.star / 2, -limits.setback / 2]) {
+  for (const value of [star, -setback, Math.ceil(star / 2), -Math.ceil(setback / 2)]) {
     const hasMinSpacing = ticks.every((tick) => Math.abs(getY(tick) - getY(value)) >= minSpacing);
-    if (Number.isInteger(value) && hasMinSpacing) ticks.push(value);
+    if (hasMinSpacing) ticks.push(value);
   }
   return ticks.sort((first, second) => second - first);
 }

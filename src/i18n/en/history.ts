@@ -13,7 +13,7 @@ export const history = {
   chart: {
     label: 'Chart of stars and setbacks by day, {{dates}}: {{figures}}',
     empty: 'No entries in this period',
-    emptyHint: 'Add a star on the board, or open a day below to add a missed entry.',
+    emptyHint: 'Add a star on the board, or open a day to add a missed entry.',
     cutBar: {
       star: 'The bar with a gap is shortened: it has {{total, number}} stars.',
       setback: 'The bar with a gap is shortened: it has {{total, number}} setbacks.',
@@ -73,7 +73,7 @@ export const missedEntry = {
   time: 'Time',
   timeNotKnown: 'Time not known',
   setTime: 'Set a time',
-  timeNotKnownHint: 'It counts for the day, but not in the figures for time of day.',
+  timeNotKnownHint: 'It counts for the day, but not for time of day.',
   hour: { label: 'Hour', decrease: 'Earlier hour', increase: 'Later hour' },
   minute: { label: 'Minutes', decrease: 'Earlier minutes', increase: 'Later minutes' },
   inFuture: 'That time has not happened yet. Choose an earlier one.',

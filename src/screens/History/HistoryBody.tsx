@@ -35,7 +35,7 @@ export function HistoryBody({ children, ...listProps }: HistoryBodyProps): React
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1.4 },
+  column: { flexGrow: 1.4, flexBasis: 0 },
   columnContent: { maxWidth: '100%', paddingRight: SPACING.sm },
   overview: { gap: SPACING.md },
 });

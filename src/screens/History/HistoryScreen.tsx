@@ -84,7 +84,10 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
               today={today}
               streakWeekdays={person.streakWeekdays}
             />
-            <PatternsLink onPress={() => navigation.navigate('Patterns', { personId, period })} />
+            <PatternsLink
+              hasBehaviors={history.behaviors.length > 0}
+              onPress={() => navigation.navigate('Patterns', { personId, period })}
+            />
           </HistoryBody>
         )}
       </QueryBoundary>

@@ -7,14 +7,19 @@ import { ActionRow } from '../../components/ActionRow';
 import { Icon } from '../../components/Icon';
 import { RowGroup } from '../../components/RowGroup';
 
-export function PatternsLink({ onPress }: { onPress: () => void }): ReactNode {
+interface PatternsLinkProps {
+  hasBehaviors: boolean;
+  onPress: () => void;
+}
+
+export function PatternsLink({ hasBehaviors, onPress }: PatternsLinkProps): ReactNode {
   const { t } = useTranslation();
   return (
     <RowGroup>
       <ActionRow
         icon={ClockIcon}
         title={t('patterns.title')}
-        detail={t('patterns.detail')}
+        detail={t(hasBehaviors ? 'patterns.detailWithBehaviors' : 'patterns.detail')}
         trailing={<Icon glyph={CaretRightIcon} size={20} />}
         onPress={onPress}
       />

@@ -1,3 +1,4 @@
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ export function GoalNotice({ star, clock }: GoalNoticeProps): ReactNode {
 
   return (
     <Notice
-      icon={TargetIcon}
+      icon={messageKey === 'joins' ? TargetIcon : InfoIcon}
       message={t(`missedEntry.goal.${messageKey}`, { title: goal.title })}
     />
   );

@@ -44,7 +44,7 @@ export function BehaviorField({ behaviors, value, onChange }: BehaviorFieldProps
           >
             <View style={styles.content}>
               {emoji !== null && <Emoji emoji={emoji} size={20} />}
-              <Text variant="control" style={layoutStyles.shrink}>
+              <Text variant="control" isCentered style={layoutStyles.shrink}>
                 {name}
               </Text>
             </View>
