@@ -1,4 +1,4 @@
-/** Removes two differences between a browser and a phone. */
+/** Removes differences between a browser and a phone. */
 export const PHONE_DEFAULTS_CSS = `
 * {
   /* Unlike CSS, Yoga lets text shrink below the width of its longest word. */
