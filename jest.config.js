@@ -31,6 +31,10 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each app test file leaves about 200 MB of garbage that V8 is slow to collect. A worker needs
+  // about 0.5 s for each gigabyte to exit, and Jest kills it after 0.5 s by default.
+  workerIdleMemoryLimit: '1GB',
+  workerGracefulExitTimeout: 5000,
   projects: [
     {
       displayName: 'node',

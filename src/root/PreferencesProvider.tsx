@@ -30,8 +30,8 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
 
   return (
     <ThemeContext value={theme}>
-      {/* Android otherwise colours its navigation bar only when it creates the activity. */}
-      <NavigationBar style="auto" />
+      {/* `style` is the buttons' colour. React Native sets it only when the activity is created. */}
+      <NavigationBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <ReducedMotionContext value={isMotionReduced}>
         <LocaleProvider>{children}</LocaleProvider>
       </ReducedMotionContext>
