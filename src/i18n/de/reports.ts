@@ -10,8 +10,8 @@ export const patterns: Messages<typeof en.patterns> = {
     message:
       'Muster erscheinen, sobald es Sterne oder Ausrutscher gibt. Geh zurück, um andere Tage zu wählen.',
   },
-  datesAndRecordedDays_one: '{{dates}} · {{count, number}} Tag erfasst',
-  datesAndRecordedDays_other: '{{dates}} · {{count, number}} Tage erfasst',
+  datesAndRecordedDays_one: '{{dates}} · {{count, number}}\u00A0Tag\u00A0erfasst',
+  datesAndRecordedDays_other: '{{dates}} · {{count, number}}\u00A0Tage\u00A0erfasst',
   labeledValue: '{{title}}: {{value}}',
   allEntries: 'Alle Einträge',
   recordedDays: 'Erfasste Tage',
@@ -181,8 +181,8 @@ export const summary: Messages<typeof en.summary> = {
     continued: {
       achieved_one: 'Es wurde einmal geschafft.',
       achieved_other: 'Es wurde {{count, number}}-mal geschafft.',
-      reused_one: 'Es wurde einmal beendet und dann wieder verwendet.',
-      reused_other: 'Es wurde {{count, number}}-mal beendet und dann wieder verwendet.',
+      reused_one: 'Es wurde auch einmal beendet und dann wieder verwendet.',
+      reused_other: 'Es wurde auch {{count, number}}-mal beendet und dann wieder verwendet.',
       active_one: 'Es steht jetzt bei {{progress, number}} von {{count, number}} Stern.',
       active_other: 'Es steht jetzt bei {{progress, number}} von {{count, number}} Sternen.',
       abandoned_one:

@@ -10,8 +10,8 @@ export const patterns: Messages<typeof en.patterns> = {
     message:
       'Los patrones aparecen cuando hay estrellas o tropiezos. Vuelve atrás para elegir otras fechas.',
   },
-  datesAndRecordedDays_one: '{{dates}} · {{count, number}} día registrado',
-  datesAndRecordedDays_other: '{{dates}} · {{count, number}} días registrados',
+  datesAndRecordedDays_one: '{{dates}} · {{count, number}}\u00A0día\u00A0registrado',
+  datesAndRecordedDays_other: '{{dates}} · {{count, number}}\u00A0días\u00A0registrados',
   labeledValue: '{{title}}: {{value}}',
   allEntries: 'Todos los registros',
   recordedDays: 'Días registrados',
@@ -179,8 +179,8 @@ export const summary: Messages<typeof en.summary> = {
     continued: {
       achieved_one: 'Se logró una vez.',
       achieved_other: 'Se logró {{count, number}} veces.',
-      reused_one: 'Se finalizó una vez y después se volvió a usar.',
-      reused_other: 'Se finalizó {{count, number}} veces y después se volvió a usar.',
+      reused_one: 'También se finalizó una vez y después se volvió a usar.',
+      reused_other: 'También se finalizó {{count, number}} veces y después se volvió a usar.',
       active_one: 'Va ahora por {{progress, number}} de {{count, number}} estrella.',
       active_other: 'Va ahora por {{progress, number}} de {{count, number}} estrellas.',
       abandoned_one:

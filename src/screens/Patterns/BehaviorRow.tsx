@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   picture: { ...layoutStyles.centered, minWidth: 34 },
   detail: { ...layoutStyles.row, gap: SPACING.xs },
   stackedFigures: { justifyContent: 'space-between', marginTop: SPACING.xs },
-  average: { minWidth: 40, textAlign: 'right' },
+  average: { minWidth: 44, textAlign: 'right' },
 });

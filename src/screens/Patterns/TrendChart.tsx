@@ -9,6 +9,8 @@ import { BORDER_WIDTH } from '../../theme/tokens';
 const CHART_HEIGHT = 28;
 /** Leaves some fill visible inside the outline. */
 const MIN_BAR_HEIGHT = 4;
+/** Keeps the bars of a rare behaviour short. */
+const MIN_SCALE_LIMIT = 2;
 
 interface TrendChartProps {
   kind: EntryKind;
@@ -18,15 +20,13 @@ interface TrendChartProps {
 /** The period before and then this one, on one scale. The row's text states the same change. */
 export function TrendChart({ kind, trend }: TrendChartProps): ReactNode {
   const styles = useStyles();
-  const maxAverage = Math.max(
-    1,
-    ...[...trend.previous, ...trend.current].map((value) => value ?? 0),
-  );
+  const averages = [...trend.previous, ...trend.current].map((average) => average ?? 0);
+  const scaleLimit = Math.max(MIN_SCALE_LIMIT, ...averages);
 
   function renderBar(average: number | null, index: number): ReactNode {
     if (average === null) return <View key={index} style={[styles.slot, styles.untracked]} />;
     if (average === 0) return <View key={index} style={[styles.slot, styles.zero]} />;
-    const height = Math.max(MIN_BAR_HEIGHT, (average / maxAverage) * CHART_HEIGHT);
+    const height = Math.max(MIN_BAR_HEIGHT, (average / scaleLimit) * CHART_HEIGHT);
     return <View key={index} style={[styles.slot, styles.bar, styles[kind], { height }]} />;
   }
 

@@ -223,7 +223,7 @@ describe('the goals', () => {
       [buildPastGoal('2026-03-05', abandoned), buildGoal()],
     ],
     [
-      'was achieved once. It was ended once and then used again.',
+      'was achieved once. It was also ended once and then used again.',
       [buildPastGoal('2026-03-05', abandoned), buildPastGoal('2026-03-06')],
     ],
     [

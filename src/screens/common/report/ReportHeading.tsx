@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Emoji, Text } from '../../../components/Text';
 import type { Period } from '../../../domain/period';
 import { useDateFormats } from '../../../i18n/dateFormats';
 import { layoutStyles } from '../../../theme/layout';
+import { SPACING } from '../../../theme/tokens';
 
 interface ReportHeadingProps extends PropsWithChildren {
   title: string;
@@ -26,7 +27,7 @@ export function ReportHeading({
   const { t } = useTranslation();
   const dates = useDateFormats().formatDateRange(period.firstDay, period.lastDay);
   return (
-    <View>
+    <View style={styles.heading}>
       <Text selectable variant="overline" color="textSecondary">
         {recordedDayCount === undefined
           ? dates
@@ -34,7 +35,7 @@ export function ReportHeading({
       </Text>
       <View style={layoutStyles.row}>
         {emoji ? <Emoji emoji={emoji} size={28} /> : null}
-        <Text selectable role="heading" variant="headline" style={layoutStyles.shrink}>
+        <Text selectable role="heading" variant="headline" style={layoutStyles.fill}>
           {title}
         </Text>
       </View>
@@ -42,3 +43,5 @@ export function ReportHeading({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: SPACING.xs } });
