@@ -1,9 +1,25 @@
 import type { translation as en } from '../en/translation';
 import type { Messages } from '../messages';
+import * as behaviors from './behaviors';
 import * as common from './common';
+import * as form from './form';
+import * as goals from './goals';
+import * as history from './history';
+import * as note from './note';
+import * as people from './people';
+import * as personEdit from './personEdit';
+import * as reports from './reports';
 import * as settings from './settings';
 
 export const translation: Partial<Messages<typeof en>> = {
+  ...behaviors,
   ...common,
+  ...form,
+  ...goals,
+  ...history,
+  ...note,
+  ...people,
+  ...personEdit,
+  ...reports,
   ...settings,
 };

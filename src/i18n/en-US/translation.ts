@@ -21,6 +21,12 @@ export const translation: PartialMessages<typeof en> = {
       title: 'Remove this behavior?',
     },
   },
+  history: {
+    entry: {
+      behavior: 'Behavior',
+      noBehavior: 'No behavior',
+    },
+  },
   people: {
     actions: {
       editDetail: 'Name, color, avatar and options',
@@ -34,6 +40,16 @@ export const translation: PartialMessages<typeof en> = {
   },
   personEdit: {
     color: 'Color',
+  },
+  patterns: {
+    detailWithBehaviors: 'Behaviors, time of day and notes',
+    behaviors: {
+      unassigned: 'No behavior',
+    },
+    behavior: {
+      title: 'Behavior',
+      empty: 'Nothing was logged for this behavior in these {{total, number}} days.',
+    },
   },
   privacy: {
     stored: {
