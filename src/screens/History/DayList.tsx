@@ -46,8 +46,9 @@ export function DayList({ personId, period, history, header }: DayListProps): Re
   useAnnouncement(entriesQuery.hasFailed ? t('history.entry.loadFailed') : null);
 
   const { dailyTotals, dayEvents, behaviors } = history;
-  const entries = entriesQuery.hasFailed ? null : (entriesQuery.data ?? []);
-  const items = createDayListItems({
+  const entries = entriesQuery.hasFailed ? null : entriesQuery.data;
+  // Rows rendered before the first entries arrive would be displaced by them at once.
+  const items = entries === undefined ? [] : createDayListItems({
     period,
     today,
     dailyTotals,
