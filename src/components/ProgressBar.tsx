@@ -13,6 +13,7 @@ import { BORDER_WIDTH, RADIUS } from '../theme/tokens';
 import { FadeIn } from './motion/FadeIn';
 
 const FILL_DURATION_MS = 400;
+const MIN_WIDTH = 56;
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -48,6 +49,7 @@ export function ProgressBar({ fraction, height }: ProgressBarProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   track: {
     flexGrow: 1,
+    minWidth: MIN_WIDTH,
     overflow: 'hidden',
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: RADIUS.pill,

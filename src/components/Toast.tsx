@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -29,7 +30,9 @@ export function Toast({ message, actionTitle, onAction }: ToastProps): ReactNode
       >
         {message}
       </Text>
-      <TextButton title={actionTitle} color="onToast" onPress={onAction} />
+      <View style={styles.action}>
+        <TextButton title={actionTitle} color="onToast" onPress={onAction} />
+      </View>
     </FadeIn>
   );
 }
@@ -43,5 +46,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.toast,
   },
+  // The action stays within the lowest `TOAST_HEIGHT`, which the parent reserves.
+  action: { alignSelf: 'flex-end', justifyContent: 'center', height: TOAST_HEIGHT },
   message: { flex: 1, paddingLeft: SPACING.md, paddingVertical: SPACING.xs },
 }));

@@ -5,18 +5,18 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { CELEBRATION_DURATION_MS } from '../../domain/goal';
 import { layoutStyles } from '../../theme/layout';
 import { useIsMotionReduced } from '../../theme/motion';
+import { useTheme } from '../../theme/theme';
 import { StarShape } from '../StarShape';
 import { useMountProgress } from './useMountProgress';
 
 const STARS = [
-  { left: '9%', top: '30%', sizeRatio: 1, fill: 'violet' },
-  { left: '22%', top: '16%', sizeRatio: 0.6, fill: 'sky' },
-  { left: '19%', top: '62%', sizeRatio: 0.7, fill: 'surface' },
-  { left: '6%', top: '84%', sizeRatio: 0.7, fill: 'pink' },
-  { left: '90%', top: '20%', sizeRatio: 0.8, fill: 'teal' },
-  { left: '80%', top: '56%', sizeRatio: 0.6, fill: 'pink' },
-  { left: '93%', top: '62%', sizeRatio: 1, fill: 'surface' },
-  { left: '82%', top: '86%', sizeRatio: 0.6, fill: 'violet' },
+  { left: '7%', top: '24%', sizeRatio: 1, angle: -14 },
+  { left: '21%', top: '9%', sizeRatio: 0.55, angle: 20 },
+  { left: '15%', top: '60%', sizeRatio: 0.65, angle: 12 },
+  { left: '5%', top: '86%', sizeRatio: 0.5, angle: -24 },
+  { left: '80%', top: '11%', sizeRatio: 0.5, angle: -18 },
+  { left: '92%', top: '28%', sizeRatio: 0.8, angle: 16 },
+  { left: '93%', top: '74%', sizeRatio: 1, angle: -8 },
 ] as const;
 
 interface DriftingStarProps {
@@ -24,21 +24,25 @@ interface DriftingStarProps {
   size: number;
 }
 
-function DriftingStar({ star: { left, top, fill }, size }: DriftingStarProps): ReactNode {
-  const progress = useMountProgress(CELEBRATION_DURATION_MS);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.1, 0.7, 1], [0, 1, 1, 0]),
-    transform: [
-      { translateY: interpolate(progress.get(), [0, 1], [size / 2, -size]) },
-      { rotate: `${progress.get() * size * 3}deg` },
-    ],
-  }));
+function DriftingStar({ star: { left, top, angle }, size }: DriftingStarProps): ReactNode {
+  const { colorScheme } = useTheme();
+  const progress = useMountProgress(CELEBRATION_DURATION_MS, useIsMotionReduced());
+  const animatedStyle = useAnimatedStyle(() => {
+    const remainingRatio = (1 - progress.get()) ** 3;
+    return {
+      opacity: interpolate(progress.get(), [0, 0.1, 1], [0, 1, 1]),
+      transform: [
+        { translateY: size * remainingRatio },
+        { rotate: `${angle * (1 - 6 * remainingRatio)}deg` },
+      ],
+    };
+  });
   return (
     <Animated.View
       testID="drifting-star"
       style={[styles.star, { left, top, margin: -size / 2 }, animatedStyle]}
     >
-      <StarShape size={size} fill={fill} />
+      <StarShape size={size} fill={colorScheme === 'dark' ? 'star' : 'surface'} />
     </Animated.View>
   );
 }
@@ -48,15 +52,13 @@ interface DriftingStarsProps extends PropsWithChildren {
   style: StyleProp<ViewStyle>;
 }
 
-/** Centres `children` among stars that drift on mount. They stay in this view, clear of any text. */
+/** Centres `children` among stars that rise on mount and then rest, or only rest if motion is reduced. */
 export function DriftingStars({ maxStarSize, style, children }: DriftingStarsProps): ReactNode {
-  const isMotionReduced = useIsMotionReduced();
   return (
     <View style={[layoutStyles.centered, style]}>
-      {!isMotionReduced &&
-        STARS.map((star) => (
-          <DriftingStar key={star.left} star={star} size={maxStarSize * star.sizeRatio} />
-        ))}
+      {STARS.map((star) => (
+        <DriftingStar key={star.left} star={star} size={maxStarSize * star.sizeRatio} />
+      ))}
       {children}
     </View>
   );

@@ -6,18 +6,10 @@ import { useMountProgress } from './useMountProgress';
 
 const SPRING_DURATION_MS = 500;
 
-interface SpringInProps extends PropsWithChildren {
-  /** Mounts in the final state. */
-  isSkipped?: boolean;
-}
-
 /** Grows past its full size and settles, on mount. With reduced motion, fades in. */
-export function SpringIn({ isSkipped, children }: SpringInProps): ReactNode {
+export function SpringIn({ children }: PropsWithChildren): ReactNode {
   const isMotionReduced = useIsMotionReduced();
-  const progress = useMountProgress(
-    isMotionReduced ? FADE_DURATION_MS : SPRING_DURATION_MS,
-    isSkipped,
-  );
+  const progress = useMountProgress(isMotionReduced ? FADE_DURATION_MS : SPRING_DURATION_MS);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: isMotionReduced ? progress.get() : 1,
     transform: [

@@ -10,7 +10,6 @@ export const goals: Messages<typeof en.goals> = {
   status: { active: 'Aktiv', achieved: 'Geschafft', abandoned: 'Beendet' },
   repeatedStatus: '{{status}} ×{{count}}',
   workingFor: 'Sammelt für',
-  earned: 'Verdient',
   everyStars: 'Alle {{interval}} Sterne',
   rewardLabel: '{{caption}}: {{reward}}',
   rewardHeading: {

@@ -17,11 +17,10 @@ export const board = {
   setGoal: 'Set a goal',
   setGoalDetail: 'Choose a target and a reward together.',
   reward: {
-    workingFor: 'Working for',
     remaining_one: 'In {{count}} more star',
     remaining_other: 'In {{count}} more stars',
-    atTarget_one: 'At {{count}} star',
-    atTarget_other: 'At {{count}} stars',
+    atTarget_one: 'At {{count}} star: {{reward}}',
+    atTarget_other: 'At {{count}} stars: {{reward}}',
     changeHint: 'Changes the reward',
   },
 } as const;

@@ -7,7 +7,6 @@ export const goals = {
   status: { active: 'Active', achieved: 'Achieved', abandoned: 'Abandoned' },
   repeatedStatus: '{{status}} ×{{count}}',
   workingFor: 'Working for',
-  earned: 'Earned',
   everyStars: 'Every {{interval}} stars',
   rewardLabel: '{{caption}}: {{reward}}',
   rewardHeading: {

@@ -10,7 +10,6 @@ export const goals: Messages<typeof en.goals> = {
   status: { active: 'Activa', achieved: 'Lograda', abandoned: 'Finalizada' },
   repeatedStatus: '{{status}} ×{{count}}',
   workingFor: 'Para conseguir',
-  earned: 'Conseguido',
   everyStars: 'Cada {{interval}} estrellas',
   rewardLabel: '{{caption}}: {{reward}}',
   rewardHeading: {

@@ -7,50 +7,45 @@ import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/Screen';
 import { TOAST_HEIGHT } from '../../components/Toast';
 import type { EntryCounts } from '../../domain/dailyTotal';
-import type { EntryKind } from '../../domain/entry';
+import { isKindHidden } from '../../domain/entry';
 import type { Person } from '../../domain/person';
-import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
-import { selectUndoableBatch } from '../../store/slices/entryBatch';
-import { logEntry } from '../../store/thunks/logEntry';
-import { layoutStyles, useLayout } from '../../theme/layout';
+import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { NoteSheet } from '../common/note/NoteSheet';
 import { UndoToast } from '../common/undo/UndoToast';
+import { BehaviorButton } from './BehaviorButton';
+import { BehaviorButtonGrid } from './BehaviorButtonGrid';
+import { type BoardLayout, SETBACK_BUTTON_HEIGHT, SETBACK_ROW_RATIO } from './layout/boardLayout';
 import { NoteChip } from './NoteChip';
+import type { LogHandler } from './useLogHandler';
 
-const STAR_BUTTON_HEIGHTS = { compact: 64, regular: 92, expanded: 120 };
-const SETBACK_BUTTON_HEIGHT = 64;
+const INLINE_EMOJI_SIZES = { withName: 20, alone: 28 };
 
 interface BoardFooterProps {
   person: Person;
   counts: EntryCounts;
-  /** Called in the press handler, before the star is stored. */
-  onStar: () => void;
+  layout: BoardLayout;
+  onLog: LogHandler;
 }
 
-export function BoardFooter({ person, counts, onStar }: BoardFooterProps): ReactNode {
+export function BoardFooter({ person, counts, layout, onLog }: BoardFooterProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { sizeClass, isLandscape } = useLayout();
-  const batch = useAppSelector(selectUndoableBatch);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const { name } = person;
-  const isButtonRow = sizeClass === 'expanded' && isLandscape;
-  const gap = sizeClass === 'compact' ? SPACING.sm : SPACING.md;
-
-  function handleLog(kind: EntryKind, note: string | null = null): Promise<boolean> {
-    if (kind === 'star') onStar();
-    return dispatch(logEntry({ personIds: [person.id], kind, note }));
-  }
+  const { gap, isButtonRow, areGridsInBody, inlineSetbacks } = layout;
+  const areSetbacksHidden = isKindHidden(person, 'setback');
 
   return (
     <ScreenFooter style={[styles.footer, { gap }]}>
       <View style={styles.noteRow}>
-        <NoteChip isBesideToast={batch !== null} onPress={() => setIsNoteSheetOpen(true)} />
+        <NoteChip onPress={() => setIsNoteSheetOpen(true)} />
         <View style={layoutStyles.fill}>
           <UndoToast personId={person.id} />
         </View>
       </View>
+      {!areGridsInBody && (
+        <BehaviorButtonGrid person={person} grid={layout.starGrid} onLog={onLog} />
+      )}
       <View style={{ flexDirection: isButtonRow ? 'row' : 'column', gap }}>
         <Button
           title={t('board.addStar')}
@@ -58,23 +53,45 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
           icon={StarIcon}
           variant="star"
           size="large"
-          onPress={() => handleLog('star')}
-          style={[{ minHeight: STAR_BUTTON_HEIGHTS[sizeClass] }, isButtonRow && styles.wideButton]}
+          onPress={() => onLog({ kind: 'star' })}
+          style={[{ minHeight: layout.starButtonHeight }, isButtonRow && layoutStyles.fill]}
         />
-        <Button
-          title={t('board.logSetback')}
-          label={
-            person.hideSetbacks
-              ? t('board.logHiddenSetbackLabel', { name })
-              : t('board.logSetbackLabel', { name, count: counts.setbackCount })
-          }
-          variant="muted"
-          onPress={() => handleLog('setback')}
-          style={[{ minHeight: SETBACK_BUTTON_HEIGHT }, isButtonRow && layoutStyles.fill]}
-        />
+        <View style={[styles.setbackRow, isButtonRow && { width: `${SETBACK_ROW_RATIO * 100}%` }]}>
+          <Button
+            title={t('board.logSetback')}
+            label={
+              areSetbacksHidden
+                ? t('board.logHiddenSetbackLabel', { name })
+                : t('board.logSetbackLabel', { name, count: counts.setbackCount })
+            }
+            variant="muted"
+            size={layout.isSetbackButtonNarrow ? 'small' : 'medium'}
+            onPress={() => onLog({ kind: 'setback' })}
+            style={[styles.setbackButton, layout.isSetbackButtonNarrow && styles.narrowButton]}
+          />
+          {inlineSetbacks.map((behavior, index) => (
+            <BehaviorButton
+              key={behavior.id}
+              person={person}
+              behavior={behavior}
+              index={index}
+              emojiSize={INLINE_EMOJI_SIZES[areSetbacksHidden ? 'alone' : 'withName']}
+              textVariant="iconLabel"
+              style={{ width: layout.inlineSetbackWidth, paddingVertical: 0 }}
+              onPress={() => onLog({ kind: 'setback', behaviors: [behavior] })}
+            />
+          ))}
+        </View>
       </View>
+      {!areGridsInBody && (
+        <BehaviorButtonGrid person={person} grid={layout.setbackGrid} onLog={onLog} />
+      )}
       {isNoteSheetOpen && (
-        <NoteSheet person={person} onLog={handleLog} onClose={() => setIsNoteSheetOpen(false)} />
+        <NoteSheet
+          person={person}
+          onLog={(kind, note) => onLog({ kind, note })}
+          onClose={() => setIsNoteSheetOpen(false)}
+        />
       )}
     </ScreenFooter>
   );
@@ -82,7 +99,9 @@ export function BoardFooter({ person, counts, onStar }: BoardFooterProps): React
 
 const styles = StyleSheet.create({
   footer: { maxWidth: '100%' },
-  wideButton: { flex: 3 },
   // The row grows upward for long text, so the buttons below it never move.
-  noteRow: { ...layoutStyles.row, minHeight: TOAST_HEIGHT },
+  noteRow: { ...layoutStyles.row, alignItems: 'flex-end', minHeight: TOAST_HEIGHT },
+  setbackRow: { flexDirection: 'row', gap: SPACING.sm },
+  setbackButton: { flex: 1, minHeight: SETBACK_BUTTON_HEIGHT },
+  narrowButton: { paddingHorizontal: SPACING.xs },
 });

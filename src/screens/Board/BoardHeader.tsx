@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { HeaderContainer } from '../../components/HeaderContainer';
 import { Icon } from '../../components/Icon';
+import { BurstHop } from '../../components/motion/BurstHop';
+import type { Burst } from '../../components/motion/useBurst';
 import { Pressable } from '../../components/Pressable';
 import { Emoji, Text } from '../../components/Text';
 import type { Person } from '../../domain/person';
@@ -13,27 +15,39 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { BackButton } from '../common/header/ScreenHeader';
+import { RoundAvatar } from './goal/RoundAvatar';
+import { useBoardMetrics } from './layout/useBoardMetrics';
+
+/** The width that the back button, the avatar, the links and the padding take. */
+const CONTROLS_WIDTH = 228;
 
 const LINKS = [
   { route: 'Goals', titleKey: 'board.goals', icon: TargetIcon },
   { route: 'History', titleKey: 'board.history', icon: ChartBarIcon },
 ] as const;
 
-export function BoardHeader({ person }: { person: Person }): ReactNode {
+export function BoardHeader({ person, burst }: { person: Person; burst: Burst }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isNarrow, isLargeText } = useLayout();
-  const emoji = isNarrow && isLargeText ? null : person.avatarEmoji;
+  const { isLargeText } = useLayout();
+  const { width, text } = useBoardMetrics();
+  const isNameLong = text.estimateWidth(person.name, 'headline') > width - CONTROLS_WIDTH;
 
   return (
     <HeaderContainer colorKey={person.colorKey}>
       <BackButton color="onPerson" />
-      {emoji !== null && <Emoji emoji={emoji} size={28} />}
+      <BurstHop burst={burst}>
+        {person.avatarEmoji ? (
+          <Emoji emoji={person.avatarEmoji} size={28} />
+        ) : (
+          <RoundAvatar person={person} size={34} />
+        )}
+      </BurstHop>
       <Text
         role="heading"
-        variant="headline"
+        variant={isNameLong ? 'headerTitle' : 'headline'}
         color="onPerson"
-        numberOfLines={1}
+        numberOfLines={isNameLong && !isLargeText ? 2 : 1}
         style={styles.name}
       >
         {person.name}

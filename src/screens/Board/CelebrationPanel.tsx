@@ -5,81 +5,114 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
+import { DriftingStars } from '../../components/motion/DriftingStars';
 import type { Burst } from '../../components/motion/useBurst';
+import type { Flight } from '../../components/motion/useFlight';
 import { Text } from '../../components/Text';
-import type { Goal } from '../../domain/goal';
-import { NAME_RULE, type Person } from '../../domain/person';
-import { countNormalizedGraphemes } from '../../domain/text';
+import { getGoalReward, type Goal } from '../../domain/goal';
+import { getTokenSlotRange } from '../../domain/goalSegments';
+import type { Person } from '../../domain/person';
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
-import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
-import { RestartActions } from '../common/celebration/RestartActions';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { CelebrationPicture } from './CelebrationPicture';
-
-const MAX_SHORT_NAME_LENGTH = 12;
+import { TokenSlots } from './goal/TokenSlots';
+import type { BoardLayout } from './layout/boardLayout';
+import { calculateCelebrationLayout } from './layout/celebrationLayout';
+import { useBoardMetrics } from './layout/useBoardMetrics';
+import { RestartActions } from './RestartActions';
 
 interface CelebrationPanelProps {
   person: Person;
   goal: Goal;
-  starCount: number;
+  boardLayout: BoardLayout;
   burst: Burst;
+  flight: Flight;
   onDismiss: () => void;
 }
 
-/** Fills the Board's body. It keeps today's counter, so that further stars still show a burst. */
+/** Covers the Board's body, and keeps the full row of tokens. */
 export function CelebrationPanel({
   person,
   goal,
-  starCount,
+  boardLayout,
   burst,
+  flight,
   onDismiss,
 }: CelebrationPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizeClass, isLandscapePhone, isLargeText } = useLayout();
+  const metrics = useBoardMetrics();
+  const headline = t('celebration.headline', { name: person.name });
+  const caption = t('celebration.overline', { title: goal.title, target: goal.targetStars });
+  const { gap, pictureSize, isStacked, headlineVariant, rewardVariant, slotArea } =
+    calculateCelebrationLayout({ goal, headline, caption }, boardLayout, metrics);
   const isCompact = sizeClass === 'compact';
-  const shortHeadlineVariant = isCompact ? 'headline' : 'display';
+  const bottomPadding = isCompact ? SPACING.md : SPACING.xxl;
+
+  const picture = (
+    <CelebrationPicture
+      person={person}
+      reward={getGoalReward(goal, 'main')}
+      size={pictureSize}
+      burst={burst}
+    />
+  );
 
   return (
-    <CelebrationSurface style={[styles.panel, isLandscapePhone && styles.besideFooter]}>
+    <CelebrationSurface style={[styles.panel, !isLandscapePhone && styles.aboveFooter]}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, !isCompact && styles.largeGap]}
+        contentContainerStyle={[styles.content, { gap, paddingVertical: gap }]}
       >
-        <CelebrationPicture
-          rewardEmoji={goal.rewardEmoji}
-          colorKey={person.colorKey}
-          starCount={starCount}
-          burst={burst}
-        />
-        <Text
-          role="heading"
-          variant={
-            countNormalizedGraphemes(person.name, NAME_RULE) > MAX_SHORT_NAME_LENGTH
-              ? 'heading'
-              : shortHeadlineVariant
-          }
-          color="onStar"
-          isCentered
-          style={styles.text}
-        >
-          {t('celebration.headline', { name: person.name })}
-        </Text>
-        {goal.rewardText !== null && (
-          <View style={[layoutStyles.row, styles.text]}>
-            <Icon glyph={GiftIcon} color="onStar" />
-            <Text variant="title" color="onStar" style={layoutStyles.shrink}>
-              {goal.rewardText}
+        <View style={isStacked ? { gap } : styles.messageRow}>
+          {isStacked ? (
+            <DriftingStars maxStarSize={pictureSize * 0.22} style={styles.stars}>
+              {picture}
+            </DriftingStars>
+          ) : (
+            picture
+          )}
+          <View style={isStacked ? { gap } : layoutStyles.fill}>
+            <Text
+              role="heading"
+              variant={headlineVariant}
+              color="onCelebration"
+              isCentered={isStacked}
+            >
+              {headline}
             </Text>
+            {goal.rewardText !== null && (
+              <View style={[layoutStyles.row, isStacked && layoutStyles.centered]}>
+                {isStacked && <Icon glyph={GiftIcon} color="onCelebration" />}
+                <Text variant={rewardVariant} color="onCelebration" style={layoutStyles.shrink}>
+                  {goal.rewardText}
+                </Text>
+              </View>
+            )}
           </View>
-        )}
-        <Text variant="overline" color="onStar" isCentered style={styles.text}>
-          {t('celebration.overline', { title: goal.title, target: goal.targetStars })}
-        </Text>
+        </View>
+        <View style={styles.tokenRow}>
+          <TokenSlots
+            range={getTokenSlotRange(goal)}
+            area={slotArea}
+            tokenEmoji={person.tokenEmoji}
+            flight={flight}
+          />
+          <Text variant="overline" color="textSecondary" isCentered style={styles.caption}>
+            {caption}
+          </Text>
+        </View>
       </ScrollView>
-      <View style={[styles.actions, !isCompact && styles.largeActionPadding]}>
+      <View
+        style={[
+          styles.actions,
+          { paddingBottom: isLandscapePhone ? metrics.bottomPadding : bottomPadding },
+        ]}
+      >
         <RestartActions
-          goals={[goal]}
+          goal={goal}
           size={isCompact || isLargeText ? 'small' : 'medium'}
           secondaryTitle={t('common.done')}
           onSecondaryPress={onDismiss}
@@ -90,23 +123,24 @@ export function CelebrationPanel({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { flex: 1, borderBottomWidth: BORDER_WIDTH.medium, borderColor: colors.onStar },
-  besideFooter: { margin: SPACING.sm, marginRight: 0, borderWidth: BORDER_WIDTH.medium },
+  panel: { position: 'absolute', inset: 0, borderColor: colors.outline },
+  aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
   content: {
     ...layoutStyles.readableWidth,
-    ...layoutStyles.centered,
     flexGrow: 1,
-    gap: SPACING.xs,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
   },
-  largeGap: { gap: SPACING.md },
-  text: { maxWidth: '100%' },
-  actions: {
-    ...layoutStyles.readableWidth,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+  stars: { paddingVertical: SPACING.xs },
+  messageRow: { ...layoutStyles.row, gap: SPACING.md },
+  tokenRow: {
+    alignItems: 'center',
+    padding: SPACING.sm,
+    borderWidth: BORDER_WIDTH.thick,
+    borderRadius: RADIUS.card,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
   },
-  largeActionPadding: { paddingBottom: SPACING.xxl },
+  caption: { alignSelf: 'stretch' },
+  actions: { ...layoutStyles.readableWidth, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 }));

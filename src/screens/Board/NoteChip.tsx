@@ -10,20 +10,17 @@ import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
 
-interface NoteChipProps {
-  isBesideToast: boolean;
-  onPress: () => void;
-}
-
-export function NoteChip({ isBesideToast, onPress }: NoteChipProps): ReactNode {
+export function NoteChip({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isIconOnly = useLayout().isNarrow && isBesideToast;
+  const { isNarrow, isLargeText, sizeClass } = useLayout();
+  // The chip's width never changes, so that it cannot extend into the area where Undo appears.
+  const isIconOnly = isNarrow || (isLargeText && sizeClass !== 'expanded');
 
   return (
-    <Pressable label={t('note.title')} onPress={onPress} style={styles.chip}>
+    <Pressable label={t('board.note')} onPress={onPress} style={styles.chip}>
       <Icon glyph={NotePencilIcon} size={20} />
-      {!isIconOnly && <Text variant="control">{t('note.title')}</Text>}
+      {!isIconOnly && <Text variant="control">{t('board.note')}</Text>}
     </Pressable>
   );
 }
@@ -32,6 +29,8 @@ const useStyles = createStyles(({ colors }) => ({
   chip: {
     ...layoutStyles.row,
     justifyContent: 'center',
+    minWidth: TOAST_HEIGHT,
+    minHeight: TOAST_HEIGHT,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderWidth: BORDER_WIDTH.medium,

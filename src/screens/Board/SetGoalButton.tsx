@@ -32,9 +32,8 @@ export function SetGoalButton({ personId }: { personId: string }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   button: {
     ...layoutStyles.centered,
-    flexGrow: 1,
     gap: SPACING.xs,
-    padding: SPACING.lg,
+    padding: SPACING.md,
     borderWidth: BORDER_WIDTH.medium,
     borderStyle: 'dashed',
     borderRadius: RADIUS.control,

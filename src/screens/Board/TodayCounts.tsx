@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Grid } from '../../components/Grid';
 import type { Burst } from '../../components/motion/useBurst';
 import { StatTile } from '../../components/StatTile';
 import { calculateNet, type EntryCounts } from '../../domain/dailyTotal';
@@ -14,12 +12,12 @@ import { TodayStar } from './TodayStar';
 
 interface TodayCountsProps {
   counts: EntryCounts;
-  hideSetbacks: boolean;
+  areSetbacksHidden: boolean;
   burst: Burst;
 }
 
-/** The setback count and the net are beside the star on a phone, and below it on a tablet. */
-export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): ReactNode {
+/** The counts of a Board without a goal. The setback count and the net are beside the star. */
+export function TodayCounts({ counts, areSetbacksHidden, burst }: TodayCountsProps): ReactNode {
   const { t } = useTranslation();
   const { sizeClass } = useLayout();
 
@@ -40,24 +38,11 @@ export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): 
     />
   );
 
-  if (sizeClass === 'expanded') {
-    return (
-      <View style={styles.stacked}>
-        <Card style={styles.starCard}>{star}</Card>
-        {!hideSetbacks && (
-          <Grid columnCount={2}>
-            {setbackTile}
-            {netTile}
-          </Grid>
-        )}
-      </View>
-    );
-  }
   return (
     <View style={styles.sideBySide}>
       {star}
-      {!hideSetbacks && (
-        <View style={styles.tileColumn}>
+      {!areSetbacksHidden && (
+        <View style={[styles.tileColumn, sizeClass === 'expanded' && styles.wideTileColumn]}>
           {setbackTile}
           {netTile}
         </View>
@@ -67,8 +52,7 @@ export function TodayCounts({ counts, hideSetbacks, burst }: TodayCountsProps): 
 }
 
 const styles = StyleSheet.create({
-  stacked: { flex: 1, gap: SPACING.lg },
-  starCard: { flex: 1, paddingVertical: SPACING.lg },
-  sideBySide: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  sideBySide: { flexGrow: 1, paddingVertical: SPACING.xs, flexDirection: 'row', gap: SPACING.sm },
   tileColumn: { alignSelf: 'center', minWidth: 120, gap: SPACING.sm },
+  wideTileColumn: { width: '30%', gap: SPACING.lg },
 });

@@ -20,7 +20,7 @@ interface TodayStarProps {
   burst: Burst;
 }
 
-/** The star takes the space that the goal card leaves, so it shrinks first on a short screen. */
+/** The star takes the space that the rest of the body leaves, so it shrinks first on a short screen. */
 export function TodayStar({ starCount, burst }: TodayStarProps): ReactNode {
   const { t } = useTranslation();
   const [{ width, height }, handleLayout] = useMeasuredSize();
@@ -31,7 +31,7 @@ export function TodayStar({ starCount, burst }: TodayStarProps): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={`${t('board.starsToday')}: ${starCount}`}
+      aria-label={t('board.figureLabel', { title: t('board.starsToday'), value: starCount })}
       style={styles.column}
     >
       <View onLayout={handleLayout} style={[styles.starArea, { maxHeight }]}>

@@ -24,7 +24,7 @@ interface CelebrationBannerProps {
   /** Limits the banner to one person. */
   personId?: string;
   /** `inline` has no margin. The others have the screen's, and `bottomEdge` adds the safe area. */
-  placement?: 'inline' | 'floating' | 'aboveFooter' | 'bottomEdge';
+  placement?: 'inline' | 'aboveFooter' | 'bottomEdge';
 }
 
 /**

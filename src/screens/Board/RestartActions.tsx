@@ -3,22 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import type { Goal } from '../../../domain/goal';
-import { useAppDispatch } from '../../../store/hooks/redux';
-import { restartGoals } from '../../../store/thunks/goals';
-import { SPACING } from '../../../theme/tokens';
+import { Button } from '../../components/Button';
+import type { Goal } from '../../domain/goal';
+import { useAppDispatch } from '../../store/hooks/redux';
+import { restartGoals } from '../../store/thunks/goals';
+import { SPACING } from '../../theme/tokens';
 
 interface RestartActionsProps {
-  goals: Goal[];
+  goal: Goal;
   size: 'small' | 'medium';
   secondaryTitle: string;
   onSecondaryPress: () => void;
 }
 
-/** "Start again" for the achieved `goals`, beside a second button. */
+/** "Start again" for the achieved `goal`, beside a second button. */
 export function RestartActions({
-  goals,
+  goal,
   size,
   secondaryTitle,
   onSecondaryPress,
@@ -32,7 +32,7 @@ export function RestartActions({
         title={t('goals.startAgain')}
         icon={ArrowCounterClockwiseIcon}
         size={size}
-        onPress={() => dispatch(restartGoals(goals))}
+        onPress={() => dispatch(restartGoals([goal]))}
         style={styles.primary}
       />
       <Button

@@ -1,0 +1,118 @@
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Pressable } from '../../components/Pressable';
+import { Emoji, Text } from '../../components/Text';
+import type { Behavior } from '../../domain/behavior';
+import { isKindHidden } from '../../domain/entry';
+import type { Person } from '../../domain/person';
+import { useAppSelector } from '../../store/hooks/redux';
+import { selectTodayBehaviorCount } from '../../store/selectors';
+import { createStyles } from '../../theme/createStyles';
+import { layoutStyles } from '../../theme/layout';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import type { TextVariant } from '../../theme/typography';
+
+interface BehaviorButtonProps {
+  person: Person;
+  behavior: Behavior;
+  /** The index among the behaviours of its kind. */
+  index: number;
+  emojiSize: number;
+  textVariant: TextVariant;
+  style: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+/** If the person's setbacks are hidden, a setback shows only its emoji, or else its number. */
+export function BehaviorButton({
+  person,
+  behavior,
+  index,
+  emojiSize,
+  textVariant,
+  style,
+  onPress,
+}: BehaviorButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const count = useAppSelector((state) => selectTodayBehaviorCount(state, behavior));
+  const { kind, name, emoji } = behavior;
+  const isStar = kind === 'star';
+  const isNameHidden = isKindHidden(person, kind);
+  const values = { name: person.name, behavior: name };
+
+  return (
+    <Pressable
+      label={
+        isNameHidden
+          ? t('board.behaviorLabel.hiddenSetback', values)
+          : t(`board.behaviorLabel.${kind}`, { ...values, count })
+      }
+      isRaised={isStar}
+      onPress={onPress}
+      style={[styles.button, !isStar && styles.setback, style]}
+    >
+      {emoji !== null && <Emoji emoji={emoji} size={emojiSize} />}
+      {emoji === null && isStar && (
+        <View style={[layoutStyles.centered, { height: emojiSize * 1.25 }]}>
+          <Icon glyph={StarIcon} size={emojiSize * 0.9} />
+        </View>
+      )}
+      {emoji === null && isNameHidden && (
+        <Text variant="title" color="textSecondary">
+          {index + 1}
+        </Text>
+      )}
+      {!isNameHidden && (
+        <Text
+          variant={textVariant}
+          color={isStar ? 'text' : 'textSecondary'}
+          isCentered
+          style={styles.name}
+        >
+          {name}
+        </Text>
+      )}
+      {isStar && count > 0 && (
+        <View style={styles.count}>
+          <Icon glyph={StarIcon} color="onStar" size={12} />
+          <Text variant="iconLabel" color="onStar">
+            {count}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: {
+    ...layoutStyles.centered,
+    paddingHorizontal: BORDER_WIDTH.medium,
+    paddingVertical: SPACING.xs,
+    borderWidth: BORDER_WIDTH.medium,
+    borderRadius: RADIUS.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  setback: { backgroundColor: colors.surfaceMuted },
+  name: { alignSelf: 'stretch' },
+  count: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    paddingHorizontal: SPACING.xs - 1,
+    borderLeftWidth: BORDER_WIDTH.medium,
+    borderBottomWidth: BORDER_WIDTH.medium,
+    borderBottomLeftRadius: RADIUS.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.star,
+  },
+}));

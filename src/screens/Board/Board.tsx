@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CoveredContent } from '../../components/motion/CoveredContent';
+import { FlightOverlay } from '../../components/motion/FlightOverlay';
+import type { Burst } from '../../components/motion/useBurst';
+import { useFlight } from '../../components/motion/useFlight';
+import { isKindHidden } from '../../domain/entry';
+import { getTokenSlotRange } from '../../domain/goalSegments';
+import type { Person } from '../../domain/person';
+import { useAppSelector } from '../../store/hooks/redux';
+import { selectTodayCounts } from '../../store/selectors';
+import { selectBehaviors } from '../../store/slices/boardSetups';
+import { layoutStyles, useLayout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { useCelebration } from '../common/celebration/useCelebration';
+import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
+import { BehaviorButtonGrid } from './BehaviorButtonGrid';
+import { BoardBody } from './BoardBody';
+import { BoardFooter } from './BoardFooter';
+import { CelebrationPanel } from './CelebrationPanel';
+import { CountsStrip } from './CountsStrip';
+import { GoalCard } from './goal/GoalCard';
+import { Token } from './goal/Token';
+import { useGoalView } from './goal/useGoalView';
+import { calculateBoardLayout, FOOTER_COLUMN_RATIO } from './layout/boardLayout';
+import { calculateSlotGrid } from './layout/slotGrid';
+import { useBoardMetrics } from './layout/useBoardMetrics';
+import { SetGoalButton } from './SetGoalButton';
+import { TodayCounts } from './TodayCounts';
+import { useLogHandler } from './useLogHandler';
+
+export function Board({ person, burst }: { person: Person; burst: Burst }): ReactNode {
+  const personId = person.id;
+  const { isLandscapePhone } = useLayout();
+  const counts = useAppSelector((state) => selectTodayCounts(state, personId));
+  const behaviors = useAppSelector((state) => selectBehaviors(state, personId));
+  const areSetbacksHidden = isKindHidden(person, 'setback');
+  const metrics = useBoardMetrics();
+  const boardLayout = calculateBoardLayout(metrics, behaviors, areSetbacksHidden);
+
+  const { goals, isPending, dismissCelebration } = useCelebration(personId);
+  const [celebratedGoal] = goals;
+  const hasCelebration = isPending || celebratedGoal !== undefined;
+  const goalView = useGoalView({ personId, hasCelebration, boardLayout, metrics });
+  const flight = useFlight();
+  const handleLog = useLogHandler({ personId, goalView, burst, flight });
+  const tokenSize = goalView
+    ? calculateSlotGrid(getTokenSlotRange(goalView.goal).slotCount, goalView.layout.slotArea)
+        .slotSize
+    : null;
+
+  return (
+    <View style={[layoutStyles.fill, isLandscapePhone && styles.columns]}>
+      <View style={layoutStyles.fill}>
+        <WriteFailureBanner />
+        <View style={layoutStyles.fill}>
+          <CoveredContent isCovered={celebratedGoal !== undefined}>
+            <BoardBody>
+              {goalView ? (
+                <>
+                  <CountsStrip
+                    counts={counts}
+                    areSetbacksHidden={areSetbacksHidden}
+                    burst={burst}
+                  />
+                  <GoalCard
+                    key={goalView.goal.id}
+                    person={person}
+                    view={goalView}
+                    burst={burst}
+                    flight={flight}
+                  />
+                </>
+              ) : (
+                <>
+                  <TodayCounts
+                    counts={counts}
+                    areSetbacksHidden={areSetbacksHidden}
+                    burst={burst}
+                  />
+                  <SetGoalButton personId={personId} />
+                </>
+              )}
+              {boardLayout.areGridsInBody && (
+                <View style={styles.grids}>
+                  <BehaviorButtonGrid
+                    person={person}
+                    grid={boardLayout.starGrid}
+                    onLog={handleLog}
+                  />
+                  <BehaviorButtonGrid
+                    person={person}
+                    grid={boardLayout.setbackGrid}
+                    onLog={handleLog}
+                  />
+                </View>
+              )}
+            </BoardBody>
+          </CoveredContent>
+          {celebratedGoal && (
+            <CelebrationPanel
+              person={person}
+              goal={celebratedGoal}
+              boardLayout={boardLayout}
+              burst={burst}
+              flight={flight}
+              onDismiss={dismissCelebration}
+            />
+          )}
+        </View>
+      </View>
+      <View style={isLandscapePhone && styles.footerColumn}>
+        <BoardFooter person={person} counts={counts} layout={boardLayout} onLog={handleLog} />
+      </View>
+      {tokenSize !== null && (
+        <FlightOverlay flight={flight} size={tokenSize}>
+          <Token emoji={person.tokenEmoji} size={tokenSize} />
+        </FlightOverlay>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  footerColumn: { width: `${FOOTER_COLUMN_RATIO * 100}%`, justifyContent: 'flex-end' },
+  grids: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,108 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { GoalProgress } from '../../../components/GoalProgress';
+import type { Burst } from '../../../components/motion/useBurst';
+import type { Flight } from '../../../components/motion/useFlight';
+import type { RewardRole } from '../../../domain/goal';
+import { getTokenSlotRange } from '../../../domain/goalSegments';
+import type { Person } from '../../../domain/person';
+import { listOfferedRewards } from '../../../domain/reward';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppSelector } from '../../../store/hooks/redux';
+import { selectRewardList } from '../../../store/slices/boardSetups';
+import { layoutStyles } from '../../../theme/layout';
+import { SPACING } from '../../../theme/tokens';
+import { RewardSheet } from '../../Rewards/RewardSheet';
+import { RestartActions } from '../RestartActions';
+import { GoalTitle } from './GoalTitle';
+import { LongGoalProgress } from './LongGoalProgress';
+import { RewardSection } from './RewardSection';
+import { TokenSlots } from './TokenSlots';
+import type { GoalView } from './useGoalView';
+
+const BAR_HEIGHT = 12;
+
+interface GoalCardProps {
+  person: Person;
+  view: GoalView;
+  burst: Burst;
+  flight: Flight;
+}
+
+export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const rewardList = useAppSelector((state) => selectRewardList(state, person.id));
+  const [sheetRole, setSheetRole] = useState<RewardRole | null>(null);
+  const { goal, featured, layout, isAchievementShown } = view;
+  const { destinationRef } = flight;
+  const isActive = goal.status === 'active';
+  const isRewardBeside = layout.rewardColumnWidth !== null;
+
+  return (
+    <Card style={[layoutStyles.grow, isRewardBeside && styles.columns]}>
+      {featured && (
+        <RewardSection
+          featured={featured}
+          colorKey={person.colorKey}
+          layout={layout}
+          flight={flight}
+          hasAlternatives={listOfferedRewards(rewardList, featured.reward).length > 1}
+          onPress={isActive ? () => setSheetRole(featured.role) : undefined}
+          onDismiss={view.dismissMilestone}
+        />
+      )}
+      <View
+        style={[
+          { gap: layout.gap, padding: layout.padding },
+          isRewardBeside && layoutStyles.fill,
+          !featured && layoutStyles.grow,
+        ]}
+      >
+        <View style={[layoutStyles.centered, layoutStyles.grow]}>
+          <View ref={destinationRef} collapsable={false}>
+            <TokenSlots
+              range={getTokenSlotRange(goal)}
+              area={layout.slotArea}
+              tokenEmoji={person.tokenEmoji}
+              flight={flight}
+            />
+          </View>
+        </View>
+        <GoalTitle goal={goal} layout={layout} isAchievementShown={isAchievementShown} />
+        {layout.track ? (
+          <LongGoalProgress
+            goal={goal}
+            person={person}
+            track={layout.track}
+            burst={burst}
+            onRewardPress={isActive ? () => setSheetRole('main') : undefined}
+          />
+        ) : (
+          <GoalProgress goal={goal} barHeight={BAR_HEIGHT} />
+        )}
+        {isAchievementShown && (
+          <View style={styles.actions}>
+            <RestartActions
+              goal={goal}
+              size="small"
+              secondaryTitle={t('goals.new')}
+              onSecondaryPress={() => navigation.navigate('GoalCreate', { personIds: [person.id] })}
+            />
+          </View>
+        )}
+      </View>
+      {isActive && sheetRole !== null && (
+        <RewardSheet goal={goal} role={sheetRole} onClose={() => setSheetRole(null)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  actions: { paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,75 @@
+import { clamp } from '../../../domain/clamp';
+import type { Goal } from '../../../domain/goal';
+import { getTokenSlotRange } from '../../../domain/goalSegments';
+import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import type { TextVariant } from '../../../theme/typography';
+import type { BoardLayout } from './boardLayout';
+import { fitSlotArea, type SlotArea } from './slotGrid';
+import type { BoardMetrics } from './useBoardMetrics';
+
+const SIZES = {
+  compact: { gap: 8, actionsHeight: 64, maxSlotSize: 48, maxPictureSize: 140 },
+  regular: { gap: 10, actionsHeight: 88, maxSlotSize: 60, maxPictureSize: 180 },
+  expanded: { gap: 16, actionsHeight: 96, maxSlotSize: 110, maxPictureSize: 340 },
+};
+const MIN_PICTURE_SIZE = 56;
+const MIN_STACKED_PICTURE_SIZE = 96;
+const MIN_SLOT_AREA_HEIGHT = 44;
+const SLOT_HEIGHT_RATIO = 0.2;
+/** The headline has many narrow letters and spaces. */
+const HEADLINE_WIDTH_RATIO = 0.85;
+const ROW_INSET = 2 * (SPACING.sm + BORDER_WIDTH.thick);
+
+export interface CelebrationLayout {
+  gap: number;
+  pictureSize: number;
+  /** The picture is above the text instead of beside it. */
+  isStacked: boolean;
+  headlineVariant: TextVariant;
+  rewardVariant: TextVariant;
+  slotArea: SlotArea;
+}
+
+interface CelebrationContent {
+  goal: Goal;
+  headline: string;
+  caption: string;
+}
+
+export function calculateCelebrationLayout(
+  { goal, headline, caption }: CelebrationContent,
+  { bodyWidth, bodyHeight }: BoardLayout,
+  { sizeClass, text }: BoardMetrics,
+): CelebrationLayout {
+  const { gap, actionsHeight, maxSlotSize, maxPictureSize } = SIZES[sizeClass];
+  const width = Math.min(bodyWidth, MAX_CONTENT_WIDTH - 2 * SPACING.lg);
+  const slotArea = fitSlotArea(getTokenSlotRange(goal).slotCount, {
+    width: width - ROW_INSET,
+    height: Math.max(bodyHeight * SLOT_HEIGHT_RATIO, MIN_SLOT_AREA_HEIGHT),
+    maxSlotSize,
+  });
+  const rowHeight =
+    slotArea.height + text.estimateHeight(caption, 'overline', slotArea.width) + ROW_INSET;
+  const freeHeight = bodyHeight - actionsHeight - rowHeight - 3 * gap;
+
+  const isHeadlineShort = text.estimateWidth(headline, 'display') * HEADLINE_WIDTH_RATIO <= width;
+  const headlineVariant = isHeadlineShort ? 'display' : 'headline';
+  const textHeight =
+    text.estimateHeight(headline, headlineVariant, width / HEADLINE_WIDTH_RATIO) +
+    text.estimateHeight(goal.rewardText, 'title', width - SPACING.xxxl);
+  const stackedSize = freeHeight - textHeight - 2 * gap - SPACING.sm;
+
+  if (stackedSize >= MIN_STACKED_PICTURE_SIZE) {
+    const pictureSize = Math.min(stackedSize, maxPictureSize);
+    return { gap, pictureSize, isStacked: true, headlineVariant, rewardVariant: 'title', slotArea };
+  }
+  const isTablet = sizeClass === 'expanded';
+  return {
+    gap,
+    pictureSize: clamp(freeHeight, MIN_PICTURE_SIZE, width * (isHeadlineShort ? 0.28 : 0.22)),
+    isStacked: false,
+    headlineVariant: isTablet ? headlineVariant : 'heading',
+    rewardVariant: isTablet ? 'title' : 'control',
+    slotArea,
+  };
+}
