@@ -35,7 +35,12 @@ describe('a date', () => {
 describe('formatDateRange', () => {
   test.each([
     ['states one year once', '2026-03-04', '2026-03-10', '4 Mar – 10 Mar 2026'],
-    ['states two different years', '2025-12-11', '2026-03-10', '11 Dec 2025 – 10 Mar 2026'],
+    [
+      'states two different years, and wraps only between the dates',
+      '2025-12-11',
+      '2026-03-10',
+      '11\u00A0Dec\u00A02025 – 10\u00A0Mar\u00A02026',
+    ],
     ['states a single day once', '2026-03-10', '2026-03-10', '10 Mar 2026'],
   ])('%s', (_description, firstDay, lastDay, expectedText) => {
     expect(createFormats().formatDateRange(firstDay, lastDay)).toBe(expectedText);

@@ -35,6 +35,10 @@ interface DateFormatOptions {
 
 const ANY_SUNDAY: LocalDay = '2023-01-01';
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00A0');
+}
+
 /** Stored dates and times are already local, so they are parsed and formatted as UTC. */
 export function createDateFormats({
   today,
@@ -55,9 +59,9 @@ export function createDateFormats({
     return isolateRightToLeftText(format.format(timestamp));
   }
 
-  /** Uses a no-break space, so that "4 pm" stays on one line. */
+  /** Keeps "4 pm" on one line. */
   function formatClockTime(timestamp: number, options: Intl.DateTimeFormatOptions): string {
-    return formatUtc(timestamp, { ...hourOptions, ...options }).replace(/\s/g, '\u00A0');
+    return preventLineBreaks(formatUtc(timestamp, { ...hourOptions, ...options }));
   }
 
   /** Returns the year in the locale's calendar, which need not start on 1 January. */
@@ -80,6 +84,14 @@ export function createDateFormats({
     });
   }
 
+  function formatDateRange(firstDay: LocalDay, lastDay: LocalDay): string {
+    if (firstDay === lastDay) return formatDate(lastDay, null);
+    const dates = [formatDate(firstDay, lastDay), formatDate(lastDay, null)];
+    // A range with two years is long enough to wrap, and should do so between its dates.
+    const isSameYear = formatYear(firstDay) === formatYear(lastDay);
+    return (isSameYear ? dates : dates.map(preventLineBreaks)).join(' – ');
+  }
+
   const firstIndex = WEEKDAYS.indexOf(firstWeekday);
 
   return {
@@ -88,10 +100,7 @@ export function createDateFormats({
     formatMediumDate: (localDay) => formatDate(localDay, today, { weekday: 'short' }),
     formatShortDate: (localDay) => formatDate(localDay, today),
     formatDayAndMonth: (localDay) => formatDate(localDay, localDay),
-    formatDateRange: (firstDay, lastDay) =>
-      firstDay === lastDay
-        ? formatDate(lastDay, null)
-        : `${formatDate(firstDay, lastDay)} – ${formatDate(lastDay, null)}`,
+    formatDateRange,
     formatWeekday: (weekday, width) =>
       formatUtc(Date.parse(addLocalDays(ANY_SUNDAY, weekday)), { weekday: width }),
     formatTime: (localTime) =>

@@ -1,6 +1,7 @@
 import type { translation as en } from '../en/translation';
 import type { Messages } from '../messages';
 import * as behaviors from './behaviors';
+import * as board from './board';
 import * as common from './common';
 import * as form from './form';
 import * as goals from './goals';
@@ -13,6 +14,7 @@ import * as settings from './settings';
 
 export const translation: Partial<Messages<typeof en>> = {
   ...behaviors,
+  ...board,
   ...common,
   ...form,
   ...goals,
