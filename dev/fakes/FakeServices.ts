@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { HostInstance } from 'react-native';
 
-import type { Database } from '../../src/db/database';
+import type { Database, DatabaseStorage, DatabaseTask } from '../../src/db/database';
 import type { Cue, ThemeChoice } from '../../src/domain/settings';
 import type { AudioMode, AudioPlayer, Services } from '../../src/services/services';
 import { FakeAudio } from './FakeAudio';
 import type { FakeClock } from './FakeClock';
 import { interceptDatabase, type SqlInterceptor } from './interceptDatabase';
-import { createInMemoryStorage, type DatabaseStorage } from './nodeDatabase';
+import { createInMemoryStorage } from './nodeDatabase';
 
 /** `Services` for Node: real SQLite, and fakes that record every other native call. */
 export class FakeServices implements Services {
@@ -56,6 +56,10 @@ export class FakeServices implements Services {
 
   deleteDatabase(): Promise<void> {
     return this.storage.deleteDatabase();
+  }
+
+  replaceDatabase<Result>(build: DatabaseTask<Result>): Promise<Result> {
+    return this.storage.replaceDatabase(build);
   }
 
   setAudioMode(mode: AudioMode): Promise<void> {

@@ -17,6 +17,7 @@ export function interceptDatabase(database: Database, interceptSql: SqlIntercept
       await interceptSql(sql);
       return database.getAllAsync(sql, parameters);
     },
+    interruptSync: () => database.interruptSync(),
     closeAsync: () => database.closeAsync(),
   };
 }

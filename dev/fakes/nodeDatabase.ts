@@ -1,14 +1,12 @@
 import { rmSync } from 'node:fs';
-import { DatabaseSync } from 'node:sqlite';
+import { backup, DatabaseSync } from 'node:sqlite';
 
-import type { Database, SqlValue } from '../../src/db/database';
-import type { Services } from '../../src/services/services';
+import type { Database, DatabaseStorage, SqlValue } from '../../src/db/database';
+import { createSharedMemoryStorage } from './sharedMemoryStorage';
 
-export type DatabaseStorage = Pick<Services, 'openDatabase' | 'deleteDatabase'>;
-
-/** Foreign keys start off, as in expo-sqlite, so that a missing PRAGMA fails a test. */
+/** As in expo-sqlite, foreign keys and defensive mode start off, so a missing PRAGMA fails a test. */
 function openConnection(path: string): DatabaseSync {
-  return new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  return new DatabaseSync(path, { enableForeignKeyConstraints: false, defensive: false });
 }
 
 /** Like expo-sqlite, prepares a statement on every call and returns rows as plain objects. */
@@ -18,6 +16,8 @@ function adaptConnection(connection: DatabaseSync): Database {
     runAsync: async (sql, parameters) => connection.prepare(sql).run(...parameters),
     getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
       Array.from(connection.prepare(sql).all(...parameters), (row) => ({ ...row }) as Row),
+    // node:sqlite is synchronous, so no statement is running when this is called.
+    interruptSync: () => undefined,
     closeAsync: async () => connection.close(),
   };
 }
@@ -25,20 +25,23 @@ function adaptConnection(connection: DatabaseSync): Database {
 export function createFileStorage(path: string): DatabaseStorage {
   return {
     openDatabase: async () => adaptConnection(openConnection(path)),
-    deleteDatabase: async () => rmSync(path),
+    async deleteDatabase() {
+      rmSync(path);
+      for (const suffix of ['-journal', '-wal', '-shm']) rmSync(path + suffix, { force: true });
+    },
+    async replaceDatabase(build) {
+      const replacement = openConnection(':memory:');
+      try {
+        const result = await build(adaptConnection(replacement));
+        await backup(replacement, path);
+        return result;
+      } finally {
+        replacement.close();
+      }
+    },
   };
 }
 
-/** Keeps its data between connections, and resets the connection's PRAGMAs on each open. */
 export function createInMemoryStorage(): DatabaseStorage {
-  let connection = openConnection(':memory:');
-  return {
-    async openDatabase() {
-      connection.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
-      return { ...adaptConnection(connection), closeAsync: async () => undefined };
-    },
-    async deleteDatabase() {
-      connection = openConnection(':memory:');
-    },
-  };
+  return createSharedMemoryStorage(async () => adaptConnection(openConnection(':memory:')));
 }

@@ -9,9 +9,8 @@ import { useQueryParameter } from './useQueryParameter';
 
 function ScenarioApp(): ReactNode {
   const scenarioName = useQueryParameter('scenario');
-  const locale = useQueryParameter('locale');
   const [appProps] = useState(() => {
-    const services = createPreviewServices(scenarioName, locale);
+    const services = createPreviewServices(scenarioName);
     const store = createStore(services);
     void store.dispatch(startApp());
     return { services, store };

@@ -1,11 +1,26 @@
-/** expo-sqlite exposes no result code, so errors are classified by SQLite's message for each code. */
+import type { FailureReason } from '../domain/failureReason';
 
-/** SQLITE_FULL or SQLITE_BUSY. The file is intact, and a later attempt can succeed. */
-export function isTransientError(error: unknown): boolean {
-  return /database or disk is full|database is locked/.test(String(error));
-}
+/** Damage that the app's own checks find. */
+export class DamageError extends Error {}
 
-/** SQLITE_CORRUPT or SQLITE_NOTADB. */
-export function isCorruptionError(error: unknown): boolean {
-  return /disk image is malformed|file is not a database/.test(String(error));
+// expo-sqlite exposes no result code, so errors are classified by their messages.
+
+/** SQLITE_FULL, SQLITE_IOERR and SQLITE_CANTOPEN, and expo-sqlite's text for a failed open. */
+const STORAGE_MESSAGE =
+  /database or disk is full|disk I\/O error|unable to open database file|could not open database/i;
+
+/** SQLITE_CORRUPT and SQLITE_NOTADB. */
+const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|is not a database/;
+
+/** The app's SQL is fixed, so a missing table or column means that the stored schema is damaged. */
+const SCHEMA_MISMATCH_MESSAGE = /no such (table|column)|has no column named/;
+
+export function classifyError(error: unknown): FailureReason {
+  const message = String(error);
+  if (STORAGE_MESSAGE.test(message)) return 'storage';
+  const isDamage =
+    error instanceof DamageError ||
+    CORRUPTION_MESSAGE.test(message) ||
+    SCHEMA_MISMATCH_MESSAGE.test(message);
+  return isDamage ? 'damage' : 'unknown';
 }

@@ -1,5 +1,5 @@
 import { createTestServices } from '../../test/support/createTestServices';
-import { checkIntegrity, vacuumDatabase } from './maintenance';
+import { checkIntegrityIfSmall, vacuumDatabase } from './maintenance';
 
 /** Returns the statements that `operation` runs on a database prepared by `setupSql`. */
 async function recordStatements(operation, setupSql) {
@@ -11,7 +11,7 @@ async function recordStatements(operation, setupSql) {
 }
 
 describe.each([
-  ['PRAGMA integrity_check(1)', 4, checkIntegrity],
+  ['PRAGMA integrity_check(1)', 4, checkIntegrityIfSmall],
   ['VACUUM', 100, vacuumDatabase],
 ])('%s, limited to %i MiB', (statement, mebibyteCount, operation) => {
   const fillSql = `CREATE TABLE Padding AS SELECT zeroblob(${mebibyteCount * 2 ** 20})`;

@@ -1,6 +1,7 @@
-import { createInMemoryStorage } from '../../dev/fakes/nodeDatabase';
+import { createFileStorage, createInMemoryStorage } from '../../dev/fakes/nodeDatabase';
 import { buildEntry, buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import { createTestServices } from '../../test/support/createTestServices';
+import { createDatabasePath } from '../../test/support/databaseFiles';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { initializeDatabase } from './schema';
 import { getSettings } from './settings';
@@ -11,6 +12,22 @@ test('the column defaults of Settings equal DEFAULT_SETTINGS', async () => {
   await initializeDatabase(database);
 
   expect(await getSettings(database)).toEqual(DEFAULT_SETTINGS);
+});
+
+test.each([
+  ['journal_mode', 'wal'],
+  ['synchronous', 2],
+  ['locking_mode', 'exclusive'],
+  ['secure_delete', 1],
+  ['foreign_keys', 1],
+])('initializeDatabase sets %s to %s', async (pragma, expectedValue) => {
+  const database = await createFileStorage(createDatabasePath()).openDatabase();
+  await database.execAsync('PRAGMA synchronous = OFF');
+
+  await initializeDatabase(database);
+
+  expect(await database.getAllAsync(`PRAGMA ${pragma}`, [])).toEqual([{ [pragma]: expectedValue }]);
+  await database.closeAsync();
 });
 
 test.each([

@@ -1,4 +1,4 @@
-/** The number of rows that a deletion would remove. */
+/** The number of rows that a deletion would remove, or that a recovery kept. */
 export interface RecordCounts {
   personCount: number;
   entryCount: number;

@@ -2,14 +2,12 @@ import { uuid } from 'expo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 
 import type { Cue } from '../domain/settings';
 import { deviceClock } from './deviceClock';
+import { deviceStorage } from './deviceStorage';
 import type { Services } from './services';
-
-const DATABASE_NAME = 'starnook.db';
 
 const CUE_ASSETS: Record<Cue, number> = {
   star: require('../../assets/sounds/star.wav'),
@@ -30,9 +28,7 @@ export function createDeviceServices(): Services {
     clock: deviceClock,
     createId: () => uuid.v4(),
     logError: (message) => console.error(message),
-    // Without useNewConnection, a retry would receive the cached connection that failed.
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
-    deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
+    ...deviceStorage,
     setAudioMode: setAudioModeAsync,
     createAudioPlayer: (cue) =>
       createAudioPlayer(CUE_ASSETS[cue], { keepAudioSessionActive: true }),

@@ -1,6 +1,6 @@
 import type { HostInstance } from 'react-native';
 
-import type { Database } from '../db/database';
+import type { DatabaseStorage } from '../db/database';
 import type { Cue, ThemeChoice } from '../domain/settings';
 import type { Clock } from './clock';
 
@@ -19,16 +19,13 @@ export interface AudioMode {
 }
 
 /** The app's native calls. An implementation contains no policy, so that tests run all of it. */
-export interface Services {
+export interface Services extends DatabaseStorage {
   /** The value of `Platform.OS`. */
   platform: string;
   clock: Clock;
   createId(): string;
   /** Writes `message` to the local console. */
   logError(message: string): void;
-  /** Opens a new connection to the app's database, and creates the file if it is missing. */
-  openDatabase(): Promise<Database>;
-  deleteDatabase(): Promise<void>;
   setAudioMode(mode: AudioMode): Promise<void>;
   createAudioPlayer(cue: Cue): AudioPlayer;
   playHaptic(): Promise<void>;

@@ -9,9 +9,11 @@ import {
 
 import { TransactionQueue } from '../db/TransactionQueue';
 import { CuePlayer } from '../services/CuePlayer';
+import { reportError } from '../services/reportError';
 import type { Services } from '../services/services';
 import { boardSetupsSlice } from './slices/boardSetups';
 import { celebrationSlice } from './slices/celebration';
+import { damageDetected, damageSlice } from './slices/damage';
 import { dataVersionSlice } from './slices/dataVersion';
 import { deviceSlice } from './slices/device';
 import { entryBatchSlice } from './slices/entryBatch';
@@ -25,6 +27,7 @@ import { writeFailuresSlice } from './slices/writeFailures';
 const rootReducer = combineSlices(
   boardSetupsSlice,
   celebrationSlice,
+  damageSlice,
   dataVersionSlice,
   deviceSlice,
   entryBatchSlice,
@@ -56,10 +59,13 @@ export type AppAsyncThunk<Result = void> = AppThunk<Promise<Result>>;
 export function createStore(services: Services): AppStore {
   const extraArgument: ThunkDependencies = {
     services,
-    queue: new TransactionQueue(() => services.openDatabase()),
+    queue: new TransactionQueue(services, {
+      onDamage: () => store.dispatch(damageDetected()),
+      onBackgroundError: (operation, error) => reportError(services, operation, error),
+    }),
     cuePlayer: new CuePlayer(services),
   };
-  return configureStore({
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       // The two development checks traverse the whole state on every action, which delays a tap.
@@ -70,4 +76,5 @@ export function createStore(services: Services): AppStore {
       }),
     devTools: false,
   });
+  return store;
 }

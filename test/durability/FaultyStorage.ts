@@ -1,23 +1,20 @@
 import { interceptDatabase } from '../../dev/fakes/interceptDatabase';
-import type { DatabaseStorage } from '../../dev/fakes/nodeDatabase';
-import type { Database } from '../../src/db/database';
+import type { Database, DatabaseStorage, DatabaseTask } from '../../src/db/database';
 
 interface Fault {
-  code: string;
-  /** Whether SQLite rolls back the whole transaction itself, as it may for both codes. */
+  message: string;
+  /** Whether SQLite rolls back the whole transaction itself, as it may for both errors. */
   hasAutomaticRollback: boolean;
 }
 
 export const FAULTS: Fault[] = [
-  { code: 'SQLITE_FULL', hasAutomaticRollback: false },
-  { code: 'SQLITE_FULL', hasAutomaticRollback: true },
-  { code: 'SQLITE_IOERR', hasAutomaticRollback: false },
-  { code: 'SQLITE_IOERR', hasAutomaticRollback: true },
+  { message: 'database or disk is full', hasAutomaticRollback: false },
+  { message: 'disk I/O error', hasAutomaticRollback: true },
 ];
 
-/** The app's scripts have no semicolon inside a string or a trigger. */
+/** The app's scripts have no semicolon inside a string, and one statement in each trigger. */
 function splitStatements(script: string) {
-  return script.split(';').filter((statement) => statement.trim() !== '');
+  return script.split(/;(?! END)/).filter((statement) => statement.trim() !== '');
 }
 
 /** Records every statement, including each one of a script, and fails a chosen one. */
@@ -38,6 +35,10 @@ export class FaultyStorage implements DatabaseStorage {
     this.scheduledFault = { ...fault, statementIndex };
   }
 
+  cancelFault() {
+    this.scheduledFault = null;
+  }
+
   async openDatabase() {
     const connection = await this.storage.openDatabase();
     const database = interceptDatabase(connection, (sql) => this.interceptSql(sql, connection));
@@ -53,14 +54,18 @@ export class FaultyStorage implements DatabaseStorage {
     return this.storage.deleteDatabase();
   }
 
+  replaceDatabase<Result>(build: DatabaseTask<Result>) {
+    return this.storage.replaceDatabase(build);
+  }
+
   private async interceptSql(sql: string, connection: Database) {
     const statementIndex = this.statements.length;
     this.statements.push(sql.trim());
     if (this.scheduledFault?.statementIndex !== statementIndex) return;
 
-    const { code, hasAutomaticRollback } = this.scheduledFault;
+    const { message, hasAutomaticRollback } = this.scheduledFault;
     // ROLLBACK fails if the statement is outside a transaction.
     if (hasAutomaticRollback) await connection.execAsync('ROLLBACK').catch(() => undefined);
-    throw new Error(`${code} in statement ${statementIndex}: ${sql}`);
+    throw new Error(message);
   }
 }

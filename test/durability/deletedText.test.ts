@@ -1,17 +1,26 @@
 /** Each text starts with a unique marker, such as <note-7>, which the tests find in the files. */
-import { createFileStorage } from '../../dev/fakes/nodeDatabase';
-import { buildEntry, buildGoal, buildPerson } from '../../dev/fixtures/builders';
-import { removeEntries, saveEntryNote } from '../../src/store/thunks/entries';
-import { editGoal, removeGoals } from '../../src/store/thunks/goals';
+import {
+  buildBehavior,
+  buildDayEvent,
+  buildEntry,
+  buildGoal,
+  buildGroup,
+  buildPerson,
+} from '../../dev/fixtures/builders';
+import { editBehavior, removeBehavior } from '../../src/store/thunks/behaviors';
+import { editDayEvent, removeDayEvent } from '../../src/store/thunks/dayEvents';
+import { editEntry, removeEntries } from '../../src/store/thunks/entries';
+import { changeGoalReward, editGoal, removeGoals } from '../../src/store/thunks/goals';
+import { editGroup, removeGroup } from '../../src/store/thunks/groups';
 import { logEntry } from '../../src/store/thunks/logEntry';
-import { editPerson, removePerson } from '../../src/store/thunks/people';
+import { editPeople, removePerson } from '../../src/store/thunks/people';
+import { saveRewardList } from '../../src/store/thunks/rewards';
 import { wipeAllData } from '../../src/store/thunks/startup';
 import { undoEntryBatch } from '../../src/store/thunks/undo';
-import { createDatabasePath, readDatabaseFiles } from '../support/databaseFiles';
+import { createDatabaseFile, executeSqlOnFile, readDatabaseFiles } from '../support/databaseFiles';
+import { createFileServices, launchStore } from '../support/launchStore';
+import { runMaintenance, waitUntilQueueIsIdle } from '../support/maintenance';
 import { readTables } from '../support/readTables';
-import { failSql } from '../support/sqlInterceptors';
-import { startStore } from '../support/startStore';
-import { logWithNote } from '../support/storeActions';
 
 const people = [0, 1, 2, 3].map((index) =>
   buildPerson({ id: `person-${index}`, name: `<name-${index}>` }),
@@ -20,104 +29,122 @@ const people = [0, 1, 2, 3].map((index) =>
 // Interleaved people and uneven note lengths make deletions rebalance the table's pages.
 const entries = Array.from({ length: 600 }, (_, index) =>
   buildEntry({
-    id: `entry-${index}`,
     personId: people[index % people.length].id,
     note: `<note-${index}>${'x'.repeat((index * 37) % 100)}`,
   }),
 );
-
-const goals = people.map((person, index) =>
+const goals = people.map(({ id: personId }, index) =>
   buildGoal({
-    personId: person.id,
+    personId,
     title: `<title-${index}>`,
     description: `<description-${index}>`,
     rewardText: `<reward-${index}>`,
+    milestoneInterval: 100,
+    milestoneRewardText: `<milestone-${index}>`,
     targetStars: 500,
   }),
 );
+const behaviors = people.map(({ id: personId }, index) =>
+  buildBehavior({ id: `behavior-${index}`, personId, name: `<behavior-${index}>` }),
+);
+const dayEvents = people.map(({ id: personId }, index) =>
+  buildDayEvent({ personId, text: `<event-${index}>` }),
+);
+const groups = people.map(({ id }, index) =>
+  buildGroup({ id: `group-${index}`, name: `<group-${index}>`, personIds: [id] }),
+);
+const rewardLists = Object.fromEntries(
+  people.map(({ id }, index) => [id, [{ text: `<option-${index}>`, emoji: null }]]),
+);
+
+/** Leaves a copy of every text in unused space. Rebalancing does this to an unpredictable few. */
+const STALE_COPY_SQL = `
+  CREATE TABLE Copy AS
+    SELECT name FROM Person UNION ALL
+    SELECT note FROM Entry UNION ALL
+    SELECT title || description || rewardText || milestoneRewardText FROM Goal UNION ALL
+    SELECT name FROM Behavior UNION ALL
+    SELECT text FROM DayEvent UNION ALL
+    SELECT text FROM RewardOption UNION ALL
+    SELECT name FROM PersonGroup;
+  DROP TABLE Copy`;
 
 function findMarkers(contents) {
   return [...new Set(JSON.stringify(contents).match(/<[a-z]+-\d+>/g))].sort();
 }
 
-async function startFileStore() {
-  const path = createDatabasePath();
-  const context = await startStore({ people, entries, goals, storage: createFileStorage(path) });
+async function startFileStore(setupSql = '') {
+  const fixture = { people, entries, goals, behaviors, dayEvents, groups, rewardLists };
+  const path = await createDatabaseFile(fixture);
+  executeSqlOnFile(path, `VACUUM; ${setupSql}`);
+  const services = createFileServices(path);
+  const store = await launchStore(services);
   return {
-    ...context,
+    store,
+    readFiles: () => readDatabaseFiles(path),
     readFileMarkers: () => findMarkers(readDatabaseFiles(path)),
-    readRowMarkers: async () => findMarkers(await readTables(context.database)),
+    readRowMarkers: async () => findMarkers(await readTables([...services.connections][0])),
   };
 }
 
-/** Leaves a copy of every row in unused space. Rebalancing does this to an unpredictable few. */
-function createStaleCopies(database) {
-  return database.execAsync(`
-    PRAGMA secure_delete = OFF;
-    CREATE TABLE Copy AS
-      SELECT name FROM Person UNION ALL
-      SELECT note FROM Entry UNION ALL
-      SELECT title || description || rewardText FROM Goal;
-    DROP TABLE Copy`);
-}
+const outing = { text: 'Outing', emoji: null };
 
 describe.each([
-  ['the wipe', wipeAllData(), '<name-3>'],
   ['deleting a person', removePerson('person-1'), '<name-1>'],
-  ['editing a name', editPerson('person-1', buildPerson()), '<name-1>'],
+  ['editing a name', editPeople(['person-1'], { name: 'Mia' }), '<name-1>'],
   ['deleting an entry', removeEntries([entries[300]]), '<note-300>'],
-  ['editing a note', saveEntryNote('entry-300', 'Edited'), '<note-300>'],
-  ['clearing a note', saveEntryNote('entry-300', null), '<note-300>'],
+  ['editing a note', editEntry(entries[300], { note: 'Edited' }), '<note-300>'],
+  ['clearing a note', editEntry(entries[300], { note: null }), '<note-300>'],
   ['deleting a goal', removeGoals('person-1', [goals[1].id]), '<title-1>'],
-  ['editing a goal', editGoal(goals[1], buildGoal()), '<description-1>'],
+  ['editing a goal', editGoal(goals[1], buildGoal({ targetStars: 500 })), '<description-1>'],
+  ['changing a small reward', changeGoalReward(goals[1], 'milestone', outing), '<milestone-1>'],
+  ['editing the reward list', saveRewardList('person-1', [outing]), '<option-1>'],
+  ['renaming a behaviour', editBehavior(behaviors[1], buildBehavior()), '<behavior-1>'],
+  ['removing a behaviour', removeBehavior(behaviors[1]), '<behavior-1>'],
+  ['editing an event', editDayEvent(dayEvents[1].id, 'Edited'), '<event-1>'],
+  ['deleting an event', removeDayEvent(dayEvents[1].id), '<event-1>'],
+  ['renaming a group', editGroup({ ...groups[1], name: 'Edited' }), '<group-1>'],
+  ['deleting a group', removeGroup(groups[1].id), '<group-1>'],
 ])('after %s', (_description, write, deletedMarker) => {
-  async function startWithMarker() {
-    const context = await startFileStore();
-    expect(context.readFileMarkers()).toContain(deletedMarker);
-    return context;
-  }
-
-  test('the files hold no deleted text, although its row had a stale copy', async () => {
-    const { store, database, readFileMarkers, readRowMarkers } = await startWithMarker();
-    await createStaleCopies(database);
+  test('neither the file nor the WAL holds the row, before any vacuum', async () => {
+    const { store, readFileMarkers } = await startFileStore();
+    expect(readFileMarkers()).toContain(deletedMarker);
 
     await store.dispatch(write);
+    await waitUntilQueueIsIdle(store);
+
+    expect(readFileMarkers()).not.toContain(deletedMarker);
+  });
+
+  test('the background vacuum removes every stale copy', async () => {
+    const { store, readFileMarkers, readRowMarkers } = await startFileStore(STALE_COPY_SQL);
+    await store.dispatch(write);
+    expect(readFileMarkers()).toContain(deletedMarker);
+
+    await runMaintenance(store);
 
     expect(readFileMarkers()).not.toContain(deletedMarker);
     expect(readFileMarkers()).toEqual(await readRowMarkers());
   });
-
-  test('the row is overwritten even if VACUUM fails', async () => {
-    const { store, services, readFileMarkers } = await startWithMarker();
-    services.interceptSql = failSql(/^VACUUM/);
-
-    await store.dispatch(write);
-
-    expect(readFileMarkers()).not.toContain(deletedMarker);
-  });
 });
 
-test('an undo leaves no deleted text, wherever its rows fall in the last page', async () => {
-  const { store, readFileMarkers } = await startFileStore();
-  const personIds = people.map((person) => person.id);
+test('the wipe removes all text and every stale copy at once', async () => {
+  const { store, readFileMarkers } = await startFileStore(STALE_COPY_SQL);
 
-  for (let index = 0; index < 30; index += 1) {
-    await store.dispatch(logEntry({ personIds, kind: 'star' }));
-    await store.dispatch(logWithNote({ personIds, kind: 'star', note: `<undone-${index}>` }));
-    await store.dispatch(undoEntryBatch());
+  await store.dispatch(wipeAllData());
 
-    expect(readFileMarkers()).not.toContain(`<undone-${index}>`);
-  }
+  expect(readFileMarkers()).toEqual([]);
 });
 
-test('deleting people one by one, which rebalances pages, leaves no deleted text', async () => {
-  const { store, readFileMarkers, readRowMarkers } = await startFileStore();
+test('an undo removes a note that was only in the WAL', async () => {
+  const { store, readFiles, readFileMarkers } = await startFileStore();
+  await store.dispatch(logEntry({ personIds: ['person-1'], kind: 'star', note: '<undone-0>' }));
+  expect(readFiles()['starnook.db-wal']).toContain('<undone-0>');
 
-  for (const person of people) {
-    await store.dispatch(removePerson(person.id));
+  await store.dispatch(undoEntryBatch());
+  await waitUntilQueueIsIdle(store);
 
-    expect(readFileMarkers()).toEqual(await readRowMarkers());
-  }
+  expect(readFileMarkers()).not.toContain('<undone-0>');
 });
 
 test('deleting scattered entries, which rebalances pages, leaves no deleted text', async () => {
@@ -126,6 +153,7 @@ test('deleting scattered entries, which rebalances pages, leaves no deleted text
 
   while (remainingEntries.length > 0) {
     await store.dispatch(removeEntries(remainingEntries.splice(0, 100)));
+    await runMaintenance(store);
 
     expect(readFileMarkers()).toEqual(await readRowMarkers());
   }

@@ -19,7 +19,7 @@ test('each tap on a full database is either counted or reported', async () => {
 
   expect(selectTodayCounts(store.getState(), 'mia').starCount).toBe(rowCount);
   expect(selectWriteFailures(store.getState())).toMatchObject([
-    { operation: 'star', attemptCount: TAP_COUNT - rowCount },
+    { operation: 'star', reason: 'storage', attemptCount: TAP_COUNT - rowCount },
   ]);
 });
 

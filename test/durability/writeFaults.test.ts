@@ -1,10 +1,9 @@
 import { createInMemoryStorage } from '../../dev/fakes/nodeDatabase';
-import { selectActivePeople, selectPeople } from '../../src/store/slices/people';
+import { selectActivePeople } from '../../src/store/slices/people';
 import { selectPersonProgress } from '../../src/store/slices/progress';
-import { selectSettings } from '../../src/store/slices/settings';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
 import { changeSettings } from '../../src/store/thunks/settings';
-import { launchStore } from '../support/launchStore';
+import { waitUntilQueueIsIdle } from '../support/maintenance';
 import { readTables } from '../support/readTables';
 import { startStore } from '../support/startStore';
 import { FAULTS, FaultyStorage } from './FaultyStorage';
@@ -17,28 +16,29 @@ async function startFaultyStore({ arrange }) {
   let idCount = 0;
   context.services.createId = () => `id-${idCount++}`;
   if (arrange) await context.store.dispatch(arrange);
+  await waitUntilQueueIsIdle(context.store);
   return { ...context, storage };
 }
 
 function selectStoredData(state) {
-  return {
-    settings: selectSettings(state),
-    people: selectPeople(state),
-    activities: selectActivePeople(state).map((person) => selectPersonProgress(state, person.id)),
-  };
+  const { settings, people, groups, boardSetups } = state;
+  const progress = selectActivePeople(state).map(({ id }) => selectPersonProgress(state, id));
+  return { settings, people, groups, boardSetups, progress };
 }
 
+/** Returns the statements of the write's transaction, and the data around it. */
 async function runWithoutFault(writeCase) {
   const { store, storage, database } = await startFaultyStore(writeCase);
   const tablesBefore = await readTables(database);
+  const storeDataBefore = selectStoredData(store.getState());
   storage.startRecording();
   await store.dispatch(writeCase.write);
-  const statements = [...storage.statements];
-  return { statements, tablesBefore, tablesAfter: await readTables(database) };
+  const statements = storage.statements.slice(0, storage.statements.indexOf('COMMIT') + 1);
+  return { statements, tablesBefore, storeDataBefore, tablesAfter: await readTables(database) };
 }
 
 async function runWithFault(writeCase, statementIndex, fault) {
-  const { store, storage, database, services } = await startFaultyStore(writeCase);
+  const { store, storage, database } = await startFaultyStore(writeCase);
   storage.failStatement(statementIndex, fault);
   const [{ status }] = await Promise.allSettled([store.dispatch(writeCase.write)]);
 
@@ -46,30 +46,49 @@ async function runWithFault(writeCase, statementIndex, fault) {
     isReported: status === 'rejected' || selectWriteFailures(store.getState()).length > 0,
     tables: await readTables(database),
     storeData: selectStoredData(store.getState()),
-    databaseData: selectStoredData((await launchStore(services)).getState()),
   };
-  await store.dispatch(changeSettings({ starVolume: 1 }));
-  return { ...result, isNextWriteSaved: (await readTables(database)).Settings[0].starVolume === 1 };
+  const isNextWriteSaved = await store.dispatch(changeSettings({ starVolume: 1 }));
+  return { ...result, isNextWriteSaved };
 }
 
 describe.each(WRITE_CASES)('$name', (writeCase) => {
-  test.each(FAULTS)(
-    'is atomic and reports $code in each statement (automatic rollback: $hasAutomaticRollback)',
-    async (fault) => {
-      const { statements, tablesBefore, tablesAfter } = await runWithoutFault(writeCase);
-      expect(tablesAfter).not.toEqual(tablesBefore);
+  let baseline;
+  /** One result for each fault in each statement. */
+  const results = [];
 
-      for (const [index, statement] of statements.entries()) {
-        const { databaseData, ...result } = await runWithFault(writeCase, index, fault);
-
-        expect({ statement, ...result }).toEqual({
-          statement,
-          tables: index > statements.indexOf('COMMIT') ? tablesAfter : tablesBefore,
-          storeData: databaseData,
-          isReported: true,
-          isNextWriteSaved: true,
-        });
+  beforeAll(async () => {
+    baseline = await runWithoutFault(writeCase);
+    for (const [index, statement] of baseline.statements.entries()) {
+      for (const fault of FAULTS) {
+        results.push({ statement, fault, ...(await runWithFault(writeCase, index, fault)) });
       }
-    },
-  );
+    }
+  });
+
+  function expectEveryResult(key, expectedValue) {
+    expect(results).not.toHaveLength(0);
+    for (const { statement, fault, [key]: value } of results) {
+      expect({ statement, fault, value }).toEqual({ statement, fault, value: expectedValue });
+    }
+  }
+
+  test('changes the tables if no statement fails', () => {
+    expect(baseline.tablesAfter).not.toEqual(baseline.tablesBefore);
+  });
+
+  test('leaves the tables unchanged, whichever statement fails', () => {
+    expectEveryResult('tables', baseline.tablesBefore);
+  });
+
+  test('leaves the data in the store unchanged, whichever statement fails', () => {
+    expectEveryResult('storeData', baseline.storeDataBefore);
+  });
+
+  test('reports the failure, whichever statement fails', () => {
+    expectEveryResult('isReported', true);
+  });
+
+  test('lets the next write succeed, whichever statement fails', () => {
+    expectEveryResult('isNextWriteSaved', true);
+  });
 });

@@ -1,8 +1,9 @@
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeServices } from '../../dev/fakes/FakeServices';
-import { createInMemoryStorage, type DatabaseStorage } from '../../dev/fakes/nodeDatabase';
+import { createInMemoryStorage } from '../../dev/fakes/nodeDatabase';
 import { DEFAULT_TIME } from '../../dev/fixtures/builders';
 import { type Fixture, seedDatabase } from '../../dev/fixtures/seedDatabase';
+import type { DatabaseStorage } from '../../src/db/database';
 
 export interface TestOptions extends Fixture {
   /** An ISO 8601 date and time with an offset. */

@@ -1,4 +1,4 @@
-/** Temporary database files, and the kinds of damage that start-up must report. */
+/** Temporary database files, and ways to damage them. */
 import {
   mkdtempSync,
   readdirSync,
@@ -53,12 +53,34 @@ function damageFile(path: string, modifyFile: () => void) {
   return () => writeFileSync(path, originalBytes);
 }
 
-/** Overwrites the page at `pageIndex`. Returns a function that restores the file. */
-export function corruptFile(path: string, pageIndex = 0) {
+/** Fills the page at `pageIndex` with `byte`. Returns a function that restores the file. */
+export function corruptFile(path: string, pageIndex = 0, byte = 0xa5) {
   const offset = pageIndex * PAGE_SIZE;
   return damageFile(path, () => {
-    writeFileSync(path, readFileSync(path).fill(0xa5, offset, offset + PAGE_SIZE));
+    writeFileSync(path, readFileSync(path).fill(byte, offset, offset + PAGE_SIZE));
   });
+}
+
+/** Flips one bit of the byte at `offset`. Returns a function that restores the file. */
+export function flipBit(path: string, offset: number, bitIndex = 0) {
+  return damageFile(path, () => {
+    const bytes = readFileSync(path);
+    bytes.writeUInt8(bytes.readUInt8(offset) ^ (1 << bitIndex), offset);
+    writeFileSync(path, bytes);
+  });
+}
+
+/** Returns the leaf pages of the table or index `name`, in key order. */
+export function listLeafPages(path: string, name: string) {
+  const connection = new DatabaseSync(path);
+  const pages = connection
+    .prepare(
+      `SELECT pageno - 1 AS pageIndex, ncell AS rowCount FROM dbstat
+       WHERE name = ? AND pagetype = 'leaf' ORDER BY path`,
+    )
+    .all(name) as { pageIndex: number; rowCount: number }[];
+  connection.close();
+  return pages;
 }
 
 /** Keeps the first `byteCount` bytes. Returns a function that restores the file. */
@@ -83,6 +105,6 @@ export function incrementSchemaVersion(path: string) {
 /** Takes an exclusive lock on another connection. Returns a function that releases it. */
 export function lockFile(path: string) {
   const connection = new DatabaseSync(path);
-  connection.exec('BEGIN EXCLUSIVE');
+  connection.exec('PRAGMA locking_mode = EXCLUSIVE; BEGIN EXCLUSIVE');
   return () => connection.close();
 }

@@ -1,5 +1,7 @@
 import type { SqlInterceptor } from '../../dev/fakes/interceptDatabase';
 
+export const CORRUPTION_MESSAGE = 'SQLITE_CORRUPT: database disk image is malformed';
+
 /** Delays each statement that matches `pattern`. By default, each write takes `delayMs`. */
 export function delaySql(delayMs: number, pattern = /^COMMIT/): SqlInterceptor {
   return async (sql) => {
@@ -8,9 +10,12 @@ export function delaySql(delayMs: number, pattern = /^COMMIT/): SqlInterceptor {
 }
 
 /** Fails each statement that matches `pattern`. By default, every write fails. */
-export function failSql(pattern = /^COMMIT/): SqlInterceptor {
+export function failSql(
+  pattern = /^COMMIT/,
+  message = 'SQLITE_FULL: database or disk is full',
+): SqlInterceptor {
   return (sql) => {
-    if (pattern.test(sql)) throw new Error('SQLITE_FULL: database or disk is full');
+    if (pattern.test(sql)) throw new Error(message);
   };
 }
 

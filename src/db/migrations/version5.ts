@@ -16,20 +16,30 @@ const ADD_GOAL_ORDER = `
   ) AS ordered
   WHERE ordered.id = Goal.id;
   ALTER TABLE Goal DROP COLUMN hasDeletedSuccessor;
-  DROP INDEX GoalByTime;
   CREATE UNIQUE INDEX GoalBySequence ON Goal (personId, sequenceNumber);
   CREATE UNIQUE INDEX OneCurrentGoalPerPerson ON Goal (personId) WHERE isCurrent = 1;
 `;
 
-/** Version 4 counts the stars from a goal's `startedAt` to its `endedAt`. */
+/**
+ * Version 4 counts the stars from a goal's `startedAt` to its `endedAt`. A person's goals do not
+ * overlap, so one lookup in GoalByTime finds the only candidate for each star.
+ */
 const ADD_ENTRY_GOAL = `
   ALTER TABLE Entry ADD COLUMN goalId TEXT REFERENCES Goal (id) ON DELETE SET NULL;
-  UPDATE Entry SET goalId = Goal.id
-  FROM Goal
-  WHERE Entry.personId = Goal.personId AND kind = 'star'
-    AND occurredAt BETWEEN startedAt AND coalesce(endedAt, ${Number.MAX_SAFE_INTEGER});
+  UPDATE Entry SET goalId = (
+    SELECT iif(endedAt IS NULL OR occurredAt <= endedAt, Goal.id, NULL) FROM Goal
+    WHERE Goal.personId = Entry.personId AND startedAt <= occurredAt
+    ORDER BY startedAt DESC LIMIT 1
+  ) WHERE kind = 'star';
+  DROP INDEX GoalByTime;
   DROP INDEX EntryByTime;
   CREATE INDEX EntryByGoal ON Entry (goalId, localDay) WHERE goalId IS NOT NULL;
+`;
+
+/** `localDay` comes first, because version 4 could store an `occurredAt` years in the future. */
+const REORDER_NOTE_INDEX = `
+  DROP INDEX EntryWithNote;
+  CREATE INDEX EntryWithNote ON Entry (personId, localDay, occurredAt) WHERE note IS NOT NULL;
 `;
 
 const ADD_BEHAVIORS = `
@@ -101,11 +111,23 @@ const ADD_GROUPS = `
   ) STRICT;
 `;
 
+/** A version-4 file can hold text from a vacuum that failed, so one is due if it has any data. */
+const ADD_MAINTENANCE = `
+  CREATE TABLE Maintenance (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    isVacuumDue INTEGER NOT NULL CHECK (isVacuumDue IN (0, 1)),
+    lastCheckedDay TEXT CHECK (lastCheckedDay GLOB ${LOCAL_DAY_GLOB})
+  ) STRICT;
+  INSERT INTO Maintenance (id, isVacuumDue) VALUES (1, EXISTS (SELECT 1 FROM Person));
+`;
+
 export const VERSION_5_SQL = [
   ADD_GOAL_ORDER,
   ADD_ENTRY_GOAL,
+  REORDER_NOTE_INDEX,
   ADD_BEHAVIORS,
   ADD_DAY_EVENTS,
   ADD_REWARDS,
   ADD_GROUPS,
+  ADD_MAINTENANCE,
 ].join('');

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
-import { FailureScreen } from './FailureScreen';
+import { RetryButton } from './RetryButton';
+import { StatusScreen } from './StatusScreen';
 
 /** Replaces `children` with the error screen if rendering them throws. */
 export function RenderErrorBoundary({
@@ -15,14 +16,17 @@ export function RenderErrorBoundary({
   return (
     <ErrorBoundary
       renderFallback={(retry) => (
-        <FailureScreen
+        <StatusScreen
           icon={WarningCircleIcon}
           title={t('errors.render.title')}
           message={t('errors.render.message')}
-          onRetry={retry}
-        >
-          {onBack && <Button title={t('common.back')} variant="secondary" onPress={onBack} />}
-        </FailureScreen>
+          actions={
+            <>
+              {onBack && <Button title={t('common.back')} variant="secondary" onPress={onBack} />}
+              <RetryButton onRetry={retry} />
+            </>
+          }
+        />
       )}
     >
       {children}

@@ -1,54 +1,33 @@
 import { ArrowCircleUpIcon } from 'phosphor-react-native/src/icons/ArrowCircleUp';
 import { DatabaseIcon } from 'phosphor-react-native/src/icons/Database';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../store/hooks/redux';
 import type { StartupFailureReason } from '../../store/slices/startup';
-import { replaceUnreadableDatabase, startApp } from '../../store/thunks/startup';
-import { WipeDialog } from '../common/failure/WipeDialog';
-import { FailureScreen } from './FailureScreen';
+import { reloadData } from '../../store/thunks/startup';
+import { RetryButton } from './RetryButton';
+import { StatusScreen } from './StatusScreen';
 
-interface StartupFailureScreenProps {
-  reason: StartupFailureReason;
-  attemptCount: number;
-}
-
-export function StartupFailureScreen({
-  reason,
-  attemptCount,
-}: StartupFailureScreenProps): ReactNode {
+/** For a file that is not known to be damaged, so it offers only Retry. */
+export function StartupFailureScreen({ reason }: { reason: StartupFailureReason }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isWipeOpen, setIsWipeOpen] = useState(false);
-  const isWipeOffered = reason === 'unreadable' && attemptCount > 1;
-  const textKey = reason === 'unsupportedSchema' ? reason : 'unreadable';
+  const actions = <RetryButton onRetry={() => dispatch(reloadData())} />;
 
-  return (
-    <FailureScreen
-      icon={textKey === 'unreadable' ? DatabaseIcon : ArrowCircleUpIcon}
-      title={t(`errors.startup.${textKey}.title`)}
-      message={t(
-        isWipeOffered ? 'errors.startup.stillUnreadable' : `errors.startup.${textKey}.message`,
-      )}
-      onRetry={() => dispatch(startApp())}
-    >
-      {isWipeOffered && (
-        <Button
-          title={t('wipe.action')}
-          icon={TrashIcon}
-          variant="secondary"
-          onPress={() => setIsWipeOpen(true)}
-        />
-      )}
-      {isWipeOpen && (
-        <WipeDialog
-          onConfirm={() => dispatch(replaceUnreadableDatabase())}
-          onClose={() => setIsWipeOpen(false)}
-        />
-      )}
-    </FailureScreen>
+  return reason === 'unsupportedSchema' ? (
+    <StatusScreen
+      icon={ArrowCircleUpIcon}
+      title={t('errors.unsupportedSchema.title')}
+      message={t('errors.unsupportedSchema.message')}
+      actions={actions}
+    />
+  ) : (
+    <StatusScreen
+      icon={DatabaseIcon}
+      title={t('errors.startup.title')}
+      message={t(reason === 'storage' ? 'errors.startup.storage' : 'errors.startup.unknown')}
+      actions={actions}
+    />
   );
 }

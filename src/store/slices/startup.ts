@@ -1,22 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { FailureReason } from '../../domain/failureReason';
 import { dataLoaded } from '../events';
 
-export type StartupFailureReason = 'unreadable' | 'unavailable' | 'unsupportedSchema';
+export type StartupFailureReason = FailureReason | 'unsupportedSchema';
 
 type StartupState =
   | { status: 'loading' }
   | { status: 'ready' }
-  | { status: 'failed'; reason: StartupFailureReason; attemptCount: number };
+  | { status: 'failed'; reason: StartupFailureReason };
 
 export const startupSlice = createSlice({
   name: 'startup',
   initialState: { status: 'loading' } as StartupState,
   reducers: {
-    startupFailed: (state, { payload: reason }: PayloadAction<StartupFailureReason>) => ({
+    startupFailed: (_state, { payload: reason }: PayloadAction<StartupFailureReason>) => ({
       status: 'failed' as const,
       reason,
-      attemptCount: state.status === 'failed' ? state.attemptCount + 1 : 1,
     }),
   },
   extraReducers: (builder) => {

@@ -5,7 +5,8 @@ import type { AppAsyncThunk } from '../store';
 import { withFailureReport } from './writeFailures';
 
 export function changeSettings(changes: Partial<Settings>): AppAsyncThunk<boolean> {
-  return withFailureReport('changeSettings', [], async (dispatch, _getState, { queue }) => {
+  const settingKeys = Object.keys(changes);
+  return withFailureReport('changeSettings', settingKeys, async (dispatch, _getState, { queue }) => {
     dispatch(settingsSaved(await queue.write((database) => updateSettings(database, changes))));
   });
 }

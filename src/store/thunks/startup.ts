@@ -1,13 +1,14 @@
 import type { Database } from '../../db/database';
-import { isCorruptionError, isTransientError } from '../../db/errors';
 import { getGroups } from '../../db/groups';
 import { getPeople } from '../../db/people';
 import { getPeopleData } from '../../db/peopleData';
-import { recreateSchema, UnsupportedSchemaError } from '../../db/schema';
+import { UnsupportedSchemaError } from '../../db/schema';
 import { getSettings } from '../../db/settings';
 import type { LocalDay } from '../../domain/localDay';
+import { reportError } from '../../services/reportError';
 import { dataLoaded, type InitialData } from '../events';
-import { startupFailed, type StartupFailureReason } from '../slices/startup';
+import { dataRecovered } from '../slices/damage';
+import { startupFailed } from '../slices/startup';
 import type { AppAsyncThunk } from '../store';
 import { syncClock } from './clock';
 
@@ -18,48 +19,45 @@ async function getInitialData(database: Database, today: LocalDay): Promise<Init
   return { settings, groups, ...(await getPeopleData(database, people, today)) };
 }
 
-function getFailureReason(error: unknown): StartupFailureReason {
-  if (error instanceof UnsupportedSchemaError) return 'unsupportedSchema';
-  return isTransientError(error) ? 'unavailable' : 'unreadable';
-}
-
-/** Opens the database and fills the store. Dispatch it again to retry after a failure. */
-export function startApp(): AppAsyncThunk {
-  return async (dispatch, _getState, { queue, cuePlayer }) => {
-    const { localDay } = dispatch(syncClock());
-    cuePlayer.preloadCues();
-    try {
-      dispatch(dataLoaded(await queue.open((database) => getInitialData(database, localDay))));
-    } catch (error) {
-      dispatch(startupFailed(getFailureReason(error)));
-    }
-  };
-}
-
-/** Deletes all data and resets the settings. Rejects, with nothing deleted, on failure. */
-export function wipeAllData(): AppAsyncThunk {
+/** Opens the database on a new connection and fills the store. Rejects on failure. */
+export function reloadData(): AppAsyncThunk {
   return async (dispatch, _getState, { queue }) => {
     const { localDay } = dispatch(syncClock());
-    try {
-      const initialData = await queue.write(async (database) => {
-        await recreateSchema(database);
-        return getInitialData(database, localDay);
-      });
-      dispatch(dataLoaded(initialData));
-    } catch (error) {
-      if (!isCorruptionError(error)) throw error;
-      // SQLite cannot drop a damaged table.
-      await dispatch(replaceUnreadableDatabase());
-    }
-    await queue.vacuum();
+    dispatch(dataLoaded(await queue.open((database) => getInitialData(database, localDay))));
   };
 }
 
-/** Deletes a database file that cannot be read, and starts with an empty one. */
-export function replaceUnreadableDatabase(): AppAsyncThunk {
-  return async (dispatch, _getState, { services, queue }) => {
-    await queue.close();
-    await services.deleteDatabase();
+/** Runs `reloadData`. A failure leads to the start-up error screen instead of rejecting. */
+export function startApp(): AppAsyncThunk {
+  return async (dispatch, _getState, { services, cuePlayer }) => {
+    cuePlayer.preloadCues();
+    try {
+      await dispatch(reloadData());
+    } catch (error) {
+      const reason = reportError(services, 'startApp', error);
+      dispatch(startupFailed(error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : reason));
+    }
+  };
+}
+
+/** Deletes all data and resets the settings, also on a full disk or in a damaged file. */
+export function wipeAllData(): AppAsyncThunk {
+  return async (dispatch, _getState, { queue }) => {
+    await queue.wipe();
     await dispatch(startApp());
   };
+}
+
+/** Rebuilds a damaged database from its readable rows. Rejects, with no row lost, on failure. */
+export function recoverData(): AppAsyncThunk {
+  return async (dispatch, _getState, { queue }) => {
+    const report = await queue.recover();
+    await dispatch(startApp());
+    dispatch(dataRecovered(report));
+  };
+}
+
+/** Runs the integrity check and the vacuum that are due, until `signal` aborts. Never rejects. */
+export function maintainDatabase(signal: AbortSignal): AppAsyncThunk {
+  return (dispatch, _getState, { queue }) => queue.maintain(dispatch(syncClock()).localDay, signal);
 }

@@ -7,31 +7,24 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { formatNames } from '../../../i18n/phrases';
+import { TextButton } from '../../../components/TextButton';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks/redux';
-import { selectWriteFailures, writeFailuresDismissed } from '../../../store/slices/writeFailures';
+import { damageScreenOpened, selectIsDamaged } from '../../../store/slices/damage';
+import { writeFailuresDismissed } from '../../../store/slices/writeFailures';
 import { createStyles } from '../../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/tokens';
+import { useWriteFailureMessage } from './useWriteFailureMessage';
 
-export function useWriteFailureMessage(): string | null {
-  const { t } = useTranslation();
-  const failures = useAppSelector(selectWriteFailures);
-  if (failures.length === 0) return null;
+export { useWriteFailureMessage };
 
-  const sentences = failures.map(({ operation, names, attemptCount }) =>
-    t(`errors.write.${operation}`, { names: formatNames(t, names), count: attemptCount }),
-  );
-  const canRetry = failures.some((failure) => failure.operation !== 'vacuum');
-  return [...sentences, ...(canRetry ? [t('errors.write.advice')] : [])].join(' ');
-}
-
-/** Says what was not saved. It stays until dismissed, so that later taps cannot hide it. */
+/** Says what was not saved, and offers Recover for as long as the database is damaged. */
 export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { isLargeText } = useLayout();
+  const isDamaged = useAppSelector(selectIsDamaged);
   const message = useWriteFailureMessage();
   if (message === null) return null;
 
@@ -44,11 +37,11 @@ export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolea
       >
         <Text variant="caption">{message}</Text>
       </ScrollView>
-      <IconButton
+      {isDamaged ? (<TextButton title={t('recovery.action')} onPress={() => dispatch(damageScreenOpened())} />) : (<IconButton
         icon={XIcon}
         label={t('common.dismiss')}
         onPress={() => dispatch(writeFailuresDismissed())}
-      />
+      />)}
     </View>
   );
 }

@@ -1,0 +1,50 @@
+/** Restores the foreign keys of rows whose parent row could not be read. */
+import type { Database } from '../database';
+import { getTables, type Reference } from '../tables';
+
+interface ForeignKey {
+  table: string;
+  column: string;
+  parent: Reference;
+}
+
+async function getForeignKeys(database: Database): Promise<ForeignKey[]> {
+  return (await getTables(database)).flatMap((table) =>
+    table.columns.flatMap(({ name, reference }) =>
+      reference ? [{ table: table.name, column: name, parent: reference }] : [],
+    ),
+  );
+}
+
+/**
+ * Inserts a person named "#1", "#2" and so on for each missing one that a row refers to, and returns
+ * their count. One page holds dozens of people, and its loss would otherwise cost all their entries.
+ */
+export async function insertMissingPeople(database: Database): Promise<number> {
+  const referencedIds = (await getForeignKeys(database))
+    .filter(({ parent }) => parent.table === 'Person')
+    .map(({ table, column }) => `SELECT ${column} AS id FROM ${table}`);
+  const insertedRows = await database.getAllAsync(
+    `INSERT INTO Person (id, name, colorKey, createdAt, sortOrder)
+     SELECT id, '#' || position, 'slate', 0,
+       position + (SELECT coalesce(max(sortOrder), 0) FROM Person)
+     FROM (
+       SELECT id, row_number() OVER (ORDER BY id) AS position
+       FROM (${referencedIds.join(' UNION ')} EXCEPT SELECT id FROM Person)
+     )
+     RETURNING id`,
+    [],
+  );
+  return insertedRows.length;
+}
+
+/** Applies the ON DELETE action of each foreign key to the rows whose parent is missing. */
+export async function resolveOrphans(database: Database): Promise<void> {
+  for (const { table, column, parent } of await getForeignKeys(database)) {
+    const action =
+      parent.onDelete === 'SET NULL' ? `UPDATE ${table} SET ${column} = NULL` : `DELETE FROM ${table}`;
+    await database.execAsync(
+      `${action} WHERE ${column} NOT IN (SELECT ${parent.column} FROM ${parent.table})`,
+    );
+  }
+}
