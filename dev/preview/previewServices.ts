@@ -12,7 +12,11 @@ import { SCENARIOS } from './scenarios/allScenarios';
 import type { Scenario } from './scenarios/scenario';
 
 /** Seeds an in-memory database on the first open. `interceptSql` ends when the data is replaced. */
-function createScenarioStorage({ createFixture, setupSql, interceptSql }: Scenario): DatabaseStorage {
+function createScenarioStorage({
+  createFixture,
+  setupSql,
+  interceptSql,
+}: Scenario): DatabaseStorage {
   const storage = createSharedMemoryStorage(() =>
     openDatabaseAsync(':memory:', { useNewConnection: true }),
   );
@@ -54,9 +58,7 @@ function createScenarioServices(scenarioName: string): Partial<Services> {
 }
 
 /** The device services, with stand-ins for the calls that react-native-web does not have. */
-export function createPreviewServices(
-  scenarioName: string | null,
-): Services {
+export function createPreviewServices(scenarioName: string | null): Services {
   const services: Services = {
     ...createDeviceServices(),
     setColorScheme(theme) {

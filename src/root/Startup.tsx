@@ -45,8 +45,8 @@ export function Startup(): ReactNode {
       <FeedbackTimers />
       <StoreAnnouncer />
       <OverlayBannerContext value={OVERLAY_BANNER}>
-<RootNavigator />
-</OverlayBannerContext>
+        <RootNavigator />
+      </OverlayBannerContext>
     </RenderErrorBoundary>
   );
 }

@@ -95,7 +95,7 @@ test('a migration leaves no rollback journal, which would keep deleted text', as
 
 test('a migration that ends with a foreign key violation is rolled back', async () => {
   const path = copySchemaFixture(4);
-  executeSqlOnFile(path, "DELETE FROM Person WHERE id = (SELECT personId FROM Entry)");
+  executeSqlOnFile(path, 'DELETE FROM Person WHERE id = (SELECT personId FROM Entry)');
   const originalFiles = readDatabaseFiles(path);
 
   const store = await launchStore(createFileServices(path));

@@ -113,7 +113,10 @@ describe.each([
 ])('%s', (_description, createFile) => {
   test.each([
     ['a zeroed index', (path) => zeroPage(path, listLeafPages(path, 'EntryByDay')[0])],
-    ['a flipped keyword', (path) => flipBit(path, readFileSync(path).indexOf('CREATE TABLE Entry'))],
+    [
+      'a flipped keyword',
+      (path) => flipBit(path, readFileSync(path).indexOf('CREATE TABLE Entry')),
+    ],
     ['a flipped column name', (path) => flipBit(path, readFileSync(path).indexOf('title TEXT'))],
   ])('with %s gets every row of every table back', async (_damage, damageFile) => {
     const expectedTables = await readMigratedTables(await createFile());

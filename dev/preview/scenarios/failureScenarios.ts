@@ -5,9 +5,19 @@ import type { Scenario } from './scenario';
 /** Matches the query for all goals, which Goals, History, Patterns and Summary run. */
 const SCREEN_QUERY = /ORDER BY sequenceNumber DESC\s*$/;
 
-function failMatchingSql(pattern: RegExp): SqlInterceptor {
+const CORRUPTION_MESSAGE = 'database disk image is malformed';
+
+/** Gives one entry a kind that the schema forbids, and loses one person's row. */
+const DAMAGE_SQL = `
+  PRAGMA foreign_keys = OFF;
+  PRAGMA ignore_check_constraints = ON;
+  UPDATE Entry SET kind = 'sdar' WHERE rowid = 1;
+  DELETE FROM Person WHERE rowid = 2;
+  PRAGMA ignore_check_constraints = OFF`;
+
+function failMatchingSql(pattern: RegExp, message = 'disk I/O error'): SqlInterceptor {
   return (sql) => {
-    if (pattern.test(sql)) throw new Error('SQLITE_IOERR: disk I/O error');
+    if (pattern.test(sql)) throw new Error(message);
   };
 }
 
@@ -22,6 +32,14 @@ export const FAILURE_SCENARIOS: Record<string, Scenario> = {
   },
   'write-failure': { createFixture: createFamilyFixture, interceptSql: failMatchingSql(/^COMMIT/) },
   'database-error': { createFixture: () => ({}), interceptSql: failMatchingSql(/sqlite_master/) },
+  'damaged-rows': { createFixture: createFamilyFixture, setupSql: DAMAGE_SQL },
+  'damaged-index': {
+    createFixture: createFamilyFixture,
+    interceptSql: failMatchingSql(
+      new RegExp(`^INSERT INTO Entry|${SCREEN_QUERY.source}`),
+      CORRUPTION_MESSAGE,
+    ),
+  },
   'newer-schema': {
     createFixture: () => ({}),
     setupSql: 'UPDATE Settings SET schemaVersion = 999',

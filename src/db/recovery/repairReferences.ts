@@ -42,7 +42,9 @@ export async function insertMissingPeople(database: Database): Promise<number> {
 export async function resolveOrphans(database: Database): Promise<void> {
   for (const { table, column, parent } of await getForeignKeys(database)) {
     const action =
-      parent.onDelete === 'SET NULL' ? `UPDATE ${table} SET ${column} = NULL` : `DELETE FROM ${table}`;
+      parent.onDelete === 'SET NULL'
+        ? `UPDATE ${table} SET ${column} = NULL`
+        : `DELETE FROM ${table}`;
     await database.execAsync(
       `${action} WHERE ${column} NOT IN (SELECT ${parent.column} FROM ${parent.table})`,
     );

@@ -31,7 +31,10 @@ export function RecoveryResultScreen({ report }: { report: RecoveryReport }): Re
       title={t(`recovery.${outcome}.title`)}
       message={t(`recovery.${outcome}.message`)}
       actions={
-        <Button title={t('recovery.continue')} onPress={() => dispatch(recoveryReportDismissed())} />
+        <Button
+          title={t('recovery.continue')}
+          onPress={() => dispatch(recoveryReportDismissed())}
+        />
       }
     >
       <View style={styles.details}>

@@ -6,9 +6,7 @@ import { dataLoaded } from '../events';
 export type StartupFailureReason = FailureReason | 'unsupportedSchema';
 
 type StartupState =
-  | { status: 'loading' }
-  | { status: 'ready' }
-  | { status: 'failed'; reason: StartupFailureReason };
+  { status: 'loading' } | { status: 'ready' } | { status: 'failed'; reason: StartupFailureReason };
 
 export const startupSlice = createSlice({
   name: 'startup',

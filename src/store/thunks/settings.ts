@@ -6,7 +6,11 @@ import { withFailureReport } from './writeFailures';
 
 export function changeSettings(changes: Partial<Settings>): AppAsyncThunk<boolean> {
   const settingKeys = Object.keys(changes);
-  return withFailureReport('changeSettings', settingKeys, async (dispatch, _getState, { queue }) => {
-    dispatch(settingsSaved(await queue.write((database) => updateSettings(database, changes))));
-  });
+  return withFailureReport(
+    'changeSettings',
+    settingKeys,
+    async (dispatch, _getState, { queue }) => {
+      dispatch(settingsSaved(await queue.write((database) => updateSettings(database, changes))));
+    },
+  );
 }

@@ -35,7 +35,9 @@ export function startApp(): AppAsyncThunk {
       await dispatch(reloadData());
     } catch (error) {
       const reason = reportError(services, 'startApp', error);
-      dispatch(startupFailed(error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : reason));
+      dispatch(
+        startupFailed(error instanceof UnsupportedSchemaError ? 'unsupportedSchema' : reason),
+      );
     }
   };
 }

@@ -38,7 +38,11 @@ test.each([
   ['the same write succeeds', logStar('mia'), logStar('mia')],
   ['a group write that includes the person succeeds', logStar('mia'), logStar('mia', 'leo')],
   ['the person is deleted', logStar('mia'), removePerson('mia')],
-  ['the same setting is saved', changeSettings({ font: 'lexend' }), changeSettings({ font: 'atkinson' })],
+  [
+    'the same setting is saved',
+    changeSettings({ font: 'lexend' }),
+    changeSettings({ font: 'atkinson' }),
+  ],
 ])('removes a failure when %s', async (_description, failedWrite, successfulWrite) => {
   expect(await listFailuresAfter([failedWrite], successfulWrite)).toEqual([]);
 });
@@ -46,7 +50,11 @@ test.each([
 test.each([
   ['another operation succeeds', logStar('mia'), logSetback('mia')],
   ['the write succeeds for another person', logStar('mia'), logStar('leo')],
-  ['another setting is saved', changeSettings({ font: 'lexend' }), changeSettings({ theme: 'dark' })],
+  [
+    'another setting is saved',
+    changeSettings({ font: 'lexend' }),
+    changeSettings({ theme: 'dark' }),
+  ],
 ])('keeps a failure when %s', async (_description, failedWrite, successfulWrite) => {
   expect(await listFailuresAfter([failedWrite], successfulWrite)).toHaveLength(1);
 });

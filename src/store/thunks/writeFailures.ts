@@ -26,7 +26,8 @@ export function withFailureReport(
       const existingIds = targetIds.filter(
         (id) => operation === 'changeSettings' || selectPerson(getState(), id),
       );
-      if (existingIds.length > 0) dispatch(writeFailed({ operation, targetIds: existingIds, reason }));
+      if (existingIds.length > 0)
+        dispatch(writeFailed({ operation, targetIds: existingIds, reason }));
       return false;
     }
     if (selectWriteFailures(getState()).length > 0) {

@@ -13,13 +13,13 @@ import { damageScreenOpened, selectIsDamaged } from '../../../store/slices/damag
 import { writeFailuresDismissed } from '../../../store/slices/writeFailures';
 import { createStyles } from '../../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../../theme/layout';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/tokens';
+import { BORDER_WIDTH, SPACING } from '../../../theme/tokens';
 import { useWriteFailureMessage } from './useWriteFailureMessage';
 
 export { useWriteFailureMessage };
 
 /** Says what was not saved, and offers Recover for as long as the database is damaged. */
-export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolean }): ReactNode {
+export function WriteFailureBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -28,42 +28,39 @@ export function WriteFailureBanner({ isFloating = false }: { isFloating?: boolea
   const message = useWriteFailureMessage();
   if (message === null) return null;
 
+  const isStacked = isDamaged && isLargeText;
   return (
-    <View style={[styles.banner, isFloating && styles.floating]}>
+    <View style={[styles.banner, !isStacked && layoutStyles.row]}>
       {!isLargeText && <Icon glyph={WarningCircleIcon} color="error" />}
       <ScrollView
-        style={isFloating ? styles.floatingScroll : styles.scroll}
+        style={isStacked ? styles.stackedScroll : styles.scroll}
         contentContainerStyle={styles.message}
       >
         <Text variant="caption">{message}</Text>
       </ScrollView>
-      {isDamaged ? (<TextButton title={t('recovery.action')} onPress={() => dispatch(damageScreenOpened())} />) : (<IconButton
-        icon={XIcon}
-        label={t('common.dismiss')}
-        onPress={() => dispatch(writeFailuresDismissed())}
-      />)}
+      {isDamaged ? (
+        <TextButton title={t('recovery.action')} onPress={() => dispatch(damageScreenOpened())} />
+      ) : (
+        <IconButton
+          icon={XIcon}
+          label={t('common.dismiss')}
+          onPress={() => dispatch(writeFailuresDismissed())}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   banner: {
-    ...layoutStyles.row,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     borderBottomWidth: BORDER_WIDTH.thick,
     borderColor: colors.error,
     backgroundColor: colors.surface,
   },
-  floatingScroll: { flex: 1, alignSelf: 'stretch' },
-  floating: {
-    flexShrink: 1,
-    paddingLeft: SPACING.sm,
-    paddingRight: 0,
-    borderWidth: BORDER_WIDTH.thick,
-    borderRadius: RADIUS.control,
-  },
-  // The height limit keeps a long message from moving the Board's buttons off a small screen.
+  // The height limits keep a long message from moving the Board's buttons off a small screen.
   scroll: { flex: 1, maxHeight: 120 },
+  stackedScroll: { maxHeight: 72 },
   message: { paddingVertical: SPACING.sm },
 }));
