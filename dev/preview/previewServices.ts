@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { AccessibilityInfo } from 'react-native';
 
 import type { DatabaseStorage } from '../../src/db/database';
 import { createDeviceServices } from '../../src/services/deviceServices';
@@ -10,6 +11,9 @@ import { seedDatabase } from '../fixtures/seedDatabase';
 import { PreviewClock } from './PreviewClock';
 import { SCENARIOS } from './scenarios/allScenarios';
 import type { Scenario } from './scenarios/scenario';
+
+// react-native-web has only the plain call.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 /** Seeds an in-memory database on the first open. `interceptSql` ends when the data is replaced. */
 function createScenarioStorage({
