@@ -8,7 +8,7 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message: string | null, eventKey: unknown = message): void {
   const announceMessage = useEffectEvent(() => {
     // Without `queue`, VoiceOver interrupts the announcement that it is speaking.
-    if (message) AccessibilityInfo.announceForAccessibilityWithOptions?.(message, { queue: true });
+    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   });
   useEffect(() => announceMessage(), [eventKey]);
 }
