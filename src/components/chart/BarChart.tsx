@@ -24,6 +24,8 @@ interface BarChartProps {
   netDisplay?: NetDisplay;
   /** Whether a bar far above all others is shortened. */
   canCutOutlier?: boolean;
+  /** Draws setbacks above the axis, for a chart that has no stars. */
+  isInverted?: boolean;
   selectedIndex: number | null;
   /** Called with the index of the bar nearest to a tap. */
   onSelect: (index: number) => void;
@@ -35,6 +37,7 @@ export function BarChart({
   accessibilityProps,
   netDisplay,
   canCutOutlier,
+  isInverted,
   selectedIndex,
   onSelect,
 }: BarChartProps): ReactNode {
@@ -42,7 +45,7 @@ export function BarChart({
   const isTall = useLayout().sizeClass === 'expanded' || bars.length > MAX_SHORT_CHART_BAR_COUNT;
   const plotHeight = isTall ? PLOT_HEIGHTS.tall : PLOT_HEIGHTS.short;
   const [{ width }, handleLayout] = useMeasuredSize();
-  const layout = createChartLayout(bars, { width, plotHeight, canCutOutlier });
+  const layout = createChartLayout(bars, { width, plotHeight, canCutOutlier, isInverted });
   const tapGesture = useTapGesture({
     testID: 'chart-tap',
     runOnJS: true,

@@ -48,7 +48,8 @@ function KindBars({ kind, bars, layout }: KindProps): ReactNode {
 
 function CutMarks({ kind, bars, layout }: KindProps): ReactNode {
   const { limits, barWidth, getX, getY } = layout;
-  const y = getY(SIGNS[kind] * limits[kind]) + SIGNS[kind] * CUT_MARK_INSET;
+  const barEndY = getY(SIGNS[kind] * limits[kind]);
+  const y = barEndY + Math.sign(getY(0) - barEndY) * CUT_MARK_INSET;
   return bars.map(
     (bar, index) =>
       getKindCount(bar, kind) > limits[kind] && (

@@ -35,6 +35,7 @@ interface ChartOptions {
   /** The height of the bars' area. The labels and each row of badges add to it. */
   plotHeight: number;
   canCutOutlier?: boolean;
+  isInverted?: boolean;
 }
 
 export interface ChartLayout extends ChartScale {
@@ -56,7 +57,7 @@ export interface ChartLayout extends ChartScale {
 
 export function createChartLayout(
   bars: ChartBar[],
-  { width, plotHeight, canCutOutlier }: ChartOptions,
+  { width, plotHeight, canCutOutlier, isInverted }: ChartOptions,
 ): ChartLayout {
   const limits = calculateLimits(bars, canCutOutlier);
   const plotLeft = estimateLabelWidth(String(Math.max(limits.star, limits.setback)));
@@ -74,7 +75,7 @@ export function createChartLayout(
   const badgeRowCount = Math.max(1, ...badges.map((badge) => badge.rowIndex + 1));
   const plotTop = badgeRowCount * BADGE_ROW_HEIGHT + LABEL_GAP;
   const plotBottom = plotTop + plotHeight;
-  const scale = createChartScale(limits, plotTop, plotHeight);
+  const scale = createChartScale(limits, plotTop, plotHeight, isInverted);
 
   return {
     ...scale,

@@ -49,6 +49,12 @@ describe('getY', () => {
     expect([getY(300), getY(-300)]).toEqual([TOP, TOP + HEIGHT]);
   });
 
+  test('draws setbacks upwards from the bottom if the scale is inverted', () => {
+    const scale = createChartScale({ star: 0, setback: 4 }, TOP, HEIGHT, true);
+
+    expect([scale.getY(0), scale.getY(-4)]).toEqual([TOP + HEIGHT, TOP]);
+  });
+
   test('puts the axis at the bottom of a chart without bars', () => {
     expect(createChartScale({ star: 0, setback: 0 }, TOP, HEIGHT).getY(0)).toBe(TOP + HEIGHT);
   });

@@ -33,12 +33,21 @@ export function calculateLimits(bars: EntryCounts[], canCutOutlier = true): Char
   };
 }
 
-export function createChartScale(limits: ChartLimits, top: number, height: number): ChartScale {
+/** With `isInverted`, setbacks are above the axis and stars below it. */
+export function createChartScale(
+  limits: ChartLimits,
+  top: number,
+  height: number,
+  isInverted = false,
+): ChartScale {
   const { star, setback } = limits;
   const unitHeight = height / Math.max(star + setback, 1);
   return {
     limits,
-    getY: (value) => top + height - (clamp(value, -setback, star) + setback) * unitHeight,
+    getY(value) {
+      const offset = (clamp(value, -setback, star) + setback) * unitHeight;
+      return top + (isInverted ? offset : height - offset);
+    },
   };
 }
 
