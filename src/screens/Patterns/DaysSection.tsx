@@ -53,6 +53,7 @@ export function DaysSection({ period, dailyTotals, markers, kind }: DaysSectionP
             valueText,
             onStep: (direction) => setSelectedIndex(clamp(focusedIndex + direction, 0, lastIndex)),
           })}
+          isInverted={kind === 'setback'}
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />

@@ -11,7 +11,9 @@ import { useDateFormats } from '../../i18n/dateFormats';
 import { describeBusiestHours } from '../common/report/describeBusiestHours';
 import { type ChartSeries, PatternChart } from './PatternChart';
 
-const LABEL_INTERVAL_HOURS = 4;
+const MAX_SHORT_CHART_HOUR_COUNT = 16;
+/** A longer chart has fewer labels, so that they fit a narrow phone. */
+const LABEL_INTERVAL_HOURS = { short: 4, long: 6 };
 
 interface HoursSectionProps {
   statistics: PeriodStatistics;
@@ -23,12 +25,15 @@ export function HoursSection({ statistics, series }: HoursSectionProps): ReactNo
   const formats = useDateFormats();
   const unknownTimeCount = countEntries(statistics.unknownTimeCounts);
 
-  const bars = trimHourlyTotals(statistics.hourlyTotals).map((total) => {
+  const hourlyTotals = trimHourlyTotals(statistics.hourlyTotals);
+  const labelInterval =
+    LABEL_INTERVAL_HOURS[hourlyTotals.length > MAX_SHORT_CHART_HOUR_COUNT ? 'long' : 'short'];
+  const bars = hourlyTotals.map((total) => {
     const name = formats.formatHour(total.hour);
     return {
       ...total,
       name,
-      axisLabel: total.hour % LABEL_INTERVAL_HOURS === 0 ? name : undefined,
+      axisLabel: total.hour % labelInterval === 0 ? name : undefined,
     };
   });
 

@@ -46,6 +46,7 @@ export function PatternChart({ dimension, series, bars }: PatternChartProps): Re
         bars={bars}
         accessibilityProps={{ accessible: true, role: 'img', 'aria-label': facts.join('. ') }}
         canCutOutlier={false}
+        isInverted={series === 'setback'}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
