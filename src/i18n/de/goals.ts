@@ -89,6 +89,8 @@ export const rewards: Messages<typeof en.rewards> = {
   intro: '{{name}} kann auf der Tafel die Belohnung antippen und eine von diesen wählen.',
   add: 'Neue Belohnung',
   edit: 'Belohnung ändern',
+  pictureOnly: 'Nur Bild',
+  editPictureOnly: '{{emoji}} bearbeiten, nur Bild',
   editorHint: 'Gib ihr einen Namen, ein Bild oder beides.',
   text: 'Name',
   emoji: 'Bild',

@@ -40,6 +40,7 @@ export const peopleOptions: Messages<typeof en.peopleOptions> = {
   intro: 'Was du hier änderst, gilt für alle. Der Rest bleibt, wie er ist.',
   partlyOn: 'An bei {{enabledCount}} von {{personCount}} Personen.',
   differs: 'Nicht bei allen gleich.',
+  newValue: { streakWeekdays: 'Tage für alle', tokenEmoji: 'Symbol für alle' },
   choice: { keep: 'Lassen', change: 'Ändern', off: 'Aus', on: 'An' },
   choiceLabel: {
     keep: '{{option}}: so lassen',

@@ -84,6 +84,8 @@ export const rewards = {
   intro: '{{name}} can choose one of these by tapping the reward on the board.',
   add: 'Add reward',
   edit: 'Edit reward',
+  pictureOnly: 'Picture only',
+  editPictureOnly: 'Edit {{emoji}}, picture only',
   editorHint: 'Give it a name, a picture or both.',
   text: 'Name',
   emoji: 'Picture',

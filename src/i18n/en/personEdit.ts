@@ -37,6 +37,7 @@ export const peopleOptions = {
   intro: 'What you change here is set for all of them. The rest stays as it is.',
   partlyOn: 'On for {{enabledCount}} of {{personCount}} people.',
   differs: 'Not the same for everyone.',
+  newValue: { streakWeekdays: 'Days for everyone', tokenEmoji: 'Token for everyone' },
   choice: { keep: 'Keep', change: 'Change', off: 'Off', on: 'On' },
   choiceLabel: {
     keep: '{{option}}: keep as it is',

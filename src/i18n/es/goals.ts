@@ -90,6 +90,8 @@ export const rewards: Messages<typeof en.rewards> = {
   intro: '{{name}} puede elegir uno de estos tocando el premio en el tablero.',
   add: 'Añadir premio',
   edit: 'Editar premio',
+  pictureOnly: 'Solo imagen',
+  editPictureOnly: 'Editar {{emoji}}, solo imagen',
   editorHint: 'Ponle un nombre, una imagen o las dos cosas.',
   text: 'Nombre',
   emoji: 'Imagen',

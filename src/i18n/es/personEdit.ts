@@ -40,6 +40,7 @@ export const peopleOptions: Messages<typeof en.peopleOptions> = {
   intro: 'Lo que cambies aquí se aplica a todas estas personas. Lo demás queda igual.',
   partlyOn: 'Activado para {{enabledCount}} de {{personCount}} personas.',
   differs: 'Varía según la persona.',
+  newValue: { streakWeekdays: 'Días nuevos', tokenEmoji: 'Ficha nueva' },
   choice: { keep: 'Dejar', change: 'Cambiar', off: 'No', on: 'Sí' },
   choiceLabel: {
     keep: '{{option}}: dejar como está',

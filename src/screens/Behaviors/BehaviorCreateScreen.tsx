@@ -58,14 +58,14 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     const conflicts = behaviorLists.map((behaviors) => findBehaviorConflict(behaviors, fields));
     const count = conflicts.filter((conflict) => conflict === null).length;
     if (count === people.length) return null;
-    const paragraphs = CONFLICTS.flatMap((conflict) => {
+    const sentences = CONFLICTS.flatMap((conflict) => {
       const skippedPeople = people.filter((_person, index) => conflicts[index] === conflict);
       const names = skippedPeople.map((person) => person.name);
       return describeConflict(conflict, names) ?? [];
     });
     return {
       title: t('behaviors.conflict.title', { count }),
-      message: paragraphs.join('\n\n'),
+      message: sentences.join('\n'),
       confirmTitle: t('behaviors.conflict.confirm'),
     };
   }

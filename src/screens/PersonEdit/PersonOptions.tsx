@@ -50,6 +50,7 @@ export function PersonOptions({ input, errors, onChange }: PersonOptionsProps): 
       {isExpanded && (
         <OptionCell>
           <WeekdaysField
+            label={t('personEdit.options.streakWeekdays')}
             value={input.streakWeekdays}
             isInvalid={errors.streakWeekdays !== undefined}
             onChange={(streakWeekdays) => onChange({ streakWeekdays })}
@@ -59,6 +60,7 @@ export function PersonOptions({ input, errors, onChange }: PersonOptionsProps): 
       {isExpanded && (
         <OptionCell>
           <TokenField
+            label={t('personEdit.options.tokenEmoji')}
             value={input.tokenEmoji}
             onChange={(tokenEmoji) => onChange({ tokenEmoji })}
           />

@@ -73,6 +73,11 @@ export function SharedOptions({
     );
   }
 
+  function getFieldLabel(option: FieldOption): string {
+    const isMixed = initialInput[option] === undefined;
+    return t(isMixed ? `peopleOptions.newValue.${option}` : `personEdit.options.${option}`);
+  }
+
   function renderFieldOption(option: FieldOption, field: ReactNode): ReactNode {
     if (initialInput[option] !== undefined) return <OptionCell>{field}</OptionCell>;
     const changedValue = input[option] ?? DEFAULT_VALUES[option];
@@ -96,6 +101,7 @@ export function SharedOptions({
         'streakWeekdays',
         input.streakWeekdays !== undefined && (
           <WeekdaysField
+            label={getFieldLabel('streakWeekdays')}
             value={input.streakWeekdays}
             isInvalid={errors.streakWeekdays !== undefined}
             onChange={(streakWeekdays) => onChange({ streakWeekdays })}
@@ -106,6 +112,7 @@ export function SharedOptions({
         'tokenEmoji',
         input.tokenEmoji !== undefined && (
           <TokenField
+            label={getFieldLabel('tokenEmoji')}
             value={input.tokenEmoji}
             onChange={(tokenEmoji) => onChange({ tokenEmoji })}
           />

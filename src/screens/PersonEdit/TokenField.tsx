@@ -7,16 +7,17 @@ import { StarShape } from '../../components/StarShape';
 const TOKEN_PRESETS = ['🚂', '🦖', '🚗', '🚀', '🐶', '🦋', '⚽', '🍓', '🌸', '💎'];
 
 interface TokenFieldProps {
+  label: string;
   /** The empty string means the default star. */
   value: string;
   onChange: (tokenEmoji: string) => void;
 }
 
-export function TokenField({ value, onChange }: TokenFieldProps): ReactNode {
+export function TokenField({ label, value, onChange }: TokenFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmojiField
-      label={t('personEdit.options.tokenEmoji')}
+      label={label}
       hint={t('personEdit.options.tokenEmojiDetail')}
       presets={TOKEN_PRESETS}
       emptyOption={{ label: t('common.kind.star'), picture: <StarShape size={28} /> }}

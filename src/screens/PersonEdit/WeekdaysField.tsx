@@ -10,12 +10,18 @@ import { useDateFormats } from '../../i18n/dateFormats';
 import { useLayout } from '../../theme/layout';
 
 interface WeekdaysFieldProps {
+  label: string;
   value: Weekday[];
   isInvalid: boolean;
   onChange: (weekdays: Weekday[]) => void;
 }
 
-export function WeekdaysField({ value, isInvalid, onChange }: WeekdaysFieldProps): ReactNode {
+export function WeekdaysField({
+  label,
+  value,
+  isInvalid,
+  onChange,
+}: WeekdaysFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday, weekdays } = useDateFormats();
   const { isNarrow, isLargeText } = useLayout();
@@ -30,15 +36,11 @@ export function WeekdaysField({ value, isInvalid, onChange }: WeekdaysFieldProps
 
   return (
     <Field
-      label={t('personEdit.options.streakWeekdays')}
+      label={label}
       hint={t('personEdit.options.streakWeekdaysDetail')}
       errorMessage={isInvalid ? t('personEdit.options.streakWeekdaysRequired') : undefined}
     >
-      <Grid
-        role="group"
-        aria-label={t('personEdit.options.streakWeekdays')}
-        columnCount={isNarrow || isLargeText ? 4 : 5}
-      >
+      <Grid role="group" aria-label={label} columnCount={isNarrow || isLargeText ? 4 : 5}>
         {weekdays.map((weekday) => (
           <OptionTile
             key={weekday}

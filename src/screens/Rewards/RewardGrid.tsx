@@ -7,6 +7,7 @@ import { useLayout } from '../../theme/layout';
 import { RewardTile } from './RewardTile';
 
 const TILE_COLOR_KEYS: ColorKey[] = ['orange', 'sky', 'green', 'violet', 'pink', 'teal'];
+const MAX_SINGLE_ROW_COUNT = 4;
 
 interface RewardGridProps {
   label: string;
@@ -21,11 +22,12 @@ export function RewardGrid({
   currentReward,
   onSelect,
 }: RewardGridProps): ReactNode {
-  const { isLandscape, isLargeText, isNarrow } = useLayout();
+  const { isLandscape, isLandscapePhone, isLargeText, isNarrow } = useLayout();
 
   function getColumnCount(): number {
     if (rewards.length === 1 || (isNarrow && isLargeText)) return 1;
-    return isLandscape && rewards.length > 2 ? 3 : 2;
+    if (isLandscapePhone && rewards.length <= MAX_SINGLE_ROW_COUNT) return rewards.length;
+    return isLandscape && rewards.length > MAX_SINGLE_ROW_COUNT ? 3 : 2;
   }
 
   return (

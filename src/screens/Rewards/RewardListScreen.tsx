@@ -54,8 +54,12 @@ export function RewardListScreen({ route }: ScreenProps<'RewardList'>): ReactNod
             <EditRow
               key={index}
               picture={<RewardSymbol reward={reward} size={ROW_PICTURE_SIZE} />}
-              title={reward.text}
-              label={t('form.editItem', { name: getRewardLabel(reward) })}
+              title={reward.text ?? t('rewards.pictureOnly')}
+              label={
+                reward.text === null
+                  ? t('rewards.editPictureOnly', { emoji: getRewardLabel(reward) })
+                  : t('form.editItem', { name: reward.text })
+              }
               onPress={() => openEditor(reward)}
             />
           ))}
