@@ -23,8 +23,8 @@ export const patterns: Messages<typeof en.patterns> = {
     unassigned: 'Ohne Verhalten',
     label: '{{name}}: {{average, number}} pro erfasstem Tag',
     change: {
-      up: 'Gestiegen von {{previous, number}}',
-      down: 'Gesunken von {{previous, number}}',
+      up: 'Stieg von {{previous, number}}',
+      down: 'Sank von {{previous, number}}',
       equal: 'Unverändert',
     },
     added: 'Neu seit {{date}}',
