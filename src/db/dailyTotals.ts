@@ -15,23 +15,28 @@ const MAX_DAY = '9999-12-31';
 export const COUNT_COLUMNS =
   "sum(kind = 'star') AS starCount, count(*) - sum(kind = 'star') AS setbackCount";
 
-/** Returns the totals of each day that has entries, newest first, by person id. */
+/**
+ * Returns the totals of each day that has entries, newest first, by person id. Each person's totals
+ * come as one JSON array, which is parsed faster than a row for each day is converted.
+ */
 export async function getDailyTotalsOfPeople(
   database: Database,
   personIds: string[],
   { firstDay = MIN_DAY, lastDay = MAX_DAY }: DayBounds = {},
 ): Promise<Map<string, DailyTotal[]>> {
-  const rows = await database.getAllAsync<DailyTotal & { personId: string }>(
-    `SELECT personId, localDay, ${COUNT_COLUMNS} FROM Entry
-     WHERE personId IN ${JSON_VALUES} AND localDay BETWEEN ? AND ?
-     GROUP BY personId, localDay ORDER BY personId DESC, localDay DESC`,
-    [JSON.stringify(personIds), firstDay, lastDay],
+  const rows = await database.getAllAsync<{ personId: string; totalsJson: string }>(
+    `SELECT value AS personId, (
+       SELECT json_group_array(
+         json_object('localDay', localDay, 'starCount', starCount, 'setbackCount', setbackCount)
+       ) FROM (
+         SELECT localDay, ${COUNT_COLUMNS} FROM Entry
+         WHERE personId = value AND localDay BETWEEN ? AND ?
+         GROUP BY localDay ORDER BY localDay DESC
+       )
+     ) AS totalsJson FROM json_each(?)`,
+    [firstDay, lastDay, JSON.stringify(personIds)],
   );
-  return groupByPersonId(rows, ({ localDay, starCount, setbackCount }) => ({
-    localDay,
-    starCount,
-    setbackCount,
-  }));
+  return new Map(rows.map((row) => [row.personId, JSON.parse(row.totalsJson) as DailyTotal[]]));
 }
 
 export async function getDailyTotals(

@@ -99,22 +99,28 @@ export async function updateGoalFields(
   );
 }
 
-/**
- * Marks each active goal of `personIds` as achieved if it has reached its target. Returns all of
- * the goals that were active, with their new status.
- */
+interface GoalEvaluation {
+  currentGoals: Goal[];
+  /** Those of `currentGoals` that were active before the evaluation. */
+  evaluatedGoals: Goal[];
+}
+
+/** Marks each active goal of `personIds` as achieved if it has reached its target. */
 export async function evaluateActiveGoals(
   database: Database,
   personIds: string[],
   now: Timestamp,
-): Promise<Goal[]> {
-  const currentGoals = await getCurrentGoals(database, personIds);
-  const activeGoals = currentGoals.filter((goal) => goal.status === 'active');
+): Promise<GoalEvaluation> {
+  const goals = await getCurrentGoals(database, personIds);
+  const activeGoals = goals.filter((goal) => goal.status === 'active');
   const achieverIds = activeGoals.filter(isTargetReached).map((goal) => goal.personId);
   if (achieverIds.length > 0) await endActiveGoals(database, achieverIds, 'achieved', now);
-  return activeGoals.map((goal) =>
+
+  const evaluatedGoals = activeGoals.map((goal): Goal =>
     isTargetReached(goal) ? { ...goal, status: 'achieved', endedAt: now } : goal,
   );
+  const endedGoals = goals.filter((goal) => goal.status !== 'active');
+  return { currentGoals: [...evaluatedGoals, ...endedGoals], evaluatedGoals };
 }
 
 /** The foreign key keeps the goals' stars and clears their `goalId`. */

@@ -25,22 +25,29 @@ export interface PeopleData {
   boardSetups: BoardSetup[];
 }
 
+export async function getBoardSetups(
+  database: Database,
+  personIds: string[],
+): Promise<BoardSetup[]> {
+  const behaviors = (await getBehaviors(database, personIds)).filter(isBehaviorCurrent);
+  const behaviorsByPersonId = groupByPersonId(behaviors, (behavior) => behavior);
+  const rewardsByPersonId = await getRewardLists(database, personIds);
+  return personIds.map((personId) => ({
+    personId,
+    behaviors: behaviorsByPersonId.get(personId) ?? [],
+    rewards: rewardsByPersonId.get(personId) ?? [],
+  }));
+}
+
 export async function getPeopleData(
   database: Database,
   people: Person[],
   today: LocalDay,
 ): Promise<PeopleData> {
   const personIds = people.map((person) => person.id);
-  const behaviors = (await getBehaviors(database, personIds)).filter(isBehaviorCurrent);
-  const behaviorsByPersonId = groupByPersonId(behaviors, (behavior) => behavior);
-  const rewardsByPersonId = await getRewardLists(database, personIds);
   return {
     people,
     progressList: await getProgressOfPeople(database, people, today),
-    boardSetups: personIds.map((personId) => ({
-      personId,
-      behaviors: behaviorsByPersonId.get(personId) ?? [],
-      rewards: rewardsByPersonId.get(personId) ?? [],
-    })),
+    boardSetups: await getBoardSetups(database, personIds),
   };
 }

@@ -42,11 +42,7 @@ async function getRecentDailyTotals(
   return totalsByPersonId;
 }
 
-async function getGoalsByPersonId(
-  database: Database,
-  personIds: string[],
-): Promise<Map<string, Goal>> {
-  const goals = await getCurrentGoals(database, personIds);
+function indexGoals(goals: Goal[]): Map<string, Goal> {
   return new Map(goals.map((goal) => [goal.personId, goal]));
 }
 
@@ -60,7 +56,7 @@ export async function getProgressOfPeople(
   const personIds = activePeople.map((person) => person.id);
   const dailyTotals = await getRecentDailyTotals(database, activePeople, today);
   const behaviorTotals = await getBehaviorTotalsOfPeople(database, personIds, { firstDay: today });
-  const goals = await getGoalsByPersonId(database, personIds);
+  const goals = indexGoals(await getCurrentGoals(database, personIds));
   return personIds.map((personId) => ({
     personId,
     dailyTotals: dailyTotals.get(personId) ?? [],
@@ -69,15 +65,17 @@ export async function getProgressOfPeople(
   }));
 }
 
+/** `currentGoals` is a parameter, because a star's transaction has already read them. */
 export async function getDayChanges(
   database: Database,
   personIds: string[],
   localDay: LocalDay,
+  currentGoals: Goal[],
 ): Promise<DayChange[]> {
   const bounds = { firstDay: localDay, lastDay: localDay };
   const dailyTotals = await getDailyTotalsOfPeople(database, personIds, bounds);
   const behaviorTotals = await getBehaviorTotalsOfPeople(database, personIds, bounds);
-  const goals = await getGoalsByPersonId(database, personIds);
+  const goals = indexGoals(currentGoals);
   return personIds.map((personId) => ({
     personId,
     localDay,

@@ -14,7 +14,7 @@ export interface PersonProgress {
   currentGoal: Goal | null;
 }
 
-/** One person's figures after a write that changed only the entries of `localDay`. */
+/** One person's figures after a write that changed no entry outside `localDay`. */
 export interface DayChange {
   personId: string;
   localDay: LocalDay;

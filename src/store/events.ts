@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { PeopleData } from '../db/peopleData';
+import type { BoardSetup, PeopleData } from '../db/peopleData';
 import type { Person } from '../domain/person';
 import type { PersonGroup } from '../domain/personGroup';
 import type { DayChange } from '../domain/personProgress';
@@ -21,6 +21,7 @@ export const dataLoaded = createAction<InitialData>(`${DATA_PREFIX}loaded`);
 export const peopleLoaded = createAction<PeopleData>(`${DATA_PREFIX}peopleLoaded`);
 export const peopleReordered = createAction<Person[]>(`${DATA_PREFIX}peopleReordered`);
 export const personDeleted = createAction<string>(`${DATA_PREFIX}personDeleted`);
+export const boardSetupsLoaded = createAction<BoardSetup[]>(`${DATA_PREFIX}boardSetupsLoaded`);
 export const daysChanged = createAction<DayChange[]>(`${DATA_PREFIX}daysChanged`);
 /** The store holds no day event, so this only makes focused queries run again. */
 export const dayEventsChanged = createAction(`${DATA_PREFIX}dayEventsChanged`);

@@ -44,8 +44,12 @@ describe.each([
   async function tapAroundDeletion() {
     const context = await startSlowStore(2);
     const { store } = context;
-    await Promise.all([tapStars(store, 5), store.dispatch(deletion), tapStars(store, 3)]);
-    return context;
+    const [earlierResults, , laterResults] = await Promise.all([
+      tapStars(store, 5),
+      store.dispatch(deletion),
+      tapStars(store, 3),
+    ]);
+    return { ...context, results: [...earlierResults, ...laterResults] };
   }
 
   test('leave no orphan row', async () => {
@@ -63,12 +67,16 @@ describe.each([
     expect(selectCelebration(store.getState())).toBeNull();
   });
 
-  test('are reported as unsaved only if they came after it', async () => {
+  test('resolve as unsaved only if they came after it', async () => {
+    const { results } = await tapAroundDeletion();
+
+    expect(results).toEqual([true, true, true, true, true, false, false, false]);
+  });
+
+  test('leave no failure message', async () => {
     const { store } = await tapAroundDeletion();
 
-    expect(selectWriteFailures(store.getState())).toMatchObject([
-      { operation: 'star', attemptCount: 3 },
-    ]);
+    expect(selectWriteFailures(store.getState())).toEqual([]);
   });
 });
 

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { BoardSetup } from '../../db/peopleData';
 import type { Behavior } from '../../domain/behavior';
 import type { Reward } from '../../domain/reward';
-import { dataLoaded, peopleLoaded, personDeleted } from '../events';
+import { boardSetupsLoaded, dataLoaded, peopleLoaded, personDeleted } from '../events';
 import { indexByPersonId } from './indexByPersonId';
 
 const EMPTY_LIST: never[] = [];
@@ -17,6 +17,9 @@ export const boardSetupsSlice = createSlice({
       .addCase(dataLoaded, (_state, { payload }) => indexByPersonId(payload.boardSetups))
       .addCase(peopleLoaded, (state, { payload }) =>
         Object.assign(state, indexByPersonId(payload.boardSetups)),
+      )
+      .addCase(boardSetupsLoaded, (state, { payload }) =>
+        Object.assign(state, indexByPersonId(payload)),
       )
       .addCase(personDeleted, (state, { payload: personId }) => {
         delete state[personId];

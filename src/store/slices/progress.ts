@@ -18,11 +18,12 @@ export const progressSlice = createSlice({
         delete state[personId];
       })
       .addCase(daysChanged, (state, { payload }) => {
-        for (const change of payload) {
-          // Reading the original state avoids creating a draft for each daily total.
+        // Reading the original state avoids creating a draft for each daily total.
+        const progressList = payload.flatMap((change) => {
           const progress = original(state)[change.personId];
-          if (progress) state[change.personId] = applyDayChange(progress, change);
-        }
+          return progress ? applyDayChange(progress, change) : [];
+        });
+        Object.assign(state, indexByPersonId(progressList));
       });
   },
   selectors: {

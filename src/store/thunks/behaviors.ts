@@ -20,7 +20,7 @@ import {
 import { groupByPersonId } from '../../domain/groupByPersonId';
 import type { AppAsyncThunk } from '../store';
 import { syncClock } from './clock';
-import { writePeopleData } from './writes';
+import { writeBoardData } from './writes';
 
 /** For each conflict, the ids of the people who did not get the behaviour because of it. */
 export type SkippedPersonIds = Record<BehaviorConflict, string[]>;
@@ -36,7 +36,7 @@ export function addBehavior(
   return (dispatch, _getState, { services }) => {
     const today = dispatch(syncClock()).localDay;
     return dispatch(
-      writePeopleData(personIds, async (database) => {
+      writeBoardData(personIds, async (database) => {
         const storedLists = groupByPersonId(await getBehaviors(database, personIds), (row) => row);
         const skippedPersonIds: SkippedPersonIds = { duplicate: [], full: [] };
         const newBehaviors: NewBehavior[] = [];
@@ -62,12 +62,12 @@ export function addBehavior(
 
 /** The behaviour's earlier entries show the new name too. */
 export function editBehavior({ id, personId }: Behavior, fields: BehaviorFields): AppAsyncThunk {
-  return writePeopleData([personId], (database) => updateBehaviorFields(database, id, fields));
+  return writeBoardData([personId], (database) => updateBehaviorFields(database, id, fields));
 }
 
 /** Swaps the behaviour with the one of its kind before (`offset` -1) or after (`offset` 1) it. */
 export function moveBehavior({ id, personId, kind }: Behavior, offset: -1 | 1): AppAsyncThunk {
-  return writePeopleData([personId], async (database) => {
+  return writeBoardData([personId], async (database) => {
     const rows = (await getBehaviors(database, [personId])).filter(
       (behavior) => isBehaviorCurrent(behavior) && behavior.kind === kind,
     );
@@ -80,7 +80,7 @@ export function removeBehavior({ id, personId }: Behavior): AppAsyncThunk {
   return (dispatch) => {
     const today = dispatch(syncClock()).localDay;
     return dispatch(
-      writePeopleData([personId], async (database) => {
+      writeBoardData([personId], async (database) => {
         await markBehaviorRemoved(database, id, today);
         await deleteUnreferencedBehaviors(database, [personId]);
       }),

@@ -1,7 +1,9 @@
 /** Reads and corrections of stored entries. Each thunk rejects on failure. */
 
 import { deleteUnreferencedBehaviors } from '../../db/behaviors';
+import type { DatabaseTask } from '../../db/database';
 import { deleteEntries, getDayEntries, getLatestNotes, updateEntry } from '../../db/entries';
+import { getCurrentGoals } from '../../db/goals';
 import type { Entry, EntryEdit, EntryKind, NewEntry } from '../../domain/entry';
 import type { LocalDay } from '../../domain/localDay';
 import { deduplicateNotes } from '../../domain/note';
@@ -35,25 +37,30 @@ export function loadRecentNotes(personId: string, kind?: EntryKind): AppAsyncThu
   };
 }
 
+/** Runs `task`, which edits or deletes `entries`, and deletes the removed behaviours left unused. */
+function correctEntries(entries: NewEntry[], task: DatabaseTask<void>): AppAsyncThunk {
+  const personIds = entries.map((entry) => entry.personId);
+  return async (dispatch) => {
+    await dispatch(
+      writeEntries(entries, async (database) => {
+        await task(database);
+        await deleteUnreferencedBehaviors(database, personIds);
+        return { currentGoals: await getCurrentGoals(database, personIds) };
+      }),
+    );
+  };
+}
+
 /** Changes the note, the behaviour or both. An omitted field keeps its stored value. */
 export function editEntry(entry: NewEntry, changes: Partial<EntryEdit>): AppAsyncThunk {
-  return writeEntries([entry], async (database) => {
-    await updateEntry(database, entry.id, changes);
-    await deleteUnreferencedBehaviors(database, [entry.personId]);
-  });
+  return correctEntries([entry], (database) => updateEntry(database, entry.id, changes));
 }
 
 /** Deletes `entries` in one transaction. An achieved goal stays achieved. */
 export function removeEntries(entries: NewEntry[]): AppAsyncThunk {
   const entryIds = entries.map((entry) => entry.id);
-  const personIds = entries.map((entry) => entry.personId);
   return async (dispatch) => {
-    await dispatch(
-      writeEntries(entries, async (database) => {
-        await deleteEntries(database, entryIds);
-        await deleteUnreferencedBehaviors(database, personIds);
-      }),
-    );
+    await dispatch(correctEntries(entries, (database) => deleteEntries(database, entryIds)));
     dispatch(entriesDiscarded(entries));
   };
 }

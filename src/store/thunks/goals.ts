@@ -24,7 +24,7 @@ import { appendRewards, type Reward } from '../../domain/reward';
 import type { AppAsyncThunk } from '../store';
 import { celebrateAchievedGoals } from './feedback';
 import { withFailureReport } from './writeFailures';
-import { writePeopleData } from './writes';
+import { writeBoardData } from './writes';
 
 type GoalReference = Pick<Goal, 'id' | 'personId'>;
 
@@ -71,7 +71,7 @@ export function startGoal(personIds: string[], fields: GoalFields): AppAsyncThun
       createActiveGoal({ id: services.createId(), personId }, fields, now),
     );
     return dispatch(
-      writePeopleData(personIds, async (database) => {
+      writeBoardData(personIds, async (database) => {
         await endActiveGoals(database, personIds, 'abandoned', now);
         await insertGoals(database, goals);
         await appendToRewardLists(database, personIds, fields);
@@ -90,7 +90,7 @@ export function restartGoals(goals: GoalReference[]): AppAsyncThunk<boolean> {
   return withFailureReport('restartGoal', personIds, (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
     return dispatch(
-      writePeopleData(personIds, async (database) => {
+      writeBoardData(personIds, async (database) => {
         const people = await getPeopleByIds(database, personIds);
         const activePersonIds = people.filter(({ archived }) => !archived).map(({ id }) => id);
         const copies = (await getCurrentGoals(database, activePersonIds))
@@ -106,15 +106,15 @@ export function restartGoals(goals: GoalReference[]): AppAsyncThunk<boolean> {
 export function editGoal(goal: GoalReference, fields: GoalFields): AppAsyncThunk {
   return async (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
-    const editedGoals = await dispatch(
-      writePeopleData([goal.personId], async (database) => {
+    const { evaluatedGoals } = await dispatch(
+      writeBoardData([goal.personId], async (database) => {
         await requireActiveGoal(database, goal);
         await updateGoalFields(database, goal.id, fields);
         await appendToRewardLists(database, [goal.personId], fields);
         return evaluateActiveGoals(database, [goal.personId], now);
       }),
     );
-    dispatch(celebrateAchievedGoals(editedGoals));
+    dispatch(celebrateAchievedGoals(evaluatedGoals));
   };
 }
 
@@ -124,7 +124,7 @@ export function changeGoalReward(
   role: RewardRole,
   reward: Reward,
 ): AppAsyncThunk {
-  return writePeopleData([goal.personId], async (database) => {
+  return writeBoardData([goal.personId], async (database) => {
     const activeGoal = await requireActiveGoal(database, goal);
     await updateGoalFields(database, goal.id, replaceGoalReward(activeGoal, role, reward));
   });
@@ -135,7 +135,7 @@ export function endActiveGoal(personId: string): AppAsyncThunk {
   return (dispatch, _getState, { services }) => {
     const now = services.clock.getTimestamp();
     return dispatch(
-      writePeopleData([personId], (database) =>
+      writeBoardData([personId], (database) =>
         endActiveGoals(database, [personId], 'abandoned', now),
       ),
     );
@@ -144,5 +144,5 @@ export function endActiveGoal(personId: string): AppAsyncThunk {
 
 /** Deletes goals of one person. Their entries stay. */
 export function removeGoals(personId: string, goalIds: string[]): AppAsyncThunk {
-  return writePeopleData([personId], (database) => deleteGoals(database, goalIds));
+  return writeBoardData([personId], (database) => deleteGoals(database, goalIds));
 }

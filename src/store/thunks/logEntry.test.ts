@@ -166,14 +166,14 @@ describe('a group star', () => {
 });
 
 describe('a failed write', () => {
-  test('is reported with its kind and names', async () => {
+  test('is reported with its kind and people', async () => {
     const { store, services } = await startStore({ people });
     services.interceptSql = failSql();
 
     await logStar(store, ['mia', 'leo']);
 
     expect(selectWriteFailures(store.getState())).toMatchObject([
-      { operation: 'star', names: ['Mia', 'Leo'] },
+      { operation: 'star', targetIds: ['mia', 'leo'] },
     ]);
   });
 

@@ -1,6 +1,7 @@
-import { buildBehavior, buildGoal } from '../../../dev/fixtures/builders';
+import { buildBehavior, buildEntry, buildGoal, DEFAULT_DAY } from '../../../dev/fixtures/builders';
 import { buildPupils } from '../../../test/support/recordBuilders';
 import { startStore } from '../../../test/support/startStore';
+import { addLocalDays } from '../../domain/localDay';
 import { addBehavior } from './behaviors';
 import { restartGoals, startGoal } from './goals';
 import { addGroup } from './groups';
@@ -11,12 +12,12 @@ import { undoEntryBatch } from './undo';
 const createStar = ({ personIds, behaviors }) => logEntry({ personIds, kind: 'star', behaviors });
 
 /** `arrange` and `createWrite` return thunks. Each pupil has a behaviour and an active goal. */
-async function recordStatements(personCount, { targetStars = 5, arrange, createWrite }) {
+async function recordStatements(personCount, { targetStars = 5, entries, arrange, createWrite }) {
   const people = buildPupils(personCount);
   const personIds = people.map(({ id }) => id);
   const goals = personIds.map((personId) => buildGoal({ personId, targetStars }));
   const behaviors = personIds.map((personId) => buildBehavior({ personId }));
-  const { store, services } = await startStore({ people, goals, behaviors });
+  const { store, services } = await startStore({ people, goals, behaviors, entries });
   if (arrange) await store.dispatch(arrange({ personIds, behaviors }));
 
   const statements = [];
@@ -58,3 +59,14 @@ test.each([
     expect(statements).toHaveLength((await recordStatements(1, writeCase)).length);
   },
 );
+
+test('a goal start takes as many statements with a year-long streak as with none', async () => {
+  const entries = Array.from({ length: 365 }, (_, index) =>
+    buildEntry({ personId: 'pupil 1', localDay: addLocalDays(DEFAULT_DAY, -index) }),
+  );
+  const createWrite = ({ personIds }) => startGoal(personIds, buildGoal());
+
+  const statements = await recordStatements(1, { entries, createWrite });
+
+  expect(statements).toHaveLength((await recordStatements(1, { createWrite })).length);
+});

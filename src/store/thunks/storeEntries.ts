@@ -19,11 +19,16 @@ export function storeEntries(
 ): AppAsyncThunk {
   return async (dispatch) => {
     const personIds = entries.map((entry) => entry.personId);
-    const advancedGoals = await dispatch(
+    const { advancedGoals } = await dispatch(
       writeEntries(entries, async (database) => {
         const joinsActiveGoal = await checkJoinsActiveGoal(database);
         await insertEntries(database, entries, joinsActiveGoal);
-        return joinsActiveGoal ? evaluateActiveGoals(database, personIds, now) : [];
+        const { currentGoals, evaluatedGoals } = await evaluateActiveGoals(
+          database,
+          personIds,
+          now,
+        );
+        return { currentGoals, advancedGoals: joinsActiveGoal ? evaluatedGoals : [] };
       }),
     );
     dispatch(celebrateAchievedGoals(advancedGoals));
