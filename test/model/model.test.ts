@@ -15,6 +15,7 @@ import { GOAL_COMMANDS } from './commands/goalCommands';
 import { GROUP_COMMANDS } from './commands/groupCommands';
 import { PERSON_COMMANDS } from './commands/personCommands';
 import { REWARD_COMMANDS } from './commands/rewardCommands';
+import { createCachingStorage } from './createCachingStorage';
 import { getExpectedHistory, getExpectedState } from './expectedSnapshots';
 import { TIME_ZONES } from './rules/calendar';
 import { Model } from './rules/Model';
@@ -57,7 +58,8 @@ async function startModelAndApp({ time, timeZone }) {
   const people = [buildPerson({ name: 'Mia' }), buildPerson({ name: 'Leo' })];
   const model = new Model(Date.parse(time), timeZone);
   for (const person of people) model.addPerson(person.id, DEFAULT_OPTIONS);
-  return { model, app: new AppDriver(await startStore({ people, time, timeZone })) };
+  const storage = createCachingStorage();
+  return { model, app: new AppDriver(await startStore({ people, time, timeZone, storage })) };
 }
 
 /** Node's comparison is the faster one, and Jest's prints the difference. */
