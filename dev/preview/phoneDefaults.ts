@@ -10,4 +10,19 @@ export const PHONE_DEFAULTS_CSS = `
    */
   touch-action: pan-y !important;
 }
+
+/* Draws react-native-web's switch at the size of a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child { height: 100%; border-radius: 16px !important; }
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px;
+    background: white !important;
+  }
+  &:has(> input:checked) > div:nth-child(2) { margin-left: -29px !important; }
+}
 `;
