@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { STATES } from './states/allStates';
 import { openState } from './states/appState';
 import { DISPLAYS, setDisplay } from './support/displays';
-import { type Box, getBoardButtons, getBox } from './support/locators';
+import { ADD_STAR, type Box, getBoardButtons, getBox, getButton } from './support/locators';
 import { sharedPageTest as test } from './support/test';
 
 async function measureButtonsByDisplay(page: Page) {
@@ -15,25 +15,34 @@ async function measureButtonsByDisplay(page: Page) {
   return boxesByDisplay;
 }
 
-test.describe('on a 375 × 667 phone', () => {
-  test.use({ viewport: { width: 375, height: 667 } });
+const UNSCROLLED_CASES = [
+  { width: 375, height: 667, stateNames: ['board-behaviors', 'board-crowded', 'board-long-text'] },
+  { width: 320, height: 568, stateNames: ['board-typical', 'board-soft', 'board-high-contrast'] },
+  { width: 390, height: 844, stateNames: ['board-nine-behaviors'] },
+] as const;
 
-  for (const stateName of ['board-typical', 'board-crowded', 'board-long-text'] as const) {
-    test(`${stateName} shows the counts, progress and buttons unscrolled`, async ({ page }) => {
+for (const { width, height, stateNames } of UNSCROLLED_CASES) {
+  for (const stateName of stateNames) {
+    test(`${stateName} shows its counts, reward, tokens and buttons unscrolled at ${width} × ${height}`, async ({
+      page,
+    }) => {
       await openState(page, STATES[stateName]);
+      await setDisplay(page, { name: stateName, device: 'phone', width, height, fontScale: 1 });
 
       for (const element of [
         page.getByLabel(/^Stars today:/),
         page.getByLabel(/^Setbacks:/),
         page.getByLabel(/^Net:/),
-        page.getByRole('progressbar'),
+        getButton(page, /^(Working for|In \d+ more stars?):/),
+        page.getByTestId('empty-slot').last(),
         ...getBoardButtons(page),
+        ...(await getButton(page, /^(Add star|Log setback) for .*: /).all()),
       ]) {
         await expect(element).toBeInViewport({ ratio: 1 });
       }
     });
   }
-});
+}
 
 for (const stateName of [
   'board-toast',
@@ -51,14 +60,29 @@ for (const stateName of [
   });
 }
 
-test('a tablet shows the counter beside the goal in either orientation', async ({ page }) => {
+test('the goal card spans a tablet in either orientation', async ({ page }) => {
   await openState(page, STATES['board-typical']);
 
   for (const display of DISPLAYS.filter(({ device }) => device === 'tablet')) {
     await setDisplay(page, display);
-    const counterBox = await getBox(page.getByLabel(/^Stars today:/));
+    const rewardBox = await getBox(getButton(page, /^Working for:/));
     const progressBox = await getBox(page.getByRole('progressbar'));
 
-    expect(counterBox.x + counterBox.width, display.name).toBeLessThan(progressBox.x);
+    expect(progressBox.x + progressBox.width - rewardBox.x, display.name).toBeGreaterThan(
+      display.width * 0.9,
+    );
   }
+});
+
+test('a token flies to its slot in a body that is scrolled', async ({ page }) => {
+  await openState(page, STATES['board-long-behaviors']);
+  await page.getByRole('progressbar').evaluate((element) => element.scrollIntoView());
+  const slotBox = await getBox(page.getByTestId('empty-slot').first());
+
+  await getButton(page, ADD_STAR).tap();
+
+  await expect(async () => {
+    const tokenBox = await getBox(page.getByTestId('flying-token'));
+    expect(Math.hypot(tokenBox.x - slotBox.x, tokenBox.y - slotBox.y)).toBeLessThan(1);
+  }).toPass({ timeout: 30_000 });
 });

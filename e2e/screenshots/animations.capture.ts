@@ -1,15 +1,17 @@
 /** Writes screenshots/animations/<animation>-<theme>-<elapsed milliseconds>.png. */
 import { COLOR_SCHEMES } from '../support/displays';
 import { test } from '../support/test';
-import { startBoardBurst, startBoardCelebration, startListCelebration } from './animations';
+import { startBoardBurst, startLastStar, startListCelebration, startMilestone } from './animations';
 
-const BURST_FRAMES_MS = [50, 100, 300, 600, 900, 1250];
-const CELEBRATION_FRAMES_MS = [100, 300, 600, 1400, 2400, 3100];
+const STAR_FRAMES_MS = [100, 220, 340, 460, 580, 1250];
+const LAST_STAR_FRAMES_MS = [220, 460, 580, 820, 1100, 3800];
+const BANNER_FRAMES_MS = [100, 300, 600];
 
 const ANIMATIONS = [
-  { name: 'burst', startAnimation: startBoardBurst, framesMs: BURST_FRAMES_MS },
-  { name: 'celebration', startAnimation: startBoardCelebration, framesMs: CELEBRATION_FRAMES_MS },
-  { name: 'banner', startAnimation: startListCelebration, framesMs: CELEBRATION_FRAMES_MS },
+  { name: 'star', startAnimation: startBoardBurst, framesMs: STAR_FRAMES_MS },
+  { name: 'last-star', startAnimation: startLastStar, framesMs: LAST_STAR_FRAMES_MS },
+  { name: 'milestone', startAnimation: startMilestone, framesMs: STAR_FRAMES_MS },
+  { name: 'banner', startAnimation: startListCelebration, framesMs: BANNER_FRAMES_MS },
 ];
 
 for (const { name, startAnimation, framesMs } of ANIMATIONS) {

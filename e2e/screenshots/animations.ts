@@ -2,29 +2,44 @@
 import type { Page } from '@playwright/test';
 
 import { DEFAULT_TIME } from '../../dev/fixtures/builders';
+import { CELEBRATION_DELAY_MS } from '../../src/theme/motion';
 import { STATES } from '../states/allStates';
 import { type AppState, openState } from '../states/appState';
 import { ADD_STAR, getButton, getVisibleText } from '../support/locators';
 
-async function addStarWhilePaused(
-  page: Page,
-  state: AppState,
-  expectedText: string,
-): Promise<void> {
+/** Resolves when the button's label has the new count, which is after the commit. */
+async function addStarWhilePaused(page: Page, state: AppState): Promise<void> {
   await openState(page, state);
   await page.clock.pauseAt(DEFAULT_TIME);
-  await getButton(page, ADD_STAR).first().tap();
-  await getVisibleText(page, expectedText).waitFor();
+  const button = getButton(page, ADD_STAR).first();
+  const previousLabel = (await button.getAttribute('aria-label')) ?? '';
+  await button.tap();
+  await getButton(page, previousLabel).waitFor({ state: 'detached' });
+}
+
+async function waitForCelebration(page: Page): Promise<void> {
+  await page.clock.runFor(CELEBRATION_DELAY_MS);
+  await getVisibleText(page, 'You did it').waitFor();
 }
 
 export function startBoardBurst(page: Page): Promise<void> {
-  return addStarWhilePaused(page, STATES['board-typical'], '4 / 5 stars');
+  return addStarWhilePaused(page, STATES['board-typical']);
 }
 
-export function startBoardCelebration(page: Page): Promise<void> {
-  return addStarWhilePaused(page, STATES['board-toast'], 'You did it');
+export function startLastStar(page: Page): Promise<void> {
+  return addStarWhilePaused(page, STATES['board-toast']);
 }
 
-export function startListCelebration(page: Page): Promise<void> {
-  return addStarWhilePaused(page, STATES['people-crowded'], 'You did it');
+export function startMilestone(page: Page): Promise<void> {
+  return addStarWhilePaused(page, STATES['board-long-goal']);
+}
+
+export async function startBoardCelebration(page: Page): Promise<void> {
+  await startLastStar(page);
+  await waitForCelebration(page);
+}
+
+export async function startListCelebration(page: Page): Promise<void> {
+  await addStarWhilePaused(page, STATES['people-crowded']);
+  await waitForCelebration(page);
 }

@@ -11,6 +11,8 @@ export const TOAST_HEIGHT = 52;
 const FADE_IN_DURATION_MS = 120;
 /** A longer message uses smaller text, so that it needs few lines beside the action. */
 const MAX_SHORT_MESSAGE_LENGTH = 24;
+/** With less room, the action moves below the message. */
+const MIN_MESSAGE_WIDTH = 96;
 
 interface ToastProps {
   message: string;
@@ -41,12 +43,20 @@ const useStyles = createStyles(({ colors }) => ({
   toast: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     minHeight: TOAST_HEIGHT,
     borderRadius: RADIUS.control,
     backgroundColor: colors.toast,
   },
   // The action stays within the lowest `TOAST_HEIGHT`, which the parent reserves.
   action: { alignSelf: 'flex-end', justifyContent: 'center', height: TOAST_HEIGHT },
-  message: { flex: 1, paddingLeft: SPACING.md, paddingVertical: SPACING.xs },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_MESSAGE_WIDTH,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
 }));

@@ -18,7 +18,7 @@ import { selectUndoableBatch } from '../store/slices/entryBatch';
 /** Announces the people whose goal is added to `goals`. Removing a goal announces nothing. */
 function useGoalAnnouncement(goals: Goal[], kind: 'achieved' | 'milestone'): void {
   const { t } = useTranslation();
-  const [history, setHistory] = useState({ goals, addedGoals: goals });
+  const [history, setHistory] = useState({ goals, addedGoals: [] as Goal[] });
   const addedGoals = goals.filter((goal) => !history.goals.includes(goal));
   if (addedGoals.length > 0) setHistory({ goals, addedGoals });
 

@@ -13,6 +13,7 @@ import {
   pressButton,
   savePerson,
 } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 const WRITE_ADVICE = 'Check that your phone has free space, then try again.';
 
@@ -59,6 +60,7 @@ test('a celebration is announced once, also when another star follows', async ()
   await renderBoard({ goals: [buildGoal({ targetStars: 1 })] });
 
   await addStar();
+  await waitForCelebration();
   await addStar();
 
   expect(listAnnouncements()).toEqual(['Star for Mia', 'Goal achieved: Mia', 'Star for Mia']);

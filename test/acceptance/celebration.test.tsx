@@ -1,11 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeAudio } from '../../dev/fakes/FakeAudio';
-import { buildGoal, buildStars } from '../../dev/fixtures/builders';
-import { getProgressBar, queryCelebration, readFigure } from '../support/elements';
-import { countBurstParticles, countCelebrationParticles } from '../support/graphics';
+import { buildGoal, buildPerson, buildStars } from '../../dev/fixtures/builders';
+import { FADE_DURATION_MS } from '../../src/theme/motion';
+import {
+  getButton,
+  getProgressBar,
+  queryButton,
+  queryCelebration,
+  readFigure,
+} from '../support/elements';
+import {
+  countBurstParticles,
+  countCelebrationParticles,
+  countTokenSlots,
+} from '../support/graphics';
 import { advanceTime } from '../support/renderApp';
-import { renderBoard } from '../support/renderScreens';
+import { renderBoard, renderPeople } from '../support/renderScreens';
 import { delaySql } from '../support/sqlInterceptors';
 import {
   addStar,
@@ -13,9 +24,11 @@ import {
   goBack,
   logSetback,
   openBoard,
+  openCardSheet,
   pressButton,
   pressRepeatedly,
 } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 const fourOfFiveStars = {
   goals: [buildGoal({ targetStars: 5, rewardText: 'Trip to the park', rewardEmoji: '🛝' })],
@@ -25,6 +38,7 @@ const fourOfFiveStars = {
 async function renderCelebration() {
   const app = await renderBoard(fourOfFiveStars);
   await addStar();
+  await waitForCelebration();
   expect(queryCelebration()).toBeOnTheScreen();
   return app;
 }
@@ -33,9 +47,121 @@ function countCelebrationCues(audio: FakeAudio) {
   return audio.playedCues.filter((cue) => cue === 'celebration').length;
 }
 
+describe('the pause after the last star', () => {
+  async function renderPause(options = {}) {
+    const app = await renderBoard({ ...fourOfFiveStars, ...options });
+    await addStar();
+    return app;
+  }
+
+  test('shows the full row, without Start again', async () => {
+    await renderPause();
+
+    expect(countTokenSlots()).toEqual({ filled: 5, empty: 0 });
+    expect(queryButton('Start again')).not.toBeOnTheScreen();
+  });
+
+  test('lasts 700 ms from the commit', async () => {
+    const { services } = await renderBoard(fourOfFiveStars);
+    services.interceptSql = delaySql(200);
+    await addStar();
+    await advanceTime(200);
+
+    await advanceTime(699);
+    expect(queryCelebration()).not.toBeOnTheScreen();
+
+    await advanceTime(1);
+    expect(queryCelebration()).toBeOnTheScreen();
+  });
+
+  test.each([/^Add star/, /^Log setback/, 'Undo'])(
+    'is neither restarted nor cancelled by %s',
+    async (buttonName) => {
+      await renderPause();
+      await advanceTime(400);
+
+      await pressRepeatedly(buttonName, 1, 300);
+
+      expect(queryCelebration()).toBeOnTheScreen();
+    },
+  );
+
+  test('lets a double tap sound before the celebration cue', async () => {
+    const { audio } = await renderBoard(fourOfFiveStars);
+
+    await pressRepeatedly(/^Add star/, 2, 150);
+    await waitForCelebration();
+
+    expect(audio.playedCues).toEqual(['star', 'star', 'celebration']);
+  });
+
+  test.each(['Back', 'Goals', 'History'])(
+    'ends in one celebration on the next screen after %s',
+    async (buttonName) => {
+      const { audio } = await renderPause();
+
+      await pressButton(buttonName);
+      await waitForCelebration();
+
+      expect(queryCelebration()).toBeOnTheScreen();
+      expect(countCelebrationCues(audio)).toBe(1);
+    },
+  );
+
+  test('lasts for as long as another person’s Board is open', async () => {
+    const { audio } = await renderPause({ people: [buildPerson(), buildPerson({ name: 'Leo' })] });
+    await goBack();
+    await openBoard('Leo');
+    await advanceTime(5000);
+    expect(countCelebrationCues(audio)).toBe(0);
+
+    await goBack();
+    await waitForCelebration();
+
+    expect(queryCelebration()).toBeOnTheScreen();
+  });
+});
+
 describe('the celebration', () => {
+  test('keeps the full row and shows the avatar', async () => {
+    await renderBoard({ ...fourOfFiveStars, people: [buildPerson({ avatarEmoji: '🦊' })] });
+    const countAvatars = () => screen.getAllByText('🦊', { includeHiddenElements: true }).length;
+    const initialAvatarCount = countAvatars();
+
+    await addStar();
+    await waitForCelebration();
+    await advanceTime(FADE_DURATION_MS);
+
+    expect(countTokenSlots()).toEqual({ filled: 5, empty: 0 });
+    expect(countAvatars()).toBe(initialAvatarCount + 1);
+  });
+
+  test('has stars that drift', async () => {
+    await renderCelebration();
+
+    await advanceTime(500);
+
+    expect(countCelebrationParticles()).toBeGreaterThan(0);
+  });
+
+  test('on the list closes when its person is archived', async () => {
+    await renderPeople({
+      ...fourOfFiveStars,
+      people: [buildPerson(), buildPerson({ name: 'Leo' })],
+    });
+    await pressButton(/^Add star for Mia/);
+    await waitForCelebration();
+    expect(queryCelebration()).toBeOnTheScreen();
+
+    await openCardSheet('Mia');
+    await pressButton('Archive');
+
+    expect(queryCelebration()).not.toBeOnTheScreen();
+  });
+
   test('shows the reward and its picture', async () => {
     await renderCelebration();
+    await advanceTime(FADE_DURATION_MS);
 
     expect(screen.getByText('Trip to the park')).toBeOnTheScreen();
     expect(screen.getByText('🛝', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -69,7 +195,7 @@ describe('the celebration', () => {
     await addStar();
 
     expect(queryCelebration()).toBeOnTheScreen();
-    expect(readFigure('Stars today')).toBe('6');
+    expect(getButton('Add star for Mia, today 6')).toBeOnTheScreen();
     expect(countBurstParticles()).toBeGreaterThan(0);
   });
 
@@ -82,21 +208,37 @@ describe('the celebration', () => {
     expect(queryCelebration()).not.toBeOnTheScreen();
   });
 
-  test('plays once for 10 taps in 1 s with slow writes, and not after a restart', async () => {
-    const { audio, services, getRows, restartApp } = await renderBoard({
-      goals: [buildGoal({ targetStars: 5 })],
+  describe('for 10 taps in 1 s with slow writes', () => {
+    async function tapPastTarget() {
+      const app = await renderBoard({ goals: [buildGoal({ targetStars: 5 })] });
+      app.services.interceptSql = delaySql(200);
+      await pressRepeatedly(/^Add star/, 10, 100);
+      await advanceTime(1000);
+      await waitForCelebration();
+      return app;
+    }
+
+    test('loses no star', async () => {
+      const { getRows } = await tapPastTarget();
+
+      expect(await getRows('Entry')).toHaveLength(10);
+      expect(getButton('Add star for Mia, today 10')).toBeOnTheScreen();
     });
-    services.interceptSql = delaySql(200);
 
-    await pressRepeatedly(/^Add star/, 10, 100);
-    await advanceTime(2000);
+    test('plays once', async () => {
+      const { audio } = await tapPastTarget();
 
-    expect(await getRows('Entry')).toHaveLength(10);
-    expect(readFigure('Stars today')).toBe('10');
-    expect(countCelebrationCues(audio)).toBe(1);
+      expect(countCelebrationCues(audio)).toBe(1);
+    });
+  });
+
+  test('does not repeat after a restart', async () => {
+    const { audio, restartApp } = await renderCelebration();
 
     await restartApp();
     await openBoard('Mia');
+    await waitForCelebration();
+
     expect(queryCelebration()).not.toBeOnTheScreen();
     expect(countCelebrationCues(audio)).toBe(1);
   });
@@ -106,6 +248,7 @@ describe('the celebration', () => {
 
     await pressButton('Undo');
     await addStar();
+    await waitForCelebration();
 
     expect(countCelebrationCues(audio)).toBe(1);
   });
@@ -163,6 +306,7 @@ describe('Start again', () => {
     services.interceptSql = delaySql(200);
     await addStar();
     await advanceTime(200);
+    await waitForCelebration();
 
     await pressRepeatedly('Start again', 2);
     await addStar();

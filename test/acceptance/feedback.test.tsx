@@ -18,6 +18,7 @@ import {
   pressRepeatedly,
   toggleSwitch,
 } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 describe('a star', () => {
   test('bursts into 8 to 12 particles that have faded after about 1.2 s', async () => {
@@ -119,6 +120,7 @@ describe('a cue', () => {
     });
 
     await addStar();
+    await waitForCelebration();
 
     expect(listPlayingCues(audio)).toEqual([expectedCue]);
   });
@@ -158,12 +160,13 @@ describe.each([
     expect(getCounterOpacity()).toBe(1);
   });
 
-  test('a celebration has no particles', async () => {
+  test('a celebration has no moving stars', async () => {
     await renderPeople({ goals: [buildGoal({ targetStars: 1 })] });
     await enableReduceMotion();
     await openBoard('Mia');
 
     await addStar();
+    await waitForCelebration();
     await advanceTime(500);
 
     expect(queryCelebration()).toBeOnTheScreen();

@@ -37,6 +37,7 @@ import {
   toggleCheckbox,
   toggleSwitch,
 } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 async function renderOptions(options?: TestOptions) {
   const app = await renderPeople(options);
@@ -114,13 +115,14 @@ describe('Quiet', () => {
   test.each([
     ['the Board', renderBoard],
     ['the list', renderPeople],
-  ])('celebrates on %s with no cue or particles', async (_screenName, renderScreen) => {
+  ])('celebrates on %s with no cue or moving stars', async (_screenName, renderScreen) => {
     const { audio } = await renderScreen({
       people: [buildPerson({ isFeedbackMuted: true })],
       goals: [buildGoal({ targetStars: 1 })],
     });
 
     await addStar();
+    await waitForCelebration();
     await advanceTime(500);
 
     expect(queryCelebration()).toBeOnTheScreen();

@@ -73,14 +73,7 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
                   />
                 </>
               ) : (
-                <>
-                  <TodayCounts
-                    counts={counts}
-                    areSetbacksHidden={areSetbacksHidden}
-                    burst={burst}
-                  />
-                  <SetGoalButton personId={personId} />
-                </>
+                <TodayCounts counts={counts} areSetbacksHidden={areSetbacksHidden} burst={burst} />
               )}
               {boardLayout.areGridsInBody && (
                 <View style={styles.grids}>
@@ -96,6 +89,7 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
                   />
                 </View>
               )}
+              {!goalView && <SetGoalButton personId={personId} />}
             </BoardBody>
           </CoveredContent>
           {celebratedGoal && (

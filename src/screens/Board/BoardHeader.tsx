@@ -29,20 +29,23 @@ const LINKS = [
 export function BoardHeader({ person, burst }: { person: Person; burst: Burst }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const { width, text } = useBoardMetrics();
   const isNameLong = text.estimateWidth(person.name, 'headline') > width - CONTROLS_WIDTH;
+  const hasAvatar = !(isNameLong && isLargeText && isNarrow);
 
   return (
     <HeaderContainer colorKey={person.colorKey}>
       <BackButton color="onPerson" />
-      <BurstHop burst={burst}>
-        {person.avatarEmoji ? (
-          <Emoji emoji={person.avatarEmoji} size={28} />
-        ) : (
-          <RoundAvatar person={person} size={34} />
-        )}
-      </BurstHop>
+      {hasAvatar && (
+        <BurstHop burst={burst}>
+          {person.avatarEmoji ? (
+            <Emoji emoji={person.avatarEmoji} size={28} />
+          ) : (
+            <RoundAvatar person={person} size={34} />
+          )}
+        </BurstHop>
+      )}
       <Text
         role="heading"
         variant={isNameLong ? 'headerTitle' : 'headline'}

@@ -2,6 +2,7 @@ import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
 import { CelebrationSurface } from '../../components/motion/CelebrationSurface';
@@ -18,7 +19,7 @@ import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { CelebrationPicture } from './CelebrationPicture';
 import { TokenSlots } from './goal/TokenSlots';
 import type { BoardLayout } from './layout/boardLayout';
-import { calculateCelebrationLayout } from './layout/celebrationLayout';
+import { calculateCelebrationLayout, PICTURE_AREA_RATIO } from './layout/celebrationLayout';
 import { useBoardMetrics } from './layout/useBoardMetrics';
 import { RestartActions } from './RestartActions';
 
@@ -43,37 +44,42 @@ export function CelebrationPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizeClass, isLandscapePhone, isLargeText } = useLayout();
+  const insets = useSafeAreaInsets();
   const metrics = useBoardMetrics();
   const headline = t('celebration.headline', { name: person.name });
   const caption = t('celebration.overline', { title: goal.title, target: goal.targetStars });
-  const { gap, pictureSize, isStacked, headlineVariant, rewardVariant, slotArea } =
+  const { width, gap, pictureSize, isStacked, headlineVariant, rewardVariant, slotArea } =
     calculateCelebrationLayout({ goal, headline, caption }, boardLayout, metrics);
   const isCompact = sizeClass === 'compact';
   const bottomPadding = isCompact ? SPACING.md : SPACING.xxl;
 
-  const picture = (
-    <CelebrationPicture
-      person={person}
-      reward={getGoalReward(goal, 'main')}
-      size={pictureSize}
-      burst={burst}
-    />
-  );
+  const columnStyle = [styles.column, { width: width + 2 * SPACING.lg }];
 
   return (
-    <CelebrationSurface style={[styles.panel, !isLandscapePhone && styles.aboveFooter]}>
+    <CelebrationSurface
+      style={[
+        styles.panel,
+        isLandscapePhone
+          ? [styles.besideFooter, { left: -insets.left, paddingLeft: insets.left }]
+          : styles.aboveFooter,
+      ]}
+    >
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { gap, paddingVertical: gap }]}
+        contentContainerStyle={[columnStyle, styles.content, { gap, paddingVertical: gap }]}
       >
         <View style={isStacked ? { gap } : styles.messageRow}>
-          {isStacked ? (
-            <DriftingStars maxStarSize={pictureSize * 0.22} style={styles.stars}>
-              {picture}
-            </DriftingStars>
-          ) : (
-            picture
-          )}
+          <DriftingStars
+            maxStarSize={pictureSize * 0.2}
+            style={[styles.stars, !isStacked && { width: pictureSize * PICTURE_AREA_RATIO }]}
+          >
+            <CelebrationPicture
+              person={person}
+              reward={getGoalReward(goal, 'main')}
+              size={pictureSize}
+              burst={burst}
+            />
+          </DriftingStars>
           <View style={isStacked ? { gap } : layoutStyles.fill}>
             <Text
               role="heading"
@@ -107,6 +113,7 @@ export function CelebrationPanel({
       </ScrollView>
       <View
         style={[
+          columnStyle,
           styles.actions,
           { paddingBottom: isLandscapePhone ? metrics.bottomPadding : bottomPadding },
         ]}
@@ -123,15 +130,19 @@ export function CelebrationPanel({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { position: 'absolute', inset: 0, borderColor: colors.outline },
-  aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
-  content: {
-    ...layoutStyles.readableWidth,
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+  panel: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderColor: colors.outline,
   },
-  stars: { paddingVertical: SPACING.xs },
+  besideFooter: { borderRightWidth: BORDER_WIDTH.medium },
+  aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
+  column: { maxWidth: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  stars: { maxWidth: '100%', paddingVertical: SPACING.xs },
   messageRow: { ...layoutStyles.row, gap: SPACING.md },
   tokenRow: {
     alignItems: 'center',
@@ -142,5 +153,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   caption: { alignSelf: 'stretch' },
-  actions: { ...layoutStyles.readableWidth, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  actions: { paddingTop: SPACING.xs },
 }));

@@ -4,7 +4,7 @@ import { startStore } from '../../../test/support/startStore';
 import { logStar } from '../../../test/support/storeActions';
 import { celebrationDismissed, selectCelebration } from '../slices/celebration';
 import { systemReduceMotionChanged } from '../slices/device';
-import { playCue } from './feedback';
+import { playCue, showCelebration } from './feedback';
 import { logEntry } from './logEntry';
 
 const people = [
@@ -66,6 +66,7 @@ describe('the celebration', () => {
     const goals = people.map((person) => buildGoal({ personId: person.id, targetStars: 1 }));
     const context = await startStore({ people, goals, settings });
     await logStar(context.store, [personId]);
+    context.store.dispatch(showCelebration(selectCelebration(context.store.getState()).goals));
     await flushPromises();
     return context;
   }
@@ -109,6 +110,15 @@ describe('the celebration', () => {
     await logStar(store, ['leo']);
 
     expect(getCelebratedIds(store)).toEqual(['mia', 'leo']);
+  });
+
+  test('keeps a goal that has not been shown when it is dismissed', async () => {
+    const { store } = await achieveGoal();
+    await logStar(store, ['leo']);
+
+    store.dispatch(celebrationDismissed());
+
+    expect(getCelebratedIds(store)).toEqual(['leo']);
   });
 
   test('ends when it is dismissed', async () => {

@@ -13,7 +13,7 @@ import { listOfferedRewards } from '../../../domain/reward';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks/redux';
 import { selectRewardList } from '../../../store/slices/boardSetups';
-import { layoutStyles } from '../../../theme/layout';
+import { layoutStyles, useLayout } from '../../../theme/layout';
 import { SPACING } from '../../../theme/tokens';
 import { RewardSheet } from '../../Rewards/RewardSheet';
 import { RestartActions } from '../RestartActions';
@@ -41,6 +41,17 @@ export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactN
   const { destinationRef } = flight;
   const isActive = goal.status === 'active';
   const isRewardBeside = layout.rewardColumnWidth !== null;
+  const isCompact = useLayout().sizeClass === 'compact';
+  const restartActions = isAchievementShown && (
+    <View style={styles.actions}>
+      <RestartActions
+        goal={goal}
+        size="small"
+        secondaryTitle={t('goals.new')}
+        onSecondaryPress={() => navigation.navigate('GoalCreate', { personIds: [person.id] })}
+      />
+    </View>
+  );
 
   return (
     <Card style={[layoutStyles.grow, isRewardBeside && styles.columns]}>
@@ -72,6 +83,8 @@ export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactN
             />
           </View>
         </View>
+        {/* On a short screen the text below may be out of view, and the actions must not be. */}
+        {isCompact && restartActions}
         <GoalTitle goal={goal} layout={layout} isAchievementShown={isAchievementShown} />
         {layout.track ? (
           <LongGoalProgress
@@ -84,16 +97,7 @@ export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactN
         ) : (
           <GoalProgress goal={goal} barHeight={BAR_HEIGHT} />
         )}
-        {isAchievementShown && (
-          <View style={styles.actions}>
-            <RestartActions
-              goal={goal}
-              size="small"
-              secondaryTitle={t('goals.new')}
-              onSecondaryPress={() => navigation.navigate('GoalCreate', { personIds: [person.id] })}
-            />
-          </View>
-        )}
+        {!isCompact && restartActions}
       </View>
       {isActive && sheetRole !== null && (
         <RewardSheet goal={goal} role={sheetRole} onClose={() => setSheetRole(null)} />

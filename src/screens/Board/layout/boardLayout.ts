@@ -9,7 +9,7 @@ import { MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
 import { type BehaviorGrid, calculateBehaviorGrid, fitsInlineButton } from './behaviorGrid';
 import type { BoardMetrics } from './useBoardMetrics';
 
-export const FOOTER_COLUMN_RATIO = 0.45;
+export const FOOTER_COLUMN_RATIO = 0.5;
 export const SETBACK_BUTTON_HEIGHT = 64;
 /** The share of a landscape tablet's button row that the setback buttons take. */
 export const SETBACK_ROW_RATIO = 0.38;

@@ -1,7 +1,7 @@
 import { clamp } from '../../../domain/clamp';
 import type { Goal } from '../../../domain/goal';
 import { getTokenSlotRange } from '../../../domain/goalSegments';
-import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { BORDER_WIDTH, SPACING } from '../../../theme/tokens';
 import type { TextVariant } from '../../../theme/typography';
 import type { BoardLayout } from './boardLayout';
 import { fitSlotArea, type SlotArea } from './slotGrid';
@@ -12,6 +12,10 @@ const SIZES = {
   regular: { gap: 10, actionsHeight: 88, maxSlotSize: 60, maxPictureSize: 180 },
   expanded: { gap: 16, actionsHeight: 96, maxSlotSize: 110, maxPictureSize: 340 },
 };
+/** The width of the picture with its avatar and stars, as a multiple of the picture's size. */
+export const PICTURE_AREA_RATIO = 1.6;
+const BESIDE_PICTURE_RATIO = 0.26;
+const MAX_WIDTH = 900;
 const MIN_PICTURE_SIZE = 56;
 const MIN_STACKED_PICTURE_SIZE = 96;
 const MIN_SLOT_AREA_HEIGHT = 44;
@@ -21,6 +25,7 @@ const HEADLINE_WIDTH_RATIO = 0.85;
 const ROW_INSET = 2 * (SPACING.sm + BORDER_WIDTH.thick);
 
 export interface CelebrationLayout {
+  width: number;
   gap: number;
   pictureSize: number;
   /** The picture is above the text instead of beside it. */
@@ -39,10 +44,10 @@ interface CelebrationContent {
 export function calculateCelebrationLayout(
   { goal, headline, caption }: CelebrationContent,
   { bodyWidth, bodyHeight }: BoardLayout,
-  { sizeClass, text }: BoardMetrics,
+  { sizeClass, isLandscape, text }: BoardMetrics,
 ): CelebrationLayout {
   const { gap, actionsHeight, maxSlotSize, maxPictureSize } = SIZES[sizeClass];
-  const width = Math.min(bodyWidth, MAX_CONTENT_WIDTH - 2 * SPACING.lg);
+  const width = Math.min(bodyWidth, MAX_WIDTH);
   const slotArea = fitSlotArea(getTokenSlotRange(goal).slotCount, {
     width: width - ROW_INSET,
     height: Math.max(bodyHeight * SLOT_HEIGHT_RATIO, MIN_SLOT_AREA_HEIGHT),
@@ -59,17 +64,24 @@ export function calculateCelebrationLayout(
     text.estimateHeight(goal.rewardText, 'title', width - SPACING.xxxl);
   const stackedSize = freeHeight - textHeight - 2 * gap - SPACING.sm;
 
-  if (stackedSize >= MIN_STACKED_PICTURE_SIZE) {
-    const pictureSize = Math.min(stackedSize, maxPictureSize);
-    return { gap, pictureSize, isStacked: true, headlineVariant, rewardVariant: 'title', slotArea };
-  }
   const isTablet = sizeClass === 'expanded';
+  const sizes = { width, gap, slotArea };
+  if (stackedSize >= MIN_STACKED_PICTURE_SIZE && !(isTablet && isLandscape)) {
+    const pictureSize = Math.min(stackedSize, maxPictureSize);
+    return { ...sizes, pictureSize, isStacked: true, headlineVariant, rewardVariant: 'title' };
+  }
+
+  const pictureSize = clamp(freeHeight - gap, MIN_PICTURE_SIZE, width * BESIDE_PICTURE_RATIO);
+  const besideSizes = { ...sizes, pictureSize, isStacked: false };
+  if (isTablet) return { ...besideSizes, headlineVariant, rewardVariant: 'title' };
+
+  const textWidth = (width - pictureSize * PICTURE_AREA_RATIO - SPACING.md) / HEADLINE_WIDTH_RATIO;
+  const fitsHeading =
+    text.estimateHeight(headline, 'heading', textWidth) + text.getLineHeight('control') <=
+    Math.max(freeHeight, pictureSize);
   return {
-    gap,
-    pictureSize: clamp(freeHeight, MIN_PICTURE_SIZE, width * (isHeadlineShort ? 0.28 : 0.22)),
-    isStacked: false,
-    headlineVariant: isTablet ? headlineVariant : 'heading',
-    rewardVariant: isTablet ? 'title' : 'control',
-    slotArea,
+    ...besideSizes,
+    headlineVariant: fitsHeading ? 'heading' : 'headerTitle',
+    rewardVariant: 'control',
   };
 }
