@@ -35,7 +35,5 @@ export const common: Messages<typeof en.common> = {
     entry_other: '{{count, number}} Einträge',
     goal_one: '{{count, number}} Ziel',
     goal_other: '{{count, number}} Ziele',
-    times_one: 'einmal',
-    times_other: '{{count, number}}-mal',
   },
 };

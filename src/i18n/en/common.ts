@@ -32,7 +32,5 @@ export const common = {
     entry_other: '{{count, number}} entries',
     goal_one: '{{count, number}} goal',
     goal_other: '{{count, number}} goals',
-    times_one: 'once',
-    times_other: '{{count, number}} times',
   },
 } as const;

@@ -35,7 +35,5 @@ export const common: Messages<typeof en.common> = {
     entry_other: '{{count, number}} registros',
     goal_one: '{{count, number}} meta',
     goal_other: '{{count, number}} metas',
-    times_one: 'una vez',
-    times_other: '{{count, number}} veces',
   },
 };
