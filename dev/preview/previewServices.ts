@@ -1,4 +1,3 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { AccessibilityInfo } from 'react-native';
 
 import type { DatabaseStorage } from '../../src/db/database';
@@ -8,6 +7,7 @@ import { interceptDatabase } from '../fakes/interceptDatabase';
 import { createSharedMemoryStorage } from '../fakes/sharedMemoryStorage';
 import { DEFAULT_TIME } from '../fixtures/builders';
 import { seedDatabase } from '../fixtures/seedDatabase';
+import { openMemoryDatabase } from './openMemoryDatabase';
 import { PreviewClock } from './PreviewClock';
 import { SCENARIOS } from './scenarios/allScenarios';
 import type { Scenario } from './scenarios/scenario';
@@ -21,9 +21,7 @@ function createScenarioStorage({
   setupSql,
   interceptSql,
 }: Scenario): DatabaseStorage {
-  const storage = createSharedMemoryStorage(() =>
-    openDatabaseAsync(':memory:', { useNewConnection: true }),
-  );
+  const storage = createSharedMemoryStorage(openMemoryDatabase);
   let isSeeded = false;
   let isReplaced = false;
   return {

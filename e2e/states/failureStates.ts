@@ -29,7 +29,7 @@ export const FAILURE_STATES = {
   'failure-damage': {
     scenario: 'damaged-index',
     steps: [...failStar, tapButton('Recover')],
-    expectedText: 'Not now',
+    expectedText: 'tells you what it found',
   },
   'failure-wipe-dialog': {
     scenario: 'damaged-rows',
@@ -38,7 +38,12 @@ export const FAILURE_STATES = {
   },
   'failure-recovered': {
     scenario: 'damaged-index',
-    steps: [...failStar, tapButton('Recover'), waitForText('Not now'), tapButton('Recover')],
+    steps: [
+      ...failStar,
+      tapButton('Recover'),
+      waitForText('tells you what it found'),
+      tapButton('Recover'),
+    ],
     expectedText: 'Everything could be read',
   },
   'failure-recovered-partly': {

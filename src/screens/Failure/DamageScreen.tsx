@@ -1,13 +1,14 @@
 import { FirstAidKitIcon } from 'phosphor-react-native/src/icons/FirstAidKit';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { TextButton } from '../../components/TextButton';
+import { IconButton } from '../../components/IconButton';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useAppDispatch } from '../../store/hooks/redux';
 import { damageScreenClosed } from '../../store/slices/damage';
@@ -28,7 +29,14 @@ function NotNowButton(): ReactNode {
     return () => subscription.remove();
   }, [dispatch]);
 
-  return <TextButton title={t('recovery.notNow')} onPress={() => dispatch(damageScreenClosed())} />;
+  return (
+    <IconButton
+      icon={XIcon}
+      color="onHeader"
+      label={t('recovery.notNow')}
+      onPress={() => dispatch(damageScreenClosed())}
+    />
+  );
 }
 
 /** `canContinue` is true if the app started, and met the damage later. */
@@ -68,9 +76,8 @@ export function DamageScreen({ canContinue }: { canContinue: boolean }): ReactNo
         title={t('recovery.title')}
         message={t(isPending ? 'recovery.pending' : 'recovery.message')}
         actions={actions}
-      >
-        {canContinue && !isPending ? <NotNowButton /> : undefined}
-      </StatusScreen>
+        headerAction={canContinue && !isPending && <NotNowButton />}
+      />
       {isWipeOpen && (
         <WipeDialog
           onConfirm={() => dispatch(wipeAllData())}

@@ -17,6 +17,8 @@ interface StatusScreenProps extends PropsWithChildren {
   title: string;
   message: string;
   actions: ReactNode;
+  /** Goes at the end of the header. */
+  headerAction?: ReactNode;
 }
 
 /** A screen outside the navigator. `children` go below the message. */
@@ -25,6 +27,7 @@ export function StatusScreen({
   title,
   message,
   actions,
+  headerAction,
   children,
 }: StatusScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +41,7 @@ export function StatusScreen({
       <Text variant="heading" color="onHeader" style={styles.appName}>
         {t('common.appName')}
       </Text>
+      {headerAction}
     </HeaderContainer>
   );
   return (
@@ -54,6 +58,6 @@ export function StatusScreen({
 }
 
 const styles = StyleSheet.create({
-  appName: { padding: SPACING.sm },
+  appName: { flex: 1, padding: SPACING.sm },
   actions: { gap: SPACING.md },
 });
