@@ -2,10 +2,11 @@
 import type { Page } from '@playwright/test';
 
 import { DEFAULT_TIME } from '../../dev/fixtures/builders';
-import { CELEBRATION_DELAY_MS } from '../../src/theme/motion';
 import { STATES } from '../states/allStates';
 import { type AppState, openState } from '../states/appState';
 import { ADD_STAR, getButton, getVisibleText } from '../support/locators';
+
+const CLOCK_STEP_MS = 50;
 
 /** Resolves when the button's label has the new count, which is after the commit. */
 async function addStarWhilePaused(page: Page, state: AppState): Promise<void> {
@@ -18,8 +19,8 @@ async function addStarWhilePaused(page: Page, state: AppState): Promise<void> {
 }
 
 async function waitForCelebration(page: Page): Promise<void> {
-  await page.clock.runFor(CELEBRATION_DELAY_MS);
-  await getVisibleText(page, 'You did it').waitFor();
+  const headline = getVisibleText(page, 'You did it');
+  while (!(await headline.isVisible())) await page.clock.runFor(CLOCK_STEP_MS);
 }
 
 export function startBoardBurst(page: Page): Promise<void> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Goal } from '../domain/goal';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatList } from '../i18n/phrases';
-import { useWriteFailureMessage } from '../screens/common/failure/WriteFailureBanner';
+import { useWriteFailureMessage } from '../screens/common/failure/useWriteFailureMessage';
 import { useBatchDescription } from '../screens/common/undo/useBatchDescription';
 import { useAppSelector } from '../store/hooks/redux';
 import { usePeople } from '../store/hooks/usePerson';
