@@ -11,7 +11,7 @@ export function getLatestNoteCounts(
     `SELECT kind, note, count(*) AS entryCount FROM (
        SELECT kind, note, occurredAt FROM Entry
        WHERE personId = ? AND note IS NOT NULL AND behaviorId IS NULL
-       ORDER BY occurredAt DESC LIMIT ?
+       ORDER BY localDay DESC, occurredAt DESC LIMIT ?
      ) GROUP BY kind, note ORDER BY max(occurredAt) DESC`,
     [personId, scanLimit],
   );

@@ -3,7 +3,7 @@ import { getRewardLists, saveRewardLists } from '../../db/rewardOptions';
 import { getGoalReward, type GoalFields, replaceGoalReward } from '../../domain/goal';
 import { appendRewards, isSameReward, type Reward } from '../../domain/reward';
 import type { AppAsyncThunk } from '../store';
-import { writePeopleData } from './writes';
+import { writeBoardData } from './writes';
 
 /**
  * Replaces `oldReward` in the person's reward list and in their active goal, so that the Board shows
@@ -13,7 +13,7 @@ export function editReward(personId: string, oldReward: Reward, newReward: Rewar
   const isOldReward = (reward: Reward | null): boolean =>
     reward !== null && isSameReward(reward, oldReward);
 
-  return writePeopleData([personId], async (database) => {
+  return writeBoardData([personId], async (database) => {
     const storedRewards = (await getRewardLists(database, [personId])).get(personId) ?? [];
     const rewards = storedRewards.map((reward) => (isOldReward(reward) ? newReward : reward));
     await saveRewardLists(database, new Map([[personId, appendRewards([], rewards)]]));
