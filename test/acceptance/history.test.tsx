@@ -33,7 +33,7 @@ import {
 test.each([
   ['7 days', '4 Mar – 10 Mar 2026: 2 stars'],
   ['30 days', '9 Feb – 10 Mar 2026: 4 stars'],
-  ['90 days', '11 Dec 2025 – 10 Mar 2026: 6 stars'],
+  ['90 days', '11\u00A0Dec\u00A02025 – 10\u00A0Mar\u00A02026: 6 stars'],
 ])('the range of %s includes its first day and today', async (range, expectedText) => {
   await renderHistory({
     entries: buildDailyStars(

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,14 +24,22 @@ import { EmptyChart } from './EmptyChart';
 interface DailyChartProps extends PropsWithChildren {
   period: Period;
   history: History;
+  /** Ignored while it is outside `period`. */
+  tappedDay: LocalDay | undefined;
+  onTapDay: (localDay: LocalDay | undefined) => void;
 }
 
 /** The chart card, with `children` above the chart. A tap on the chart selects a day. */
-export function DailyChart({ period, history, children }: DailyChartProps): ReactNode {
+export function DailyChart({
+  period,
+  history,
+  tappedDay,
+  onTapDay,
+  children,
+}: DailyChartProps): ReactNode {
   const { t } = useTranslation();
   const formats = useDateFormats();
   const device = useAppSelector(selectDevice);
-  const [tappedDay, setTappedDay] = useState<LocalDay | undefined>();
   // Memoised because it converts the start of every goal to a date.
   const markers = useMemo(
     () => listChartMarkers(history, period, device),
@@ -70,7 +78,7 @@ export function DailyChart({ period, history, children }: DailyChartProps): Reac
     value: focusedIndex,
     maxValue: days.length - 1,
     valueText: describeDay(focusedDay),
-    onStep: (direction) => setTappedDay(days[focusedIndex + direction] ?? focusedDay),
+    onStep: (direction) => onTapDay(days[focusedIndex + direction] ?? focusedDay),
   });
 
   return (
@@ -86,7 +94,7 @@ export function DailyChart({ period, history, children }: DailyChartProps): Reac
               accessibilityProps={accessibilityProps}
               netDisplay={averages ? 'line' : 'marks'}
               selectedIndex={selectedDay ? focusedIndex : null}
-              onSelect={(index) => setTappedDay(days[index])}
+              onSelect={(index) => onTapDay(days[index])}
             />
             {selectedDay !== undefined && (
               <Text variant="label" isCentered>

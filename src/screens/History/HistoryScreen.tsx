@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import type { LocalDay } from '../../domain/localDay';
 import { createPeriod, PERIOD_DAY_COUNTS, shiftPeriod } from '../../domain/period';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks/redux';
@@ -33,6 +34,8 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
   const [dayCount, setDayCount] = useState<number>(PERIOD_DAY_COUNTS[0]);
   // 0 is the period that ends today, and -1 the one before it.
   const [periodOffset, setPeriodOffset] = useState(0);
+  // Held here because the chart remounts when a tablet is rotated.
+  const [tappedDay, setTappedDay] = useState<LocalDay | undefined>();
   const period = useMemo(
     () => shiftPeriod(createPeriod(today, dayCount), periodOffset),
     [today, dayCount, periodOffset],
@@ -72,7 +75,12 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
               value={dayCount}
               onChange={changeRange}
             />
-            <DailyChart period={period} history={history}>
+            <DailyChart
+              period={period}
+              history={history}
+              tappedDay={tappedDay}
+              onTapDay={setTappedDay}
+            >
               <PeriodStepper
                 period={period}
                 hasLater={periodOffset < 0}
