@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { useLayout } from '../theme/layout';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { FadeIn } from './motion/FadeIn';
 import { Text } from './Text';
@@ -12,7 +13,7 @@ const FADE_IN_DURATION_MS = 120;
 /** A longer message uses smaller text, so that it needs few lines beside the action. */
 const MAX_SHORT_MESSAGE_LENGTH = 24;
 /** With less room, the action moves below the message. */
-const MIN_MESSAGE_WIDTH = 96;
+const MIN_MESSAGE_WIDTH = 80;
 
 interface ToastProps {
   message: string;
@@ -23,13 +24,11 @@ interface ToastProps {
 /** Fills its parent, and grows beyond `TOAST_HEIGHT` if the message needs more lines. */
 export function Toast({ message, actionTitle, onAction }: ToastProps): ReactNode {
   const styles = useStyles();
+  const { isNarrow, isLargeText } = useLayout();
+  const isTextSmall = message.length > MAX_SHORT_MESSAGE_LENGTH || (isNarrow && isLargeText);
   return (
     <FadeIn durationMs={FADE_IN_DURATION_MS} style={styles.toast}>
-      <Text
-        variant={message.length > MAX_SHORT_MESSAGE_LENGTH ? 'iconLabel' : 'control'}
-        color="onToast"
-        style={styles.message}
-      >
+      <Text variant={isTextSmall ? 'iconLabel' : 'control'} color="onToast" style={styles.message}>
         {message}
       </Text>
       <View style={styles.action}>

@@ -19,7 +19,7 @@ export function CoveredContent({
   }, [isCovered]);
 
   return (
-    <View aria-hidden={isCovered} style={layoutStyles.fill}>
+    <View aria-hidden={isCovered} collapsable={false} style={layoutStyles.fill}>
       {!hasFadeEnded && children}
     </View>
   );

@@ -47,7 +47,7 @@ export const undo: Messages<typeof en.undo> = {
 
 export const celebration: Messages<typeof en.celebration> = {
   headline: 'Geschafft, {{name}}.',
-  overline: '{{title}} · {{target}} / {{target}} · Geschafft',
+  overline: '{{title}} · {{target}}\u00a0/\u00a0{{target}}\u00a0·\u00a0Geschafft',
   earned: 'Verdient',
   earnedReward: 'Verdient: {{reward}}',
   announcement: {

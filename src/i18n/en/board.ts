@@ -44,7 +44,7 @@ export const undo = {
 
 export const celebration = {
   headline: 'You did it, {{name}}.',
-  overline: '{{title}} · {{target}} / {{target}} · Achieved',
+  overline: '{{title}} · {{target}}\u00a0/\u00a0{{target}}\u00a0·\u00a0Achieved',
   earned: 'Earned',
   earnedReward: 'Earned: {{reward}}',
   announcement: {

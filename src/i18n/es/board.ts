@@ -47,7 +47,7 @@ export const undo: Messages<typeof en.undo> = {
 
 export const celebration: Messages<typeof en.celebration> = {
   headline: 'Meta lograda, {{name}}.',
-  overline: '{{title}} · {{target}} / {{target}} · Lograda',
+  overline: '{{title}} · {{target}}\u00a0/\u00a0{{target}}\u00a0·\u00a0Lograda',
   earned: 'Conseguido',
   earnedReward: 'Conseguido: {{reward}}',
   announcement: {

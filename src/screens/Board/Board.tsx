@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoveredContent } from '../../components/motion/CoveredContent';
@@ -31,13 +32,18 @@ import { TodayCounts } from './TodayCounts';
 import { useLogHandler } from './useLogHandler';
 
 export function Board({ person, burst }: { person: Person; burst: Burst }): ReactNode {
+  const { t } = useTranslation();
   const personId = person.id;
   const { isLandscapePhone } = useLayout();
   const counts = useAppSelector((state) => selectTodayCounts(state, personId));
   const behaviors = useAppSelector((state) => selectBehaviors(state, personId));
   const areSetbacksHidden = isKindHidden(person, 'setback');
   const metrics = useBoardMetrics();
-  const boardLayout = calculateBoardLayout(metrics, behaviors, areSetbacksHidden);
+  const boardLayout = calculateBoardLayout(metrics, {
+    behaviors,
+    areSetbackNamesHidden: areSetbacksHidden,
+    setbackTitle: t('board.logSetback'),
+  });
 
   const { goals, isPending, dismissCelebration } = useCelebration(personId);
   const [celebratedGoal] = goals;

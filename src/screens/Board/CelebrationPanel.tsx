@@ -80,7 +80,7 @@ export function CelebrationPanel({
               burst={burst}
             />
           </DriftingStars>
-          <View style={isStacked ? { gap } : layoutStyles.fill}>
+          <View style={isStacked ? { gap } : styles.besideText}>
             <Text
               role="heading"
               variant={headlineVariant}
@@ -143,7 +143,8 @@ const useStyles = createStyles(({ colors }) => ({
   column: { maxWidth: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
   content: { flexGrow: 1, justifyContent: 'center' },
   stars: { maxWidth: '100%', paddingVertical: SPACING.xs },
-  messageRow: { ...layoutStyles.row, gap: SPACING.md },
+  messageRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  besideText: { flex: 1, alignSelf: 'center' },
   tokenRow: {
     alignItems: 'center',
     padding: SPACING.sm,

@@ -18,11 +18,15 @@ const BURST_RADIUS_RATIO = 0.68;
 
 function Caption({ children }: { children: string }): ReactNode {
   const styles = useStyles();
-  const { isLargeText, sizeClass } = useLayout();
+  const { isLargeText, isNarrow, sizeClass } = useLayout();
   // Three captions share one row on a phone, which limits their growth.
   const variant = isLargeText && sizeClass !== 'expanded' ? 'axis' : 'overline';
   return (
-    <Text variant={variant} color="textSecondary" style={styles.caption}>
+    <Text
+      variant={variant}
+      color="textSecondary"
+      style={[styles.caption, isNarrow && styles.narrowCaption]}
+    >
       {children}
     </Text>
   );
@@ -88,6 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
   strip: { ...layoutStyles.row, zIndex: 1 },
   stars: { ...layoutStyles.row, flex: 1 },
   caption: { flexShrink: 1, textTransform: 'uppercase' },
+  narrowCaption: { letterSpacing: -0.5 },
   figure: {
     paddingLeft: SPACING.sm,
     borderLeftWidth: BORDER_WIDTH.thin,

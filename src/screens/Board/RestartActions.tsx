@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import type { Goal } from '../../domain/goal';
 import { useAppDispatch } from '../../store/hooks/redux';
 import { restartGoals } from '../../store/thunks/goals';
+import { useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 
 interface RestartActionsProps {
@@ -25,12 +26,13 @@ export function RestartActions({
 }: RestartActionsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
 
   return (
     <View style={styles.actions}>
       <Button
         title={t('goals.startAgain')}
-        icon={ArrowCounterClockwiseIcon}
+        icon={isLargeText ? undefined : ArrowCounterClockwiseIcon}
         size={size}
         onPress={() => dispatch(restartGoals([goal]))}
         style={styles.primary}

@@ -1,9 +1,14 @@
-import { buildGoal, buildPerson } from '../../../dev/fixtures/builders';
+import { buildEntry, buildGoal, buildPerson, buildStars } from '../../../dev/fixtures/builders';
 import { flushPromises } from '../../../test/support/flushPromises';
 import { startStore } from '../../../test/support/startStore';
 import { logStar } from '../../../test/support/storeActions';
-import { celebrationDismissed, selectCelebration } from '../slices/celebration';
+import {
+  celebrationDismissed,
+  selectCelebration,
+  selectMilestoneGoals,
+} from '../slices/celebration';
 import { systemReduceMotionChanged } from '../slices/device';
+import { insertBackdatedEntry } from './backdatedEntries';
 import { playCue, showCelebration } from './feedback';
 import { logEntry } from './logEntry';
 
@@ -128,4 +133,38 @@ describe('the celebration', () => {
 
     expect(selectCelebration(store.getState())).toBeNull();
   });
+});
+
+describe('a milestone', () => {
+  function startWithFourStars() {
+    const milestone = { targetStars: 30, milestoneInterval: 5, milestoneRewardText: 'Ice cream' };
+    const goals = ['mia', 'leo'].map((personId) => buildGoal({ personId, ...milestone }));
+    return startStore({ people, goals, entries: buildStars(4) });
+  }
+
+  function getEarnerIds(store) {
+    return selectMilestoneGoals(store.getState()).map((goal) => goal.personId);
+  }
+
+  test('is earned by those in a group whose star reaches it', async () => {
+    const { store } = await startWithFourStars();
+
+    await logStar(store, ['mia', 'leo']);
+
+    expect(getEarnerIds(store)).toEqual(['mia']);
+  });
+
+  test.each([
+    ['after', '15:00', ['mia']],
+    ['before', '06:00', []],
+  ])(
+    'with a backdated star %s the goal’s start at %s is earned by %j',
+    async (_order, localTime, expectedIds) => {
+      const { store } = await startWithFourStars();
+
+      await store.dispatch(insertBackdatedEntry(buildEntry({ localTime })));
+
+      expect(getEarnerIds(store)).toEqual(expectedIds);
+    },
+  );
 });

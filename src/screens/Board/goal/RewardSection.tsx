@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { FadeIn } from '../../../components/motion/FadeIn';
 import { LandingBounce } from '../../../components/motion/LandingBounce';
-import { SpringIn } from '../../../components/motion/SpringIn';
 import type { Flight } from '../../../components/motion/useFlight';
 import { Pressable } from '../../../components/Pressable';
 import { getRewardLabel } from '../../../components/RewardSymbol';
@@ -55,14 +55,13 @@ export function RewardSection({
     ? t('board.figureLabel', { title: caption, value: getRewardLabel(reward) })
     : caption;
   const hasSwapIcon = hasAlternatives && onPress !== undefined && onDismiss === undefined;
-  const picture = <RewardPicture reward={reward} colorKey={colorKey} size={pictureSize} />;
 
   const content = (
     <>
       <LandingBounce flight={flight} height={isEarned ? EARNED_BOUNCE_HEIGHT : 0}>
-        {onDismiss ? <SpringIn>{picture}</SpringIn> : picture}
+        <RewardPicture reward={reward} colorKey={colorKey} size={pictureSize} />
       </LandingBounce>
-      <View style={isStacked ? styles.stackedText : styles.besideText}>
+      <FadeIn key={String(isEarned)} style={isStacked ? styles.stackedText : styles.besideText}>
         <Text
           variant={isEarned ? 'badge' : 'overline'}
           color={isEarned ? 'onStar' : 'textSecondary'}
@@ -76,13 +75,13 @@ export function RewardSection({
             {reward.text}
           </Text>
         )}
-      </View>
+      </FadeIn>
     </>
   );
   const contentStyle = [
     isStacked ? styles.stacked : styles.beside,
     { padding },
-    !isStacked && (hasSwapIcon || onDismiss) && { paddingRight: MIN_TARGET_SIZE },
+    !isStacked && (hasAlternatives || onDismiss) && { paddingRight: MIN_TARGET_SIZE },
   ];
   const cornerStyle = [styles.corner, !isStacked && styles.centeredCorner];
 

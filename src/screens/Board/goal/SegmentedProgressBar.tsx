@@ -37,7 +37,7 @@ export function SegmentedProgressBar({
   const position = getStopPosition(stops, progress);
   const markerCenter = getTrackPoint(track, position);
   const trackPoints = formatPoints([...listTrackPoints(track, stops.length), track.endCenter]);
-  const lineWidth = track.endSize / 6;
+  const lineWidth = stopSize * 0.27;
   const lineProps = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   const fontSize = stopSize * 0.4;
 

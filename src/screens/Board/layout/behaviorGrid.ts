@@ -22,7 +22,12 @@ export interface BehaviorGrid {
   height: number;
 }
 
-function estimateWordWidth(names: string[], variant: TextVariant, text: TextMetrics): number {
+/** Estimates the width of the longest word in `names`. */
+export function estimateWordWidth(
+  names: string[],
+  variant: TextVariant,
+  text: TextMetrics,
+): number {
   const widths = names
     .flatMap((name) => name.split(' '))
     .map((word) => text.estimateWidth(word.slice(0, MAX_UNBROKEN_WORD_LENGTH), variant));

@@ -6,7 +6,12 @@ import { TOAST_HEIGHT } from '../../../components/Toast';
 import type { Behavior } from '../../../domain/behavior';
 import { clamp } from '../../../domain/clamp';
 import { MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
-import { type BehaviorGrid, calculateBehaviorGrid, fitsInlineButton } from './behaviorGrid';
+import {
+  type BehaviorGrid,
+  calculateBehaviorGrid,
+  estimateWordWidth,
+  fitsInlineButton,
+} from './behaviorGrid';
 import type { BoardMetrics } from './useBoardMetrics';
 
 export const FOOTER_COLUMN_RATIO = 0.5;
@@ -26,6 +31,13 @@ const MIN_WIDE_SETBACK_BUTTON_WIDTH = 180;
 const MIN_BODY_HEIGHT = 256;
 /** The height of the body that the card leaves for the first row of the behaviour buttons in it. */
 const GRID_PREVIEW_HEIGHT = 120;
+
+interface BoardControls {
+  behaviors: Behavior[];
+  areSetbackNamesHidden: boolean;
+  /** The title of Log setback, whose longest word must fit its button. */
+  setbackTitle: string;
+}
 
 export interface BoardLayout {
   /** The size of the body's viewport, without its side padding. */
@@ -47,8 +59,7 @@ export interface BoardLayout {
 
 export function calculateBoardLayout(
   metrics: BoardMetrics,
-  behaviors: Behavior[],
-  areSetbackNamesHidden: boolean,
+  { behaviors, areSetbackNamesHidden, setbackTitle }: BoardControls,
 ): BoardLayout {
   const { width, height, sizeClass, isLandscape, text } = metrics;
   const isFooterBeside = isLandscape && sizeClass === 'compact';
@@ -59,13 +70,20 @@ export function calculateBoardLayout(
   const setbacks = behaviors.filter(({ kind }) => kind === 'setback');
 
   const setbackRowWidth = footerWidth * (isButtonRow ? SETBACK_ROW_RATIO : 1);
+  const minSetbackButtonWidth = Math.max(
+    MIN_SETBACK_BUTTON_WIDTH,
+    estimateWordWidth([setbackTitle], 'control', text) + SPACING.md,
+  );
+  const spareWidth =
+    (setbackRowWidth - minSetbackButtonWidth) / Math.max(setbacks.length, 1) - SPACING.sm;
   const inlineSetbackWidth = clamp(
-    (setbackRowWidth - MIN_SETBACK_BUTTON_WIDTH) / Math.max(setbacks.length, 1) - SPACING.sm,
+    spareWidth,
     MIN_TARGET_SIZE,
     areSetbackNamesHidden ? SETBACK_BUTTON_HEIGHT : MAX_INLINE_SETBACK_WIDTH,
   );
   const shownNames = areSetbackNamesHidden ? [] : setbacks.map(({ name }) => name);
-  const areSetbacksInline = fitsInlineButton(shownNames, inlineSetbackWidth, text);
+  const areSetbacksInline =
+    spareWidth >= MIN_TARGET_SIZE && fitsInlineButton(shownNames, inlineSetbackWidth, text);
   const inlineSetbacks = areSetbacksInline ? setbacks : [];
   const gridSetbacks = areSetbacksInline ? [] : setbacks;
 

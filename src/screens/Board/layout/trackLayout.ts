@@ -2,6 +2,10 @@
 import type { Point } from '../../../components/motion/useFlight';
 
 const MIN_LABELED_STOP_SPACING = 44;
+/** Sizes as fractions of `endSize`. */
+const MARKER_RATIO = 0.75;
+const LABELED_STOP_RATIO = 0.62;
+const UNLABELED_STOP_RATIO = 0.27;
 const TURN_SAMPLE_COUNT = 12;
 
 export interface TrackLayout {
@@ -39,7 +43,7 @@ export function calculateTrackLayout({
   endSize,
   allowsTwoRows,
 }: TrackOptions): TrackLayout {
-  const markerSize = endSize * 0.75;
+  const markerSize = endSize * MARKER_RATIO;
   const startX = markerSize / 2;
   const topY = endSize / 2;
   const endInset = endSize + markerSize / 4;
@@ -51,7 +55,7 @@ export function calculateTrackLayout({
       ...sizes,
       height: endSize,
       endCenter: { x: width - topY, y: topY },
-      stopSize: endSize * (fitsOneRow ? 0.62 : 0.3),
+      stopSize: endSize * (fitsOneRow ? LABELED_STOP_RATIO : UNLABELED_STOP_RATIO),
       hasStopLabels: fitsOneRow,
       nodes: distributeNodes(stopCount + 1, startX, width - endInset, topY),
       turnIndex: null,
@@ -65,7 +69,7 @@ export function calculateTrackLayout({
     ...sizes,
     height: 2 * endSize,
     endCenter: { x: topY, y: bottomY },
-    stopSize: endSize * 0.62,
+    stopSize: endSize * LABELED_STOP_RATIO,
     hasStopLabels: true,
     nodes: [
       ...distributeNodes(topCount, startX, turnX, topY),

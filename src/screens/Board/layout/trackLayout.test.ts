@@ -1,0 +1,31 @@
+import { calculateTrackLayout, listTrackPoints } from './trackLayout';
+
+const WIDTH = 328;
+
+function createTrack(stopCount: number, allowsTwoRows = true) {
+  return calculateTrackLayout({ stopCount, width: WIDTH, endSize: 48, allowsTwoRows });
+}
+
+test.each([
+  [3, true, 48, true],
+  [10, true, 96, true],
+  [10, false, 48, false],
+])(
+  '%i stops with allowsTwoRows %s are %i high, with labels: %s',
+  (stopCount, allowsTwoRows, height, hasStopLabels) => {
+    expect(createTrack(stopCount, allowsTwoRows)).toMatchObject({ height, hasStopLabels });
+  },
+);
+
+test.each([2, 5, 6, 7, 10])('the marker stays inside a track of %i stops', (stopCount) => {
+  const track = createTrack(stopCount);
+
+  const margins = listTrackPoints(track, stopCount).flatMap(({ x, y }) => [
+    x,
+    y,
+    WIDTH - x,
+    track.height - y,
+  ]);
+
+  expect(Math.min(...margins)).toBeGreaterThanOrEqual(track.markerSize / 2);
+});
