@@ -12,7 +12,7 @@ export interface GoalGroup {
 }
 
 /** A day on which a goal began that was not a repeat of the goal before it. */
-export interface GoalChange {
+interface GoalChange {
   localDay: LocalDay;
   goal: Goal;
 }
