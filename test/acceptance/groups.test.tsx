@@ -258,6 +258,20 @@ describe('Edit group', () => {
     expect(await getRows('GroupMember')).toContainEqual({ groupId: 'red table', personId: 'theo' });
   });
 
+  test('does not filter the list again after the group was emptied and refilled', async () => {
+    await renderRedTableForm();
+    await toggleCheckbox('Mia');
+    await toggleCheckbox('Amara');
+    await pressButton('Save group');
+
+    await pressButton('Edit groups');
+    await pressButton('Red table');
+    await toggleCheckbox('Leo');
+    await pressButton('Save group');
+
+    expect(getRadio('All')).toBeChecked();
+  });
+
   test('asks before it discards a change of members', async () => {
     await renderRedTableForm();
     await toggleCheckbox('Mia');

@@ -44,9 +44,9 @@ export function usePeopleFilter(people: Person[], canSearch: boolean): PeopleFil
     // A search must not hide a person who was just added or restored.
     if (query !== null && people.length > previousPeople.length) showGroup(null);
     else if (!canSearch) setQuery(null);
-    // A group that has lost its chip must not filter the list again when a member is restored.
-    if (!chosenGroup) setGroupId(null);
   }
+  // A group that has lost its chip must not filter the list again when it regains a member.
+  if (groupId !== null && !chosenGroup) setGroupId(null);
 
   const shownGroup = query === null ? chosenGroup : undefined;
   return {

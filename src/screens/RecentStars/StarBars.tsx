@@ -30,7 +30,7 @@ export function StarBars({ row, name, period, scaleCount, hasWeekdays }: StarBar
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatWeekday } = useDateFormats();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const count = countRecentStars(row);
   const days = listDays(period).map((localDay, index) => ({
     weekday: getWeekday(localDay),
@@ -46,7 +46,7 @@ export function StarBars({ row, name, period, scaleCount, hasWeekdays }: StarBar
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       {days.map(({ weekday, starCount }) => (
-        <View key={weekday} style={hasWeekdays ? styles.wideColumn : styles.column}>
+        <View key={weekday} style={hasWeekdays ? styles.wideColumn : { width: isNarrow ? 6 : 7 }}>
           <View style={styles.plot}>
             <View
               style={
@@ -75,7 +75,6 @@ export function StarBars({ row, name, period, scaleCount, hasWeekdays }: StarBar
 
 const useStyles = createStyles(({ colors }) => ({
   chart: { ...layoutStyles.row, gap: 2 },
-  column: { width: 7 },
   wideColumn: { gap: 2, width: SPACING.xxl, marginRight: 2 },
   plot: { justifyContent: 'flex-end', height: PLOT_HEIGHT },
   bar: { borderWidth: BORDER_WIDTH.thin, borderColor: colors.onStar, backgroundColor: colors.star },

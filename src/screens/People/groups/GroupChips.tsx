@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 
 import type { PersonGroup } from '../../../domain/personGroup';
-import { layoutStyles } from '../../../theme/layout';
+import { layoutStyles, useLayout } from '../../../theme/layout';
 import { MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
 import { Chip, IconChip } from './Chip';
 import { GroupListSheet } from './GroupListSheet';
@@ -24,14 +24,15 @@ interface GroupChipsProps {
 
 export function GroupChips({ groups, shownGroupId, onChoose }: GroupChipsProps): ReactNode {
   const { t } = useTranslation();
+  const { width: windowWidth } = useLayout();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [isListOpen, setIsListOpen] = useState(false);
 
   /** The shown group's chip can mount out of view: when it is new, or after a search. */
   function revealShownChip(groupId: string, { nativeEvent }: LayoutChangeEvent): void {
-    if (groupId !== shownGroupId) return;
-    const x = Math.max(0, nativeEvent.layout.x - 2 * MIN_TARGET_SIZE);
-    scrollRef.current?.scrollTo({ x, animated: false });
+    const { x, width } = nativeEvent.layout;
+    if (groupId !== shownGroupId || x + width < windowWidth - 2 * MIN_TARGET_SIZE) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, x - MIN_TARGET_SIZE), animated: false });
   }
 
   return (
