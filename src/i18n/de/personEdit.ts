@@ -17,7 +17,7 @@ export const personEdit: Messages<typeof en.personEdit> = {
     slate: 'Grau',
   },
   avatar: 'Bild (optional)',
-  saveAndAddAnother: 'Speichern und weiter',
+  saveAndAddAnother: 'Sichern und weiter',
   added: '{{name}} wurde hinzugefügt.',
   joinsGroup: 'Kommt in die Gruppe „{{group}}“.',
   options: {

@@ -46,8 +46,7 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     firstField: 'name',
   });
 
-  function describeConflict(conflict: BehaviorConflict, names: string[]): string | null {
-    if (names.length === 0) return null;
+  function describeConflict(conflict: BehaviorConflict, names: string[]): string {
     return t(`behaviors.conflict.${conflict}`, {
       count: names.length,
       names: formatList(t, names),
@@ -61,7 +60,7 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     const sentences = CONFLICTS.flatMap((conflict) => {
       const skippedPeople = people.filter((_person, index) => conflicts[index] === conflict);
       const names = skippedPeople.map((person) => person.name);
-      return describeConflict(conflict, names) ?? [];
+      return names.length > 0 ? describeConflict(conflict, names) : [];
     });
     return {
       title: t('behaviors.conflict.title', { count }),
@@ -86,7 +85,7 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     >
       <PeopleNotice personIds={personIds} />
       {kind === undefined && (
-        <Field label={t('behaviors.kind')} errorMessage={kindError ?? undefined}>
+        <Field label={t('behaviors.kind')} errorMessage={kindError}>
           <SegmentedControl
             label={t('behaviors.kind')}
             segments={ENTRY_KINDS.map((value) => ({

@@ -40,13 +40,14 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
   const group = useAppSelector(selectGroups).find(({ id }) => id === route.params?.groupId);
   const groupIds = group ? [group.id] : [];
   const [isSaved, setIsSaved] = useState(false);
-  const [addedMessage, setAddedMessage] = useState<string | null>(null);
+  const [addedName, setAddedName] = useState<string | null>(null);
   const { firstInputRef, input, changeInput, ...form } = useForm({
     operation: 'savePerson',
     initialInput: person ? toPersonInput(person) : createPersonInput(people),
     validateInput: validatePersonInput,
     firstField: 'name',
   });
+  const addedMessage = addedName === null ? null : t('personEdit.added', { name: addedName });
   const isEmptyAfterAdding = addedMessage !== null && !form.isDirty;
   useAnnouncement(addedMessage);
 
@@ -58,7 +59,7 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
 
   async function saveAndReset(fields: PersonFields): Promise<void> {
     await dispatch(addPerson(fields, groupIds));
-    setAddedMessage(t('personEdit.added', { name: fields.name }));
+    setAddedName(fields.name);
     form.resetInput({ ...createPersonInput([...people, fields]), ...pickOptions(input) });
     firstInputRef.current?.focus();
   }
