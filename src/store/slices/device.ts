@@ -34,9 +34,8 @@ export const deviceSlice = createSlice({
   selectors: {
     selectDevice: (state) => state,
     selectToday: (state) => state.today,
-    selectTimeZone: (state) => state.timeZone,
   },
 });
 
 export const { clockRead, systemReduceMotionChanged } = deviceSlice.actions;
-export const { selectDevice, selectToday, selectTimeZone } = deviceSlice.selectors;
+export const { selectDevice, selectToday } = deviceSlice.selectors;
