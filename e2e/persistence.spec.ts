@@ -28,8 +28,8 @@ test('a new user’s entries and note survive a reload', async ({ page }) => {
   await tapOnce(getButton(page, LOG_SETBACK));
   await tapOnce(getButton(page, 'Note'));
   await page.getByRole('textbox', { name: 'What happened?' }).fill('Leaving the park');
-  await tapOnce(getButton(page, 'Save note'));
-  await expect(getButton(page, 'Save note')).toBeHidden();
+  await tapOnce(getButton(page, 'Save to this setback'));
+  await expect(getButton(page, 'Save to this setback')).toBeHidden();
 
   await page.reload();
 

@@ -45,6 +45,7 @@ export function DamageScreen({ canContinue }: { canContinue: boolean }): ReactNo
   const dispatch = useAppDispatch();
   const [isWipeOpen, setIsWipeOpen] = useState(false);
   const { submitAction, isPending, failureReason } = useSubmit('recoverData');
+  const retry = useSubmit('reloadData');
 
   const actions = (
     <>
@@ -58,7 +59,9 @@ export function DamageScreen({ canContinue }: { canContinue: boolean }): ReactNo
       <RetryButton
         variant="secondary"
         disabled={isPending}
-        onRetry={() => dispatch(reloadData())}
+        isBusy={retry.isPending}
+        failureReason={retry.failureReason}
+        onPress={() => retry.submitAction(() => dispatch(reloadData()))}
       />
       <Button
         title={t('wipe.action')}

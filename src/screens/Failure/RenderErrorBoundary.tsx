@@ -23,7 +23,7 @@ export function RenderErrorBoundary({
           actions={
             <>
               {onBack && <Button title={t('common.back')} variant="secondary" onPress={onBack} />}
-              <RetryButton onRetry={retry} />
+              <RetryButton onPress={retry} />
             </>
           }
         />

@@ -4,28 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { useSubmit } from '../../hooks/useSubmit';
+import type { FailureReason } from '../../domain/failureReason';
 
 interface RetryButtonProps {
   variant?: 'primary' | 'secondary';
   disabled?: boolean;
-  onRetry: () => Promise<void> | void;
+  isBusy?: boolean;
+  /** Why the latest retry failed. */
+  failureReason?: FailureReason | null;
+  onPress: () => void;
 }
 
-/** Says so if `onRetry` rejects. */
-export function RetryButton({ onRetry, ...props }: RetryButtonProps): ReactNode {
+export function RetryButton({ failureReason, ...props }: RetryButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { submitAction, isPending, failureReason } = useSubmit('retry');
   return (
     <>
       {failureReason && <ErrorMessage message={t(`errors.retryFailed.${failureReason}`)} />}
-      <Button
-        {...props}
-        title={t('common.retry')}
-        icon={ArrowClockwiseIcon}
-        isBusy={isPending}
-        onPress={() => submitAction(onRetry)}
-      />
+      <Button {...props} title={t('common.retry')} icon={ArrowClockwiseIcon} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { DatabaseIcon } from 'phosphor-react-native/src/icons/Database';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSubmit } from '../../hooks/useSubmit';
 import { useAppDispatch } from '../../store/hooks/redux';
 import type { StartupFailureReason } from '../../store/slices/startup';
 import { reloadData } from '../../store/thunks/startup';
@@ -13,7 +14,14 @@ import { StatusScreen } from './StatusScreen';
 export function StartupFailureScreen({ reason }: { reason: StartupFailureReason }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const actions = <RetryButton onRetry={() => dispatch(reloadData())} />;
+  const retry = useSubmit('reloadData');
+  const actions = (
+    <RetryButton
+      isBusy={retry.isPending}
+      failureReason={retry.failureReason}
+      onPress={() => retry.submitAction(() => dispatch(reloadData()))}
+    />
+  );
 
   return reason === 'unsupportedSchema' ? (
     <StatusScreen

@@ -16,6 +16,7 @@ interface StatusScreenProps extends PropsWithChildren {
   icon: IconGlyph;
   title: string;
   message: string;
+  /** They remount when the layout changes, so they must hold no state. */
   actions: ReactNode;
   /** Goes at the end of the header. */
   headerAction?: ReactNode;

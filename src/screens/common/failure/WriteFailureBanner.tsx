@@ -16,8 +16,6 @@ import { layoutStyles, useLayout } from '../../../theme/layout';
 import { BORDER_WIDTH, SPACING } from '../../../theme/tokens';
 import { useWriteFailureMessage } from './useWriteFailureMessage';
 
-export { useWriteFailureMessage };
-
 /** Says what was not saved, and offers Recover for as long as the database is damaged. */
 export function WriteFailureBanner(): ReactNode {
   const { t } = useTranslation();
