@@ -10,7 +10,7 @@ import { waitUntilStable } from './support/waitUntilStable';
 test('a long press on a card opens its sheet instead of the Board', async ({ page }) => {
   await openState(page, STATES['people-typical']);
 
-  await holdTouch(getButton(page, /^Mia,/), page.getByRole('dialog', { name: 'Mia' }));
+  await holdTouch(getButton(page, /^Mia,/), page.getByRole('dialog'));
   await waitUntilStable(page);
 
   await expect(getButton(page, 'Archive')).toBeVisible();

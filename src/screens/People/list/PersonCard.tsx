@@ -83,7 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
   topRow: { flexDirection: 'row', gap: SPACING.md },
   // As tall as the pill, so that achieving the goal does not move the cards below.
   goalRow: { ...layoutStyles.wrappingRow, minHeight: SPACING.xxl },
-  progress: { flexGrow: 1, minWidth: '50%' },
+  progress: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
   nameColumn: { flex: 1, justifyContent: 'center' },
   actionSlot: { ...layoutStyles.centered, ...STAR_BUTTON_SIZES.card, marginLeft: -SPACING.xs },
   starButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },

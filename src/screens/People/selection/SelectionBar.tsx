@@ -28,7 +28,7 @@ function SelectionStarButton({ personIds }: { personIds: string[] }): ReactNode 
       <Button
         title={t('board.addStar')}
         label={t('selection.addStar', { count: personIds.length })}
-        icon={StarIcon}
+        icon={isLargeText ? undefined : StarIcon}
         variant="star"
         size={isLargeText || sizeClass === 'compact' ? 'medium' : 'large'}
         disabled={personIds.length === 0}
