@@ -62,6 +62,12 @@ describe('axis labels', () => {
     expect(axisLabels.at(-1)?.text).toBe('30 Mar');
   });
 
+  test('of one isolated Arabic letter fit under each bar of a week', () => {
+    const { axisLabels } = createLayout(7, () => ({ axisLabel: '\u200E\u2068ح\u2069' }));
+
+    expect(axisLabels).toHaveLength(7);
+  });
+
   test('have room for a Japanese 12-hour time at the largest font scale', () => {
     const fontSize = 12 * 1.15;
 

@@ -11,6 +11,8 @@ const CHARACTER_WIDTH = 8.5;
 const FULL_WIDTH_CHARACTER_WIDTH = 14;
 /** Hangul, kana, Han and their punctuation. */
 const FULL_WIDTH_CHARACTERS = /[\u1100-\u11FF\u2E80-\uD7FF\uF900-\uFAFF\uFF00-\uFF60]/g;
+/** Such as the marks that isolate a right-to-left date. */
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 
 /** A text and the x coordinate that it refers to. */
 export interface Label {
@@ -30,9 +32,10 @@ export interface Badge extends Label {
 }
 
 export function estimateLabelWidth(text: string): number {
+  const visibleCount = text.replace(INVISIBLE_CHARACTERS, '').length;
   const fullWidthCount = text.match(FULL_WIDTH_CHARACTERS)?.length ?? 0;
   return (
-    (text.length - fullWidthCount) * CHARACTER_WIDTH +
+    (visibleCount - fullWidthCount) * CHARACTER_WIDTH +
     fullWidthCount * FULL_WIDTH_CHARACTER_WIDTH +
     LABEL_GAP
   );
