@@ -13,7 +13,7 @@ const MIN_PAGE_DAY_COUNT = 16;
 
 /**
  * Reads pages of daily totals, newest first. Each page is one query for the people whose current
- * streak reaches into it. Later pages are longer, so that long streaks need few queries.
+ * streak reaches into it. Each page doubles the days read, so a long streak needs few queries.
  */
 async function getRecentDailyTotals(
   database: Database,
@@ -25,7 +25,7 @@ async function getRecentDailyTotals(
   let readDayCount = 0;
 
   while (pendingPeople.length > 0) {
-    const dayCount = Math.max(MIN_PAGE_DAY_COUNT, Math.floor(readDayCount / 2));
+    const dayCount = Math.max(MIN_PAGE_DAY_COUNT, readDayCount);
     const page = createPeriod(addLocalDays(today, -readDayCount), dayCount);
     // The first page has no upper bound, because a clock or zone change can leave days after today.
     const bounds = readDayCount === 0 ? { firstDay: page.firstDay } : page;
