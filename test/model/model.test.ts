@@ -39,19 +39,18 @@ const startArbitrary = fc.record({
   timeZone: fc.constantFrom(...TIME_ZONES),
 });
 
-const commandsArbitrary = fc.array(
-  fc.oneof(
-    ...ENTRY_COMMANDS,
-    ...GOAL_COMMANDS,
-    ...REWARD_COMMANDS,
-    ...FEEDBACK_COMMANDS,
-    ...BEHAVIOR_COMMANDS,
-    ...EVENT_COMMANDS,
-    ...GROUP_COMMANDS,
-    ...PERSON_COMMANDS,
-    ...DEVICE_COMMANDS,
+/** A sequence draws from one mix or from all. A mix reaches states that need related commands. */
+const COMMAND_MIXES = [
+  [GOAL_COMMANDS, ENTRY_COMMANDS, DEVICE_COMMANDS],
+  [GOAL_COMMANDS, REWARD_COMMANDS, FEEDBACK_COMMANDS, ENTRY_COMMANDS],
+  [BEHAVIOR_COMMANDS, ENTRY_COMMANDS, DEVICE_COMMANDS],
+  [GROUP_COMMANDS, PERSON_COMMANDS, EVENT_COMMANDS],
+];
+
+const commandsArbitrary = fc.oneof(
+  ...[...COMMAND_MIXES, [...new Set(COMMAND_MIXES.flat())]].map((mix) =>
+    fc.array(fc.oneof(...mix.flat()), { maxLength: 100, size: 'max' }),
   ),
-  { maxLength: 100, size: 'max' },
 );
 
 async function startModelAndApp({ time, timeZone }) {

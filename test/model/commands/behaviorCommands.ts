@@ -37,7 +37,7 @@ function defineBehaviorCommand({ parameters = {}, run, ...definition }) {
 export const BEHAVIOR_COMMANDS = [
   defineSelectionCommand({
     name: 'addBehaviors',
-    weight: 12,
+    weight: 24,
     parameters: {
       kind: kindArbitrary,
       names: fc.array(nameArbitrary, { minLength: 1, maxLength: 4 }),
@@ -80,7 +80,7 @@ export const BEHAVIOR_COMMANDS = [
   }),
   defineBehaviorCommand({
     name: 'removeBehavior',
-    weight: 10,
+    weight: 24,
     async run({ model, app, person, behavior, appBehavior }) {
       behavior.removedDay = model.today;
       behaviorRules.deleteUnusedBehaviors(person);

@@ -34,7 +34,7 @@ function pickBehavior(app: AppDriver, person: ModelPerson, kind: Kind, index: nu
 export const ENTRY_COMMANDS = [
   defineSelectionCommand({
     name: 'logEntry',
-    weight: 55,
+    weight: 45,
     parameters: {
       kind: kindArbitrary,
       note: noteArbitrary,
@@ -101,7 +101,7 @@ export const ENTRY_COMMANDS = [
   }),
   definePersonCommand({
     name: 'insertBackdatedEntry',
-    weight: 22,
+    weight: 30,
     parameters: {
       kind: kindArbitrary,
       behaviorIndex: behaviorIndexArbitrary,
