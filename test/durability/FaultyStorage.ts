@@ -35,10 +35,6 @@ export class FaultyStorage implements DatabaseStorage {
     this.scheduledFault = { ...fault, statementIndex };
   }
 
-  cancelFault() {
-    this.scheduledFault = null;
-  }
-
   async openDatabase() {
     const connection = await this.storage.openDatabase();
     const database = interceptDatabase(connection, (sql) => this.interceptSql(sql, connection));

@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeServices } from '../../dev/fakes/FakeServices';
@@ -6,6 +6,7 @@ import { createFileStorage } from '../../dev/fakes/nodeDatabase';
 import { buildGoal, buildPerson, buildStars, DEFAULT_TIME } from '../../dev/fixtures/builders';
 import { selectDamage, selectIsDamaged } from '../../src/store/slices/damage';
 import { selectStartup } from '../../src/store/slices/startup';
+import { createStore } from '../../src/store/store';
 import { recoverData, reloadData } from '../../src/store/thunks/startup';
 import {
   corruptFile,
@@ -168,22 +169,28 @@ test('a file without a readable table stays unchanged', async () => {
 test('a storage error in any statement loses no row', async () => {
   const path = await createDatabaseFile(WRITE_FIXTURE);
   const expectedTables = await queryFile(path, readTables);
-  const storage = new FaultyStorage(createFileStorage(path));
-  const services = new FakeServices(new FakeClock(DEFAULT_TIME), storage);
+  flipIndexBit(path, 'EntryByDay');
+  const damagedBytes = readFileSync(path);
 
-  let statementIndex = 0;
-  do {
-    await services.closeConnections();
-    flipIndexBit(path, 'EntryByDay');
-    const store = await launchStore(services);
+  /** Returns the statements that Recover ran on the file. */
+  async function recoverWithFault(statementIndex) {
+    writeFileSync(path, damagedBytes);
+    const storage = new FaultyStorage(createFileStorage(path));
+    const services = new FakeServices(new FakeClock(DEFAULT_TIME), storage);
     storage.failStatement(statementIndex, FAULTS[0]);
-    await Promise.allSettled([store.dispatch(recoverData())]);
-    storage.cancelFault();
+    await Promise.allSettled([createStore(services).dispatch(recoverData())]);
     await services.closeConnections();
+    return storage.statements;
+  }
 
-    expect((await recoverFile(path)).tables).toEqual(expectedTables);
-    statementIndex += 1;
-  } while (statementIndex < storage.statements.length);
+  const statements = await recoverWithFault(Infinity);
+  expect(statements).toContain('ROLLBACK');
+  for (const [index, statement] of statements.entries()) {
+    await recoverWithFault(index);
+
+    const tables = await queryFile(path, readTables);
+    expect({ statement, tables }).toEqual({ statement, tables: expectedTables });
+  }
 });
 
 describe('damage in a file that is too large to check at start-up', () => {
