@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildBehavior,
@@ -9,9 +9,10 @@ import {
 import { buildBehaviorEntries } from '../support/behaviorEntries';
 import type { TestOptions } from '../support/createTestServices';
 import { getHeading, getLabel, getSlider, listButtonNames, readFigure } from '../support/elements';
+import { CHART_WIDTH } from '../support/historyActions';
 import { buildDailyStars } from '../support/recordBuilders';
 import { renderPatterns } from '../support/renderScreens';
-import { performAction, pressButton } from '../support/userActions';
+import { performAction, pressButton, tapChart } from '../support/userActions';
 
 const hitting = buildBehavior({ name: 'Hitting', kind: 'setback' });
 const runsOff = buildBehavior({ name: 'Runs off', kind: 'setback' });
@@ -63,10 +64,24 @@ describe('the rows', () => {
 
   test('name the first entry if it is earlier than the behaviour', async () => {
     const waits = buildBehavior({ addedDay: '2026-03-10' });
-    const entries = buildBehaviorEntries(waits, '2026-03-08', [1]);
+    const entries = [
+      ...buildDailyStars('2026-03-07'),
+      ...buildBehaviorEntries(waits, '2026-03-08', [1]),
+    ];
     await renderPatterns({ behaviors: [waits], entries });
 
-    expect(listRows()).toEqual(['Waits: 1 a recorded day. First entry on 8 Mar']);
+    expect(listRows()[0]).toBe('Waits: 1 a recorded day. First entry on 8 Mar');
+  });
+
+  test('name a start in the period before that prevents a comparison', async () => {
+    const waits = buildBehavior({ addedDay: '2026-03-02' });
+    const entries = [
+      ...buildDailyStars('2026-03-01'),
+      ...buildBehaviorEntries(waits, '2026-03-02', [1, 1, 2, 2, 2]),
+    ];
+    await renderPatterns({ behaviors: [waits], entries });
+
+    expect(listRows()).toEqual(['Waits: 2 a recorded day. Added on 2 Mar']);
   });
 
   test('end with the entries that have no behaviour, without a change', async () => {
@@ -127,6 +142,19 @@ describe('one behaviour’s patterns', () => {
     for (let index = 0; index < stepCount; index += 1) {
       await performAction(getSlider('Chart of setbacks by day'), 'decrement');
     }
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [CHART_WIDTH / 2, 'Thursday: 0 setbacks'],
+    [CHART_WIDTH, 'Sunday: Not recorded'],
+  ])('a tap at x = %i in the weekday chart reads "%s"', async (x, expectedText) => {
+    await renderBehavior('Hitting', opposingChanges);
+    const chart = screen.getByRole('img', { name: /by weekday/ });
+    await fireEvent.layout(chart, { width: CHART_WIDTH, height: 184 });
+
+    await tapChart(x);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

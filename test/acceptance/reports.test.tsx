@@ -72,6 +72,12 @@ describe('Patterns', () => {
     );
   });
 
+  test('states how often each weekday was recorded', async () => {
+    await renderPatterns({ entries: twoWeeks });
+
+    expect(screen.getByText(/Days recorded: 1 × Mon, 1 × Tue, 1 × Wed\.$/)).toBeOnTheScreen();
+  });
+
   test('ranks the period’s notes of each kind, with counts', async () => {
     await renderPatterns({ entries: twoWeeks });
 

@@ -28,7 +28,9 @@ export interface BehaviorStatistics {
   kind: EntryKind;
   behavior: TrackedBehavior | null;
   entryCount: number;
-  /** For a recorded day on which the behaviour was tracked. */
+  /** The number of recorded days on which the behaviour was tracked. */
+  recordedDayCount: number;
+  /** `entryCount` divided by `recordedDayCount`. */
   average: number;
   /** Null if there is no comparison. */
   previousAverage: number | null;
@@ -88,6 +90,7 @@ function calculateStatistics(
     kind,
     behavior,
     entryCount: getKindCount(totals, kind),
+    recordedDayCount: totals.recordedDayCount,
     average: getKindCount(averages, kind),
     previousAverage: comparison && getKindCount(comparison.previous, kind),
     trend: calculateTrend(aggregates.dailyTotals, dailyTotals, period),

@@ -23,6 +23,8 @@ export interface TrackedBehavior extends Behavior {
   firstTrackedDay: LocalDay;
   /** Null while the behaviour is current. */
   lastTrackedDay: LocalDay | null;
+  /** Whether its averages leave out a recorded day that is before `firstTrackedDay`. */
+  hasEarlierRecordedDay: boolean;
 }
 
 export interface BehaviorAggregates {
@@ -33,25 +35,34 @@ export interface BehaviorAggregates {
   behaviorTotals: BehaviorTotal[];
 }
 
-/** The range runs from `addedDay` to `removedDay`, and widens to include every entry. */
-export function trackBehavior(behavior: Behavior, range?: EntryDayRange): TrackedBehavior {
+/**
+ * The range runs from `addedDay` to `removedDay`, and widens to include every entry. `dailyTotals`
+ * are the person's, in the compared periods.
+ */
+export function trackBehavior(
+  behavior: Behavior,
+  range: EntryDayRange | undefined,
+  dailyTotals: DailyTotal[],
+): TrackedBehavior {
   const { addedDay, removedDay } = behavior;
   const firstEntryDay = range?.firstEntryDay ?? addedDay;
   const lastEntryDay = range?.lastEntryDay ?? firstEntryDay;
+  const firstTrackedDay = firstEntryDay < addedDay ? firstEntryDay : addedDay;
   return {
     ...behavior,
-    firstTrackedDay: firstEntryDay < addedDay ? firstEntryDay : addedDay,
+    firstTrackedDay,
     lastTrackedDay: removedDay !== null && lastEntryDay > removedDay ? lastEntryDay : removedDay,
+    hasEarlierRecordedDay: dailyTotals.some(({ localDay }) => localDay < firstTrackedDay),
   };
 }
 
-/** Returns the days within `period` that limit the behaviour's average, each null if there is none. */
+/** Returns the days that limit the behaviour's averages in `period` or the one before, or null. */
 export function findTrackingBounds(
-  { firstTrackedDay, removedDay }: TrackedBehavior,
+  { firstTrackedDay, hasEarlierRecordedDay, removedDay }: TrackedBehavior,
   period: Period,
 ): Record<'startDay' | 'removedDay', LocalDay | null> {
   return {
-    startDay: firstTrackedDay > period.firstDay ? firstTrackedDay : null,
+    startDay: hasEarlierRecordedDay ? firstTrackedDay : null,
     removedDay: removedDay !== null && containsDay(period, removedDay) ? removedDay : null,
   };
 }

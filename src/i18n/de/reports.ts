@@ -17,14 +17,14 @@ export const patterns: Messages<typeof en.patterns> = {
   recordedDays: 'Erfasste Tage',
   recordedDaysValue: '{{recorded, number}} von {{total, number}}',
   starsPerSetback: 'Sterne pro Ausrutscher',
-  noSetbacks: 'Keine',
+  noSetbacks: 'Entfällt',
   behaviors: {
-    caption: 'Schnitt pro erfasstem Tag, neben den {{total, number}} Tagen davor.',
+    caption: 'Schnitt pro erfasstem Tag, verglichen mit den {{total, number}} Tagen davor.',
     unassigned: 'Ohne Verhalten',
     label: '{{name}}: {{average, number}} pro erfasstem Tag',
     change: {
-      up: 'Stieg von {{previous, number}}',
-      down: 'Sank von {{previous, number}}',
+      up: 'Mehr, vorher {{previous, number}}',
+      down: 'Weniger, vorher {{previous, number}}',
       equal: 'Unverändert',
     },
     added: 'Neu seit {{date}}',
@@ -54,13 +54,13 @@ export const patterns: Messages<typeof en.patterns> = {
       'Erfasste Tage: {{current, number}} in diesem Zeitraum, {{previous, number}} in dem davor.',
   },
   tapHint: 'Tippe auf einen Balken für seine Zahlen.',
+  notRecorded: 'Nicht erfasst',
   days: {
     title: 'Tag für Tag',
     label: {
       star: 'Diagramm der Sterne nach Tag',
       setback: 'Diagramm der Ausrutscher nach Tag',
     },
-    notRecorded: 'Nicht erfasst',
   },
   hours: {
     title: 'Tageszeit',
@@ -80,8 +80,8 @@ export const patterns: Messages<typeof en.patterns> = {
       star: 'Diagramm der Sterne nach Wochentag',
       setback: 'Diagramm der Ausrutscher nach Wochentag',
     },
-    recordedDays: 'Summen. Erfasste Tage: {{counts}}.',
-    dayCount: '{{weekday}}\u00A0{{recorded, number}}',
+    recordedDays: 'Jeder Balken ist eine Summe. Erfasste Tage: {{counts}}',
+    dayCount: '{{recorded, number}}\u00A0×\u00A0{{weekday}}',
   },
   notes: {
     title: {
@@ -132,8 +132,8 @@ export const summary: Messages<typeof en.summary> = {
   behavior: {
     uncompared: 'Der Schnitt für „{{name}}“ lag bei {{average, number}} pro erfasstem Tag.',
     long: {
-      up: 'Der Schnitt für „{{name}}“ stieg auf {{average, number}} pro erfasstem Tag, von {{previous, number}} in den {{total, number}} Tagen davor.',
-      down: 'Der Schnitt für „{{name}}“ sank auf {{average, number}} pro erfasstem Tag, von {{previous, number}} in den {{total, number}} Tagen davor.',
+      up: 'Der Schnitt für „{{name}}“ stieg auf {{average, number}} pro erfasstem Tag, nach {{previous, number}} in den {{total, number}} Tagen davor.',
+      down: 'Der Schnitt für „{{name}}“ sank auf {{average, number}} pro erfasstem Tag, nach {{previous, number}} in den {{total, number}} Tagen davor.',
       equal:
         'Der Schnitt für „{{name}}“ lag bei {{average, number}} pro erfasstem Tag, wie in den {{total, number}} Tagen davor.',
     },
@@ -148,15 +148,15 @@ export const summary: Messages<typeof en.summary> = {
   average: {
     star: {
       uncompared: 'Der Schnitt der Sterne lag bei {{average, number}} pro erfasstem Tag.',
-      up: 'Der Schnitt der Sterne stieg auf {{average, number}} pro erfasstem Tag, von {{previous, number}} in den {{total, number}} Tagen davor.',
-      down: 'Der Schnitt der Sterne sank auf {{average, number}} pro erfasstem Tag, von {{previous, number}} in den {{total, number}} Tagen davor.',
+      up: 'Der Schnitt der Sterne stieg auf {{average, number}} pro erfasstem Tag, nach {{previous, number}} in den {{total, number}} Tagen davor.',
+      down: 'Der Schnitt der Sterne sank auf {{average, number}} pro erfasstem Tag, nach {{previous, number}} in den {{total, number}} Tagen davor.',
       equal:
         'Der Schnitt der Sterne lag bei {{average, number}} pro erfasstem Tag, wie in den {{total, number}} Tagen davor.',
     },
     setback: {
       uncompared: 'Der Schnitt der Ausrutscher lag bei {{average, number}} pro erfasstem Tag.',
-      up: 'Der Schnitt der Ausrutscher stieg auf {{average, number}} pro erfasstem Tag, von {{previous, number}} in den {{total, number}} Tagen davor.',
-      down: 'Der Schnitt der Ausrutscher sank auf {{average, number}} pro erfasstem Tag, von {{previous, number}} in den {{total, number}} Tagen davor.',
+      up: 'Der Schnitt der Ausrutscher stieg auf {{average, number}} pro erfasstem Tag, nach {{previous, number}} in den {{total, number}} Tagen davor.',
+      down: 'Der Schnitt der Ausrutscher sank auf {{average, number}} pro erfasstem Tag, nach {{previous, number}} in den {{total, number}} Tagen davor.',
       equal:
         'Der Schnitt der Ausrutscher lag bei {{average, number}} pro erfasstem Tag, wie in den {{total, number}} Tagen davor.',
     },
@@ -195,8 +195,8 @@ export const summary: Messages<typeof en.summary> = {
   streak: {
     current_one: 'Die aktuelle Serie beträgt {{count, number}} Tag.',
     current_other: 'Die aktuelle Serie beträgt {{count, number}} Tage.',
-    dated_one: 'Stand {{date}} beträgt die aktuelle Serie {{count, number}} Tag.',
-    dated_other: 'Stand {{date}} beträgt die aktuelle Serie {{count, number}} Tage.',
+    dated_one: 'Die aktuelle Serie (Stand: {{date}}) beträgt {{count, number}} Tag.',
+    dated_other: 'Die aktuelle Serie (Stand: {{date}}) beträgt {{count, number}} Tage.',
     best_one: 'Die längste Serie überhaupt beträgt {{count, number}} Tag.',
     best_other: 'Die längste Serie überhaupt beträgt {{count, number}} Tage.',
   },

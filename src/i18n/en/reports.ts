@@ -44,10 +44,10 @@ export const patterns = {
       'Days recorded: {{current, number}} in this period, {{previous, number}} in the one before.',
   },
   tapHint: 'Tap a bar for its figures.',
+  notRecorded: 'Not recorded',
   days: {
     title: 'Day by day',
     label: { star: 'Chart of stars by day', setback: 'Chart of setbacks by day' },
-    notRecorded: 'Not recorded',
   },
   hours: {
     title: 'Time of day',
@@ -66,8 +66,8 @@ export const patterns = {
       star: 'Chart of stars by weekday',
       setback: 'Chart of setbacks by weekday',
     },
-    recordedDays: 'Totals. Days recorded: {{counts}}.',
-    dayCount: '{{weekday}}\u00A0{{recorded, number}}',
+    recordedDays: 'Each bar is a total. Days recorded: {{counts}}.',
+    dayCount: '{{recorded, number}}\u00A0×\u00A0{{weekday}}',
   },
   notes: {
     title: { star: 'Notes on stars', setback: 'Notes on setbacks' },

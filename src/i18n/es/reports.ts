@@ -19,12 +19,12 @@ export const patterns: Messages<typeof en.patterns> = {
   starsPerSetback: 'Estrellas por tropiezo',
   noSetbacks: 'Sin tropiezos',
   behaviors: {
-    caption: 'Media por día registrado, junto a los {{total, number}} días anteriores.',
+    caption: 'Media por día registrado, frente a los {{total, number}} días anteriores.',
     unassigned: 'Sin conducta',
     label: '{{name}}: {{average, number}} por día registrado',
     change: {
-      up: 'Sube desde {{previous, number}}',
-      down: 'Baja desde {{previous, number}}',
+      up: 'Más, antes {{previous, number}}',
+      down: 'Menos, antes {{previous, number}}',
       equal: 'Sin cambios',
     },
     added: 'Añadida el {{date}}',
@@ -54,13 +54,13 @@ export const patterns: Messages<typeof en.patterns> = {
       'Días registrados: {{current, number}} en este periodo, {{previous, number}} en el anterior.',
   },
   tapHint: 'Toca una barra para ver sus cifras.',
+  notRecorded: 'No registrado',
   days: {
     title: 'Día a día',
     label: {
       star: 'Gráfico de estrellas por día',
       setback: 'Gráfico de tropiezos por día',
     },
-    notRecorded: 'No registrado',
   },
   hours: {
     title: 'Hora del día',
@@ -79,8 +79,8 @@ export const patterns: Messages<typeof en.patterns> = {
       star: 'Gráfico de estrellas por día de la semana',
       setback: 'Gráfico de tropiezos por día de la semana',
     },
-    recordedDays: 'Totales. Días registrados: {{counts}}.',
-    dayCount: '{{weekday}}\u00A0{{recorded, number}}',
+    recordedDays: 'Cada barra es un total. Días registrados: {{counts}}.',
+    dayCount: '{{recorded, number}}\u00A0×\u00A0{{weekday}}',
   },
   notes: {
     title: {
@@ -124,8 +124,8 @@ export const summary: Messages<typeof en.summary> = {
       'Hubo registros en {{recorded, number}} de {{total, number}} días: {{count, number}} estrellas y {{setbacks, number}} tropiezos.',
   },
   net: {
-    up: 'El balance es de {{value, number}} a favor.',
-    down: 'El balance es de menos {{value, number}}.',
+    up: 'El balance es de +{{value, number}}.',
+    down: 'El balance es de −{{value, number}}.',
     equal: 'El balance es de 0.',
   },
   behavior: {
@@ -193,8 +193,8 @@ export const summary: Messages<typeof en.summary> = {
   streak: {
     current_one: 'La racha actual es de {{count, number}} día.',
     current_other: 'La racha actual es de {{count, number}} días.',
-    dated_one: 'A fecha del {{date}}, la racha actual es de {{count, number}} día.',
-    dated_other: 'A fecha del {{date}}, la racha actual es de {{count, number}} días.',
+    dated_one: 'Hoy, {{date}}, la racha actual es de {{count, number}} día.',
+    dated_other: 'Hoy, {{date}}, la racha actual es de {{count, number}} días.',
     best_one: 'La mejor racha de todo el historial es de {{count, number}} día.',
     best_other: 'La mejor racha de todo el historial es de {{count, number}} días.',
   },

@@ -37,7 +37,7 @@ export function DaysSection({ period, dailyTotals, markers, kind }: DaysSectionP
     title: formats.formatMediumDate(focusedDay),
     value: focusedTotal
       ? t(`common.count.${kind}`, { count: getKindCount(focusedTotal, kind) })
-      : t('patterns.days.notRecorded'),
+      : t('patterns.notRecorded'),
   });
   const hasSelection = selectedIndex !== null;
 

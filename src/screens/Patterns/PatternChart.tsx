@@ -14,6 +14,8 @@ export type ChartSeries = EntryKind | 'all';
 
 interface NamedBar extends ChartBar {
   name: string;
+  /** Set for a bar that sums days. */
+  recordedDayCount?: number;
 }
 
 interface PatternChartProps {
@@ -28,13 +30,16 @@ export function PatternChart({ dimension, series, bars }: PatternChartProps): Re
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedBar = bars.find((_, index) => index === selectedIndex);
 
-  function describeBar(bar: NamedBar): string {
-    const value =
-      series === 'all'
-        ? describeCounts(t, countEntries(bar) > 0 ? bar : undefined)
-        : t(`common.count.${series}`, { count: getKindCount(bar, series) });
-    return t('patterns.labeledValue', { title: bar.name, value });
+  function describeValue(bar: NamedBar): string {
+    if (bar.recordedDayCount === 0) return t('patterns.notRecorded');
+    if (series === 'all') return describeCounts(t, countEntries(bar) > 0 ? bar : undefined);
+    return t(`common.count.${series}`, { count: getKindCount(bar, series) });
   }
+
+  function describeBar(bar: NamedBar): string {
+    return t('patterns.labeledValue', { title: bar.name, value: describeValue(bar) });
+  }
+
   const facts = [
     t(`patterns.${dimension}.label.${series}`),
     ...bars.filter((bar) => countEntries(bar) > 0).map(describeBar),

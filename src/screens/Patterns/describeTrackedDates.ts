@@ -4,7 +4,7 @@ import type { Period } from '../../domain/period';
 import { findTrackingBounds, type TrackedBehavior } from '../../domain/statistics/behaviorTracking';
 import type { DateFormats } from '../../i18n/dateFormats';
 
-/** Returns a line for each end of the behaviour's tracked range that shortens `period`. */
+/** Returns a line for each end of the behaviour's tracked range that limits its averages. */
 export function describeTrackedDates(
   t: TFunction,
   { formatShortDate }: DateFormats,

@@ -92,7 +92,7 @@ describe('the behaviours', () => {
       '“Hitting” averaged 0 a recorded day, down from 3 in the 7 days before.',
       '“Runs off” averaged 2, up from 1.',
       '“Waits” averaged 2, the same as before.',
-      '“Shares” averaged 9 a recorded day.',
+      '“Shares” averaged 9 a recorded day. It was counted from Wednesday 4 March.',
     ]);
   });
 
@@ -108,6 +108,38 @@ describe('the behaviours', () => {
 
     expect((await summarizeFixture({ behaviors: [behavior], entries })).Averages).toEqual([
       `“Waits” averaged 1.5 a recorded day. ${expectedText}`,
+    ]);
+  });
+
+  test('state a start that leaves out recorded days of the period before', async () => {
+    const behavior = buildBehavior({ addedDay: '2026-03-01' });
+    const entries = [
+      ...buildStars(1, { localDay: '2026-02-27' }),
+      ...buildBehaviorEntries(behavior, '2026-03-01', [1, 1, 1, 2, 2, 2]),
+    ];
+
+    expect((await summarizeFixture({ behaviors: [behavior], entries }))['What changed']).toEqual([
+      '“Waits” averaged 2 a recorded day, up from 1 in the 7 days before. It was counted from Sunday 1 March.',
+    ]);
+  });
+
+  test('omit a start that leaves out no recorded day', async () => {
+    const behavior = buildBehavior({ addedDay: '2026-03-09' });
+    const entries = buildBehaviorEntries(behavior, '2026-03-09', [1, 2]);
+
+    expect((await summarizeFixture({ behaviors: [behavior], entries })).Averages).toEqual([
+      '“Waits” averaged 1.5 a recorded day.',
+    ]);
+  });
+
+  test.each([
+    [2, 'Stars averaged 1 a recorded day.'],
+    [3, '“Hitting” averaged 0 a recorded day.'],
+  ])('with no entry in %i recorded days open with "%s"', async (dayCount, expectedText) => {
+    const entries = buildMarchEntries(buildStars, [0, 0, 0, 1, 1, 1].slice(0, 3 + dayCount));
+
+    expect((await summarizeFixture({ behaviors: [hitting], entries })).Averages).toEqual([
+      expectedText,
     ]);
   });
 });

@@ -5,7 +5,7 @@ import {
   sortByChangeSize,
 } from '../../domain/statistics/behaviorStatistics';
 import { findTrackingBounds, type TrackedBehavior } from '../../domain/statistics/behaviorTracking';
-import { getChangeDirection } from '../../domain/statistics/periodTotals';
+import { getChangeDirection, MIN_COMPARISON_DAY_COUNT } from '../../domain/statistics/periodTotals';
 import type { Paragraph, SummaryContext } from './summaryContext';
 
 /** `form` is `long` for the sentence that states the unit and the period for those after it. */
@@ -21,7 +21,7 @@ function describeBehaviorAverage(
   return t(`summary.behavior.${form}.${direction}`, { name, average, previous, total });
 }
 
-/** Says why an average covers only a part of the period. */
+/** Says why an average covers only some of the recorded days. */
 function describeTrackedRange(
   { t, formats, period }: SummaryContext,
   behavior: TrackedBehavior,
@@ -38,9 +38,15 @@ function describeTrackedRange(
   return sentences;
 }
 
-/** Returns one paragraph for each behaviour, the largest change first. */
+/** An average of 0 is stated only over as many recorded days as a comparison needs. */
+function hasEnoughData({ entryCount, recordedDayCount }: BehaviorStatistics): boolean {
+  return entryCount > 0 || recordedDayCount >= MIN_COMPARISON_DAY_COUNT;
+}
+
+/** Returns one paragraph for each behaviour with enough data, the largest change first. */
 export function describeBehaviors(context: SummaryContext): Paragraph[] {
-  return sortByChangeSize(context.behaviorStatistics).flatMap((statistics, index) => {
+  const sortedStatistics = sortByChangeSize(context.behaviorStatistics.filter(hasEnoughData));
+  return sortedStatistics.flatMap((statistics, index) => {
     const { behavior } = statistics;
     if (!behavior) return [];
     const form = index === 0 ? 'long' : 'short';

@@ -57,9 +57,12 @@ async function getBehaviorAggregates(
   const ranges = await getEntryDayRanges(database, personId);
   const rangesById = new Map(ranges.map((range) => [range.behaviorId, range]));
   const behaviorTotals = await getBehaviorTotalsOfPeople(database, [personId], bounds);
+  const dailyTotals = await getDailyTotals(database, personId, bounds);
   return {
-    behaviors: behaviors.map((behavior) => trackBehavior(behavior, rangesById.get(behavior.id))),
-    dailyTotals: await getDailyTotals(database, personId, bounds),
+    behaviors: behaviors.map((behavior) =>
+      trackBehavior(behavior, rangesById.get(behavior.id), dailyTotals),
+    ),
+    dailyTotals,
     behaviorTotals: behaviorTotals.get(personId) ?? [],
   };
 }
