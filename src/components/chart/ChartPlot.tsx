@@ -63,6 +63,10 @@ export function ChartPlot({ bars, layout, netDisplay, selectedIndex }: ChartPlot
   const { width, height, plotLeft, plotTop, plotBottom, slotWidth, getX, getY } = layout;
   const kinds = ENTRY_KINDS.filter((kind) => layout.limits[kind] > 0);
 
+  function hasMark({ starCount, setbackCount, hasZeroMark = false }: ChartBar): boolean {
+    return starCount + setbackCount === 0 ? hasZeroMark : netDisplay === 'marks';
+  }
+
   return (
     <Svg width={width} height={height}>
       {selectedIndex !== null && (
@@ -91,7 +95,7 @@ export function ChartPlot({ bars, layout, netDisplay, selectedIndex }: ChartPlot
           strokeWidth={1.5}
         />
       ))}
-      {netDisplay === 'marks' && <NetMarks bars={bars} layout={layout} />}
+      <NetMarks bars={bars} layout={layout} hasMark={hasMark} />
       {netDisplay === 'line' && <NetLine bars={bars} layout={layout} />}
       {kinds.map((kind) => (
         <CutMarks key={kind} kind={kind} bars={bars} layout={layout} />

@@ -12,13 +12,17 @@ interface NetPlotProps {
   layout: ChartLayout;
 }
 
+interface NetMarksProps extends NetPlotProps {
+  hasMark: (bar: ChartBar) => boolean;
+}
+
 /** A dark dot in a light ring, so that one of the two contrasts with any bar or surface. */
-export function NetMarks({ bars, layout }: NetPlotProps): ReactNode {
+export function NetMarks({ bars, layout, hasMark }: NetMarksProps): ReactNode {
   const { colors } = useTheme();
   const radius = clamp(layout.barWidth * 0.45, 2.5, 5);
   return bars.map(
     (bar, index) =>
-      bar.starCount + bar.setbackCount > 0 && (
+      hasMark(bar) && (
         <Circle
           key={index}
           testID="net-mark"

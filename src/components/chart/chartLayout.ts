@@ -25,6 +25,8 @@ export interface ChartBar extends EntryCounts {
   markerLabel?: string;
   /** The value of the net line at this bar. The line has a gap where it is undefined. */
   averageNet?: number;
+  /** Draws a dot on the axis, so that a count of 0 differs from a day without records. */
+  hasZeroMark?: boolean;
 }
 
 /** `marks` is a dot at the net of each bar with entries. `line` joins each bar's `averageNet`. */
