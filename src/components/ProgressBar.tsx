@@ -13,7 +13,7 @@ import { BORDER_WIDTH, RADIUS } from '../theme/tokens';
 import { FadeIn } from './motion/FadeIn';
 
 const FILL_DURATION_MS = 400;
-const MIN_WIDTH = 56;
+const MIN_WIDTH = 80;
 
 interface ProgressBarProps {
   /** From 0 to 1. */

@@ -60,7 +60,7 @@ describe('a behaviour’s button', () => {
 
     await renderBoard({ behaviors, entries });
 
-    expect(getButton('Add star for Mia: Waits, today 2')).toHaveTextContent(/Waits2$/);
+    expect(getButton('Add star for Mia: Waits, today 2').parent).toHaveTextContent(/Waits2$/);
   });
 
   test('keeps its position when it is used most', async () => {
@@ -126,12 +126,12 @@ describe('under Stars only, a setback behaviour', () => {
   const options = { behaviors, people: [buildPerson({ hideSetbacks: true })] };
 
   test.each([
-    ['Hitting', '✋'],
-    ['Runs off', '2'],
-  ])('"%s" shows only "%s", and keeps its name in its label', async (name, expectedText) => {
+    ['Log setback for Mia: Hitting', '✋'],
+    ['Log setback for Mia: Runs off, number 2', '2'],
+  ])('with the label "%s" shows only "%s"', async (label, expectedText) => {
     await renderBoard(options);
 
-    expect(getButton(`Log setback for Mia: ${name}`)).toHaveTextContent(expectedText);
+    expect(getButton(label)).toHaveTextContent(expectedText);
   });
 
   test('is named in neither the toast nor the announcement', async () => {

@@ -16,6 +16,7 @@ export const board: Messages<typeof en.board> = {
     star: 'Stern geben für {{name}}: {{behavior}}, heute {{count}}',
     setback: 'Ausrutscher notieren für {{name}}: {{behavior}}, heute {{count}}',
     hiddenSetback: 'Ausrutscher notieren für {{name}}: {{behavior}}',
+    numberedSetback: 'Ausrutscher notieren für {{name}}: {{behavior}}, Nummer {{position}}',
   },
   setGoal: 'Ziel festlegen',
   setGoalDetail: 'Wählt zusammen ein Ziel und eine Belohnung.',

@@ -13,6 +13,7 @@ export const board = {
     star: 'Add star for {{name}}: {{behavior}}, today {{count}}',
     setback: 'Log setback for {{name}}: {{behavior}}, today {{count}}',
     hiddenSetback: 'Log setback for {{name}}: {{behavior}}',
+    numberedSetback: 'Log setback for {{name}}: {{behavior}}, number {{position}}',
   },
   setGoal: 'Set a goal',
   setGoalDetail: 'Choose a target and a reward together.',

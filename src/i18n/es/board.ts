@@ -16,6 +16,7 @@ export const board: Messages<typeof en.board> = {
     star: 'Dar estrella a {{name}}: {{behavior}}, hoy {{count}}',
     setback: 'Anotar tropiezo de {{name}}: {{behavior}}, hoy {{count}}',
     hiddenSetback: 'Anotar tropiezo de {{name}}: {{behavior}}',
+    numberedSetback: 'Anotar tropiezo de {{name}}: {{behavior}}, número {{position}}',
   },
   setGoal: 'Poner una meta',
   setGoalDetail: 'Elige con la persona una meta y un premio.',

@@ -44,54 +44,59 @@ export function BehaviorButton({
   const isStar = kind === 'star';
   const isNameHidden = isKindHidden(person, kind);
   const values = { name: person.name, behavior: name };
+  const position = index + 1;
+  const hiddenLabel =
+    emoji === null
+      ? t('board.behaviorLabel.numberedSetback', { ...values, position })
+      : t('board.behaviorLabel.hiddenSetback', values);
 
   return (
-    <Pressable
-      label={
-        isNameHidden
-          ? t('board.behaviorLabel.hiddenSetback', values)
-          : t(`board.behaviorLabel.${kind}`, { ...values, count })
-      }
-      isRaised={isStar}
-      onPress={onPress}
-      style={[styles.button, !isStar && styles.setback, style]}
-    >
-      {emoji !== null && <Emoji emoji={emoji} size={emojiSize} />}
-      {emoji === null && isStar && (
-        <View style={[layoutStyles.centered, { height: emojiSize * 1.25 }]}>
-          <Icon glyph={StarIcon} size={emojiSize * 0.9} />
-        </View>
-      )}
-      {emoji === null && isNameHidden && (
-        <Text variant="title" color="textSecondary">
-          {index + 1}
-        </Text>
-      )}
-      {!isNameHidden && (
-        <Text
-          variant={textVariant}
-          color={isStar ? 'text' : 'textSecondary'}
-          isCentered
-          style={styles.name}
-        >
-          {name}
-        </Text>
-      )}
+    <View style={style}>
+      <Pressable
+        label={isNameHidden ? hiddenLabel : t(`board.behaviorLabel.${kind}`, { ...values, count })}
+        isRaised={isStar}
+        onPress={onPress}
+        style={[styles.button, !isStar && styles.setback]}
+      >
+        {emoji !== null && <Emoji emoji={emoji} size={emojiSize} />}
+        {emoji === null && isStar && (
+          <View style={[layoutStyles.centered, { height: emojiSize * 1.25 }]}>
+            <Icon glyph={StarIcon} size={emojiSize * 0.9} />
+          </View>
+        )}
+        {emoji === null && isNameHidden && (
+          <Text variant="title" color="textSecondary">
+            {position}
+          </Text>
+        )}
+        {!isNameHidden && (
+          <Text
+            variant={textVariant}
+            color={isStar ? 'text' : 'textSecondary'}
+            isCentered
+            style={styles.name}
+          >
+            {name}
+          </Text>
+        )}
+      </Pressable>
+      {/* Outside the button, so that voice control has only the name to match. */}
       {isStar && count > 0 && (
-        <View style={styles.count}>
+        <View aria-hidden style={styles.count}>
           <Icon glyph={StarIcon} color="onStar" size={12} />
           <Text variant="iconLabel" color="onStar">
             {count}
           </Text>
         </View>
       )}
-    </Pressable>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
     ...layoutStyles.centered,
+    flexGrow: 1,
     paddingHorizontal: BORDER_WIDTH.medium,
     paddingVertical: SPACING.xs,
     borderWidth: BORDER_WIDTH.medium,
@@ -99,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  setback: { backgroundColor: colors.surfaceMuted },
+  setback: { paddingVertical: 0, backgroundColor: colors.surfaceMuted },
   name: { alignSelf: 'stretch' },
   count: {
     position: 'absolute',
@@ -109,8 +114,9 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 1,
     paddingHorizontal: SPACING.xs - 1,
-    borderLeftWidth: BORDER_WIDTH.medium,
-    borderBottomWidth: BORDER_WIDTH.medium,
+    pointerEvents: 'none',
+    borderWidth: BORDER_WIDTH.medium,
+    borderTopRightRadius: RADIUS.control,
     borderBottomLeftRadius: RADIUS.control,
     borderColor: colors.outline,
     backgroundColor: colors.star,

@@ -77,7 +77,7 @@ export function BoardFooter({ person, counts, layout, onLog }: BoardFooterProps)
               index={index}
               emojiSize={INLINE_EMOJI_SIZES[areSetbacksHidden ? 'alone' : 'withName']}
               textVariant="iconLabel"
-              style={{ width: layout.inlineSetbackWidth, paddingVertical: 0 }}
+              style={{ width: layout.inlineSetbackWidth }}
               onPress={() => onLog({ kind: 'setback', behaviors: [behavior] })}
             />
           ))}

@@ -19,7 +19,9 @@ import { RoundAvatar } from './goal/RoundAvatar';
 import { useBoardMetrics } from './layout/useBoardMetrics';
 
 /** The width that the back button, the avatar, the links and the padding take. */
-const CONTROLS_WIDTH = 228;
+const CONTROLS_WIDTH = 236;
+/** A name is one word with a capital, so it is wider than running text of its length. */
+const NAME_WIDTH_RATIO = 1.15;
 
 const LINKS = [
   { route: 'Goals', titleKey: 'board.goals', icon: TargetIcon },
@@ -31,7 +33,8 @@ export function BoardHeader({ person, burst }: { person: Person; burst: Burst })
   const navigation = useAppNavigation();
   const { isLargeText, isNarrow } = useLayout();
   const { width, text } = useBoardMetrics();
-  const isNameLong = text.estimateWidth(person.name, 'headline') > width - CONTROLS_WIDTH;
+  const isNameLong =
+    text.estimateWidth(person.name, 'headline') * NAME_WIDTH_RATIO > width - CONTROLS_WIDTH;
   const hasAvatar = !(isNameLong && isLargeText && isNarrow);
 
   return (

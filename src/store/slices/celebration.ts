@@ -28,7 +28,8 @@ function removeAchievedGoals(state: CelebrationState, shouldRemove: (goal: Goal)
   if (!state.current?.goals.some(shouldRemove)) return;
   const { pendingGoalIds, shownAt } = state.current;
   const goals = state.current.goals.filter((goal) => !shouldRemove(goal));
-  const remainingIds = pendingGoalIds.filter((id) => goals.some((goal) => goal.id === id));
+  const goalIds = new Set(goals.map((goal) => goal.id));
+  const remainingIds = pendingGoalIds.filter((id) => goalIds.has(id));
   state.current = goals.length > 0 ? { goals, pendingGoalIds: remainingIds, shownAt } : null;
 }
 
@@ -53,13 +54,15 @@ function isMilestoneValid(milestoneGoal: Goal, currentGoal: Goal | null): boolea
 
 /** Removes the goals that were restarted, replaced or deleted, and the milestones that were undone. */
 function applyGoalUpdates(state: CelebrationState, updates: GoalUpdate[]): void {
-  for (const { personId, currentGoal } of updates) {
-    removeAchievedGoals(state, (goal) => goal.personId === personId && goal.id !== currentGoal?.id);
-    removeMilestones(
-      state,
-      (goal) => goal.personId === personId && !isMilestoneValid(goal, currentGoal),
-    );
-  }
+  const goals = new Map(updates.map((update) => [update.personId, update.currentGoal]));
+  removeAchievedGoals(
+    state,
+    ({ id, personId }) => goals.has(personId) && goals.get(personId)?.id !== id,
+  );
+  removeMilestones(
+    state,
+    (goal) => goals.has(goal.personId) && !isMilestoneValid(goal, goals.get(goal.personId) ?? null),
+  );
 }
 
 export const celebrationSlice = createSlice({
@@ -77,16 +80,18 @@ export const celebrationSlice = createSlice({
       { payload }: PayloadAction<{ goalIds: string[]; shownAt: Timestamp }>,
     ) {
       if (!current) return;
-      current.pendingGoalIds = current.pendingGoalIds.filter((id) => !payload.goalIds.includes(id));
+      const shownIds = new Set(payload.goalIds);
+      current.pendingGoalIds = current.pendingGoalIds.filter((id) => !shownIds.has(id));
       current.shownAt = payload.shownAt;
     },
     /** Keeps the pending goals, so that each is shown exactly once. */
     celebrationDismissed(state) {
-      const pendingGoalIds = state.current?.pendingGoalIds ?? [];
-      removeAchievedGoals(state, (goal) => !pendingGoalIds.includes(goal.id));
+      const pendingGoalIds = new Set(state.current?.pendingGoalIds);
+      removeAchievedGoals(state, (goal) => !pendingGoalIds.has(goal.id));
     },
     milestonesReached(state, { payload: goals }: PayloadAction<Goal[]>) {
-      removeMilestones(state, ({ id }) => goals.some((goal) => goal.id === id));
+      const goalIds = new Set(goals.map((goal) => goal.id));
+      removeMilestones(state, (goal) => goalIds.has(goal.id));
       state.milestoneGoals.push(...goals);
     },
     milestonesDismissed(state, { payload: goalIds }: PayloadAction<string[]>) {
