@@ -27,13 +27,13 @@ export const history: Messages<typeof en.history> = {
     event: '{{date}}: {{text}}',
     goalChange_one: '{{date}}: „{{title}}“ begonnen, {{count, number}} Stern',
     goalChange_other: '{{date}}: „{{title}}“ begonnen, {{count, number}} Sterne',
-    showAllMarkers: 'Alle {{markerCount, number}} Tage zeigen',
+    showAllMarkers: 'Alle zeigen ({{markerCount, number}})',
   },
   currentStreak: 'Aktuelle Serie',
   bestStreak: 'Beste Serie',
-  streakRule: 'Eine Serie sind Tage in Folge mit mehr Sternen als Ausrutschern.',
+  streakRule: 'Eine Serie besteht aus Tagen in Folge mit mehr Sternen als Ausrutschern.',
   streakRuleWithSkips:
-    'Eine Serie sind Tage in Folge mit mehr Sternen als Ausrutschern. Sie überspringt {{weekdays}}, wenn es keine Einträge gibt.',
+    'Eine Serie besteht aus Tagen in Folge mit mehr Sternen als Ausrutschern. Sie überspringt {{weekdays}}, wenn es keine Einträge gibt.',
   entry: {
     title: { star: 'Stern um {{time}}', setback: 'Ausrutscher um {{time}}' },
     titleWithoutTime: {
@@ -46,8 +46,8 @@ export const history: Messages<typeof en.history> = {
     delete: 'Eintrag löschen',
     deleteTitle: 'Diesen Eintrag löschen?',
     deleteMessage: {
-      star: 'Stern am {{date}} um {{time}}. Das lässt sich nicht rückgängig machen.',
-      setback: 'Ausrutscher am {{date}} um {{time}}. Das lässt sich nicht rückgängig machen.',
+      star: 'Stern um {{time}} am {{date}}. Das lässt sich nicht rückgängig machen.',
+      setback: 'Ausrutscher um {{time}} am {{date}}. Das lässt sich nicht rückgängig machen.',
     },
     deleteMessageWithoutTime: {
       star: 'Stern am {{date}}. Das lässt sich nicht rückgängig machen.',
@@ -81,7 +81,11 @@ export const missedEntry: Messages<typeof en.missedEntry> = {
   setTime: 'Angeben',
   timeNotKnownHint: 'Der Eintrag zählt für den Tag, aber nicht für die Tageszeit.',
   hour: { label: 'Stunde', decrease: 'Eine Stunde früher', increase: 'Eine Stunde später' },
-  minute: { label: 'Minuten', decrease: 'Minuten früher', increase: 'Minuten später' },
+  minute: {
+    label: 'Minuten',
+    decrease: 'Einige Minuten früher',
+    increase: 'Einige Minuten später',
+  },
   inFuture: 'Diese Uhrzeit liegt in der Zukunft. Wähle eine frühere.',
   goal: {
     joins: 'Dieser Stern zählt für „{{title}}“.',

@@ -28,5 +28,5 @@ export const note: Messages<typeof en.note> = {
     setback: 'Ausrutscher notieren, mit dieser Notiz',
   },
   loadFailed:
-    'Der letzte Eintrag konnte nicht geladen werden. Schließe die Notiz und versuch es noch einmal.',
+    'Der letzte Eintrag konnte nicht geladen werden. Schließe die Notiz und versuche es erneut.',
 };

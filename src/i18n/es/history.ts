@@ -43,14 +43,14 @@ export const history: Messages<typeof en.history> = {
     delete: 'Eliminar registro',
     deleteTitle: '¿Eliminar este registro?',
     deleteMessage: {
-      star: 'Estrella del {{date}}, {{time}}. No se puede deshacer.',
-      setback: 'Tropiezo del {{date}}, {{time}}. No se puede deshacer.',
+      star: 'Estrella del {{date}} ({{time}}). No se puede deshacer.',
+      setback: 'Tropiezo del {{date}} ({{time}}). No se puede deshacer.',
     },
     deleteMessageWithoutTime: {
       star: 'Estrella del {{date}}. No se puede deshacer.',
       setback: 'Tropiezo del {{date}}. No se puede deshacer.',
     },
-    loadFailed: 'No se pudieron cargar estos registros.',
+    loadFailed: 'No se han podido cargar estos registros.',
   },
 };
 

@@ -24,5 +24,5 @@ export const note: Messages<typeof en.note> = {
   },
   log: { star: 'Dar estrella', setback: 'Anotar tropiezo' },
   logLabel: { star: 'Dar estrella con esta nota', setback: 'Anotar tropiezo con esta nota' },
-  loadFailed: 'No se pudo cargar el último registro. Cierra la nota y vuelve a intentarlo.',
+  loadFailed: 'No se ha podido cargar el último registro. Cierra la nota y vuelve a intentarlo.',
 };
