@@ -19,7 +19,7 @@ export const behaviors: Messages<typeof en.behaviors> = {
   moveUp: 'Nach oben: {{name}}',
   moveDown: 'Nach unten: {{name}}',
   moved: '„{{name}}“ ist jetzt Nummer {{position}}.',
-  edit: 'Verhalten ändern',
+  edit: 'Verhalten bearbeiten',
   kind: 'Wie zählt es?',
   name: 'Name',
   nameHint: {

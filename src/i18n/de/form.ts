@@ -8,7 +8,8 @@ export const form: Messages<typeof en.form> = {
   invalid: 'Korrigiere das markierte Feld und speichere erneut.',
   forPeople: 'Für {{names}}',
   editItem: '{{name}} bearbeiten',
-  listFull: 'Die Liste ist mit {{maxCount}} voll. Entferne etwas, um Platz zu schaffen.',
+  listFull:
+    'Mehr als {{maxCount}} passen nicht in die Liste. Entferne etwas, um Platz zu schaffen.',
   remove: 'Entfernen',
   off: 'Aus',
   emoji: {

@@ -23,20 +23,20 @@ export const goals: Messages<typeof en.goals> = {
   sinceToday: 'Seit heute',
   past: 'Frühere Ziele',
   new: 'Neues Ziel',
-  edit: 'Ziel ändern',
+  edit: 'Ziel bearbeiten',
   startAgain: 'Noch einmal',
   noActiveGoal:
     'Kein Ziel ist aktiv. Starte ein neues oder tippe auf ein früheres, um es wieder zu verwenden.',
   empty: {
     title: 'Noch keine Ziele',
-    message: 'Ein Ziel ist eine Anzahl Sterne, mit einer Belohnung zum Freuen.',
+    message: 'Ein Ziel ist eine Anzahl Sterne, mit einer Belohnung am Ende.',
   },
   end: {
     action: 'Ziel beenden',
     title: 'Dieses Ziel beenden?',
     message: '„{{title}}“ wird beendet (Stand: {{progress}}). Die Sterne bleiben im Verlauf.',
   },
-  reuse: 'Wieder verwenden',
+  reuse: 'Erneut verwenden',
   reuseDetail: 'Neues Ziel mit diesen Angaben starten',
   remove: {
     detail: 'Sterne und Ausrutscher bleiben im Verlauf',
@@ -54,7 +54,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
   targetOutOfRange: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
   decreaseTarget: 'Weniger Sterne',
   increaseTarget: 'Mehr Sterne',
-  targetPresets: 'Häufige Anzahlen',
+  targetPresets: 'Übliche Werte',
   rewardText: { main: 'Belohnung (optional)', milestone: 'Kleine Belohnung' },
   rewardEmoji: { main: 'Bild der Belohnung (optional)', milestone: 'Bild der kleinen Belohnung' },
   milestone: {
@@ -64,7 +64,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
     intervalHint: 'Es gibt sie alle {{interval}} Sterne, auf dem Weg zum Ziel.',
   },
   description: 'Wofür gibt es einen Stern? (optional)',
-  descriptionHint: 'Nenne etwas, das du sehen kannst, und wählt die Belohnung gemeinsam.',
+  descriptionHint: 'Nenne etwas, das du sehen kannst. Wählt die Belohnung gemeinsam.',
   save: 'Ziel speichern',
   replace: {
     title_one: 'Das aktive Ziel ersetzen?',
@@ -74,21 +74,22 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
     confirm: 'Ersetzen',
   },
   achieve: {
-    title: 'Das Ziel jetzt abschließen?',
+    title: 'Das Ziel als geschafft werten?',
     message: 'Dieses Ziel hat schon {{stars}}. Mit der Anzahl {{target}} ist es geschafft.',
-    confirm: 'Ziel abschließen',
+    confirm: 'Als geschafft werten',
   },
 };
 
 export const rewards: Messages<typeof en.rewards> = {
   choose: { main: 'Wähle eine Belohnung', milestone: 'Wähle eine kleine Belohnung' },
-  noRewards: 'Es gibt noch keine Belohnungen. Tippe auf „Belohnungen ändern“, um welche anzulegen.',
-  oneReward: 'Tippe auf „Belohnungen ändern“, um mehr zur Auswahl zu haben.',
-  editList: 'Belohnungen ändern',
+  noRewards:
+    'Es gibt noch keine Belohnungen. Tippe auf „Belohnungen bearbeiten“, um welche anzulegen.',
+  oneReward: 'Tippe auf „Belohnungen bearbeiten“, um mehr zur Auswahl zu haben.',
+  editList: 'Belohnungen bearbeiten',
   title: 'Belohnungen für {{name}}',
   intro: '{{name}} kann auf der Tafel die Belohnung antippen und eine von diesen wählen.',
   add: 'Neue Belohnung',
-  edit: 'Belohnung ändern',
+  edit: 'Belohnung bearbeiten',
   pictureOnly: 'Nur Bild',
   editPictureOnly: '{{emoji}} bearbeiten, nur Bild',
   editorHint: 'Gib ihr einen Namen, ein Bild oder beides.',

@@ -26,7 +26,7 @@ export const personEdit: Messages<typeof en.personEdit> = {
     hideSetbacks: 'Nur Sterne',
     hideSetbacksDetail: 'Ausrutscher werden lautlos notiert und stehen nur im Verlauf.',
     isFeedbackMuted: 'Leise',
-    isFeedbackMutedDetail: 'Kein Ton, keine Vibration. Sterne blenden nur ein.',
+    isFeedbackMutedDetail: 'Kein Ton, keine Vibration. Sterne werden nur eingeblendet.',
     streakWeekdays: 'Tage, die zählen',
     streakWeekdaysDetail: 'Eine Serie überspringt andere Tage ohne Einträge.',
     streakWeekdaysRequired: 'Wähle mindestens einen Tag.',

@@ -7,7 +7,7 @@ export const behaviors: Messages<typeof en.behaviors> = {
     'Cada una es un botón en el tablero de {{name}} y tiene sus propias cifras en el Historial.',
   link: 'Conductas',
   linkDetail: 'Indica por qué se da una estrella',
-  section: { star: 'Da una estrella', setback: 'Anota un tropiezo' },
+  section: { star: 'Cuenta como estrella', setback: 'Cuenta como tropiezo' },
   add: 'Añadir conducta',
   addLabel: 'Añadir conducta: {{section}}',
   addSuggestion: 'Añadir sugerencia: {{name}}',

@@ -65,7 +65,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
     intervalHint: 'Se consigue cada {{interval}} estrellas, de camino a la meta.',
   },
   description: '¿Cómo se gana una estrella? (opcional)',
-  descriptionHint: 'Nombra algo que puedas ver y elige el premio con la persona.',
+  descriptionHint: 'Nombra algo que puedas ver y elige el premio de común acuerdo.',
   save: 'Guardar meta',
   replace: {
     title_one: '¿Sustituir la meta activa?',
@@ -75,9 +75,9 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
     confirm: 'Sustituir',
   },
   achieve: {
-    title: '¿Lograr la meta ahora?',
+    title: '¿Dar la meta por lograda?',
     message: 'Esta meta ya tiene {{stars}}, así que con un objetivo de {{target}} queda lograda.',
-    confirm: 'Lograr meta',
+    confirm: 'Dar por lograda',
   },
 };
 
