@@ -3,7 +3,7 @@ import type { Messages } from '../messages';
 
 export const welcome: Messages<typeof en.welcome> = {
   headline: 'Sieh die\nguten Momente.',
-  star: { title: 'Ein Tipp, ein Stern', detail: 'Mit sanftem Ton und kleinem Sternenregen.' },
+  star: { title: 'Einmal tippen, ein Stern', detail: 'Mit sanftem Ton und kleinem Sternenregen.' },
   goal: { title: 'Auf eine Belohnung hinarbeiten', detail: 'Ausrutscher kosten nie Fortschritt.' },
   privacy: {
     title: 'Bleibt auf diesem Handy',
@@ -65,16 +65,16 @@ export const selection: Messages<typeof en.selection> = {
   addStar_other: 'Stern geben für {{count, number}} Personen',
   addBehaviorStar_one: '{{behavior}}, Stern für {{count, number}} Person',
   addBehaviorStar_other: '{{behavior}}, Stern für {{count, number}} Personen',
-  noSharedBehavior: 'Gemeinsames Verhalten erscheint hier.',
+  noSharedBehavior: 'Gemeinsame Verhaltensweisen erscheinen hier.',
   more: 'Mehr',
-  setGoal: 'Ziel setzen',
+  setGoal: 'Ziel festlegen',
   setGoalDetail: 'Dasselbe Ziel für jede Person',
   addBehavior: 'Verhalten hinzufügen',
   addBehaviorDetail: 'Dasselbe Verhalten für jede Person',
   options: 'Optionen',
   optionsDetail: 'Nur Sterne, Leise und Serientage',
   saveAsGroup: 'Als Gruppe speichern',
-  saveAsGroupDetail: 'Diese Personen mit einem Tipp wiederfinden',
+  saveAsGroupDetail: 'Diese Personen mit einem Fingertipp wiederfinden',
   changeGroups: 'Gruppen ändern',
   changeGroupsDetail: 'In Gruppen aufnehmen oder daraus entfernen',
   archiveDetail: 'Ausblenden, Verlauf behalten',

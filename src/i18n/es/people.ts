@@ -31,7 +31,7 @@ export const people: Messages<typeof en.people> = {
     emptyMessage: 'Revisa cómo lo has escrito o borra la búsqueda.',
     archived_one: '{{names}} está en el archivo',
     archived_other: '{{names}} están en el archivo',
-    archivedMessage: 'Puedes restaurar desde «Personas archivadas».',
+    archivedMessage: 'Para restaurar a alguien, ve a «Personas archivadas».',
   },
   allArchived: {
     title: 'Todo el mundo está en el archivo',
@@ -50,7 +50,7 @@ export const people: Messages<typeof en.people> = {
     archiveDetail: 'Ocultar a {{name}} y conservar su historial',
     deleteDetail: 'Eliminar a {{name}} y todo su historial',
     deleteTitle: '¿Eliminar a {{name}}?',
-    deleteMessage: 'Esto elimina a {{name}}, {{entries}} y {{goals}}. No se puede deshacer.',
+    deleteMessage: 'Esto elimina a {{name}}, con {{entries}} y {{goals}}. No se puede deshacer.',
     uncountedDeleteMessage:
       'Esto elimina a {{name}}, sus registros y sus metas. No se puede deshacer.',
   },
@@ -83,7 +83,7 @@ export const selection: Messages<typeof en.selection> = {
   archiveTitle_one: '¿Archivar a {{count, number}} persona?',
   archiveTitle_other: '¿Archivar a {{count, number}} personas?',
   archiveMessage:
-    'Esto oculta a {{names}} y conserva su historial. Puedes restaurar desde Ajustes.',
+    'Esto oculta a {{names}} y conserva su historial. Para restaurar a alguien, ve a Ajustes.',
 };
 
 export const groups: Messages<typeof en.groups> = {

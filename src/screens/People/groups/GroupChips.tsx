@@ -32,7 +32,10 @@ export function GroupChips({ groups, shownGroupId, onChoose }: GroupChipsProps):
   function revealShownChip(groupId: string, { nativeEvent }: LayoutChangeEvent): void {
     const { x, width } = nativeEvent.layout;
     if (groupId !== shownGroupId || x + width < windowWidth - 2 * MIN_TARGET_SIZE) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, x - MIN_TARGET_SIZE), animated: false });
+    // Android would clamp an offset in this frame to the content's previous width.
+    requestAnimationFrame(() =>
+      scrollRef.current?.scrollTo({ x: Math.max(0, x - MIN_TARGET_SIZE), animated: false }),
+    );
   }
 
   return (
@@ -40,6 +43,8 @@ export function GroupChips({ groups, shownGroupId, onChoose }: GroupChipsProps):
       <ScrollView
         ref={scrollRef}
         horizontal
+        scrollsToTop={false}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >

@@ -84,6 +84,7 @@ export function SharedBehaviorRow({ personIds }: { personIds: string[] }): React
   return (
     <ScrollView
       horizontal
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.buttons}
