@@ -23,8 +23,8 @@ export const patterns: Messages<typeof en.patterns> = {
     unassigned: 'Ohne Verhalten',
     label: '{{name}}: {{average, number}} pro erfasstem Tag',
     change: {
-      up: 'Mehr, vorher {{previous, number}}',
-      down: 'Weniger, vorher {{previous, number}}',
+      up: 'Mehr, zuvor\u00A0{{previous, number}}',
+      down: 'Weniger, zuvor\u00A0{{previous, number}}',
       equal: 'Unverändert',
     },
     added: 'Neu seit {{date}}',
@@ -197,8 +197,8 @@ export const summary: Messages<typeof en.summary> = {
     current_other: 'Die aktuelle Serie beträgt {{count, number}} Tage.',
     dated_one: 'Die aktuelle Serie (Stand: {{date}}) beträgt {{count, number}} Tag.',
     dated_other: 'Die aktuelle Serie (Stand: {{date}}) beträgt {{count, number}} Tage.',
-    best_one: 'Die längste Serie überhaupt beträgt {{count, number}} Tag.',
-    best_other: 'Die längste Serie überhaupt beträgt {{count, number}} Tage.',
+    best_one: 'Die beste Serie überhaupt beträgt {{count, number}} Tag.',
+    best_other: 'Die beste Serie überhaupt beträgt {{count, number}} Tage.',
   },
   busiestHours: {
     star: '{{part, number}} von {{total, number}} Sternen wurden zwischen {{start}} und {{end}} gegeben.',

@@ -23,8 +23,8 @@ export const patterns: Messages<typeof en.patterns> = {
     unassigned: 'Sin conducta',
     label: '{{name}}: {{average, number}} por día registrado',
     change: {
-      up: 'Más, antes {{previous, number}}',
-      down: 'Menos, antes {{previous, number}}',
+      up: 'Sube desde {{previous, number}}',
+      down: 'Baja desde {{previous, number}}',
       equal: 'Sin cambios',
     },
     added: 'Añadida el {{date}}',
