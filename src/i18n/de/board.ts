@@ -32,17 +32,17 @@ export const board: Messages<typeof en.board> = {
 export const undo: Messages<typeof en.undo> = {
   action: 'Rückgängig',
   star: 'Stern für {{name}}',
-  setback: 'Ausrutscher für {{name}}',
+  setback: 'Ausrutscher von {{name}}',
   hiddenSetback: 'Notiert',
   group: {
     star_one: 'Stern für {{count}} Person',
     star_other: 'Stern für {{count}} Personen',
-    setback_one: 'Ausrutscher für {{count}} Person',
-    setback_other: 'Ausrutscher für {{count}} Personen',
+    setback_one: 'Ausrutscher von {{count}} Person',
+    setback_other: 'Ausrutscher von {{count}} Personen',
   },
   withBehavior: {
     star: 'Stern für {{name}}: {{behavior}}',
-    setback: 'Ausrutscher für {{name}}: {{behavior}}',
+    setback: 'Ausrutscher von {{name}}: {{behavior}}',
   },
 };
 

@@ -18,8 +18,8 @@ export const board: Messages<typeof en.board> = {
     hiddenSetback: 'Anotar tropiezo de {{name}}: {{behavior}}',
     numberedSetback: 'Anotar tropiezo de {{name}}: {{behavior}}, número {{position}}',
   },
-  setGoal: 'Poner una meta',
-  setGoalDetail: 'Elige con la persona una meta y un premio.',
+  setGoal: 'Fijar una meta',
+  setGoalDetail: 'Una meta y un premio, de común acuerdo.',
   reward: {
     remaining_one: 'Falta {{count}} estrella',
     remaining_other: 'Faltan {{count}} estrellas',
@@ -47,7 +47,7 @@ export const undo: Messages<typeof en.undo> = {
 };
 
 export const celebration: Messages<typeof en.celebration> = {
-  headline: 'Meta lograda, {{name}}.',
+  headline: 'Lo has logrado, {{name}}.',
   overline: '{{title}} · {{target}}\u00a0/\u00a0{{target}}\u00a0·\u00a0Lograda',
   earned: 'Conseguido',
   earnedReward: 'Conseguido: {{reward}}',

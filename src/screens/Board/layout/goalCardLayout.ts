@@ -27,7 +27,7 @@ const SLOT_HEIGHT_RATIO = 0.48;
 const REWARD_COLUMN_RATIO = 0.4;
 const MAX_SHORT_TEXT_LENGTH = 28;
 
-export interface RewardLayout {
+interface RewardLayout {
   pictureSize: number;
   /** The picture is above the text instead of beside it. */
   isStacked: boolean;
