@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSubmit } from '../../hooks/useSubmit';
@@ -11,7 +11,7 @@ import { Card } from '../Card';
 import { ErrorMessage } from '../ErrorMessage';
 import { Grid } from '../Grid';
 import { Text } from '../Text';
-import { useOverflowDivider } from '../useOverflowDivider';
+import { OverlayScrollView } from './OverlayScrollView';
 import { OverlayTitle } from './OverlayTitle';
 
 interface ConfirmDialogProps extends PropsWithChildren {
@@ -47,7 +47,6 @@ export function ConfirmDialog({
   const insets = useSafeAreaInsets();
   const { submitAction, isPending, failureReason } = useSubmit(operation);
   const { isLandscapePhone, isLargeText, isNarrow } = useLayout();
-  const dividerProps = useOverflowDivider({ hasFooter: true });
   const paddingHorizontal = isNarrow ? SPACING.md : SPACING.xl;
   // A large message would push the field in `children` out of view.
   const isMessageLast = isLargeText && (isNarrow || isLandscapePhone);
@@ -55,17 +54,15 @@ export function ConfirmDialog({
   return (
     <View style={[styles.container, { marginBottom: insets.bottom, paddingHorizontal }]}>
       <Card style={[styles.dialog, isLandscapePhone && layoutStyles.readableWidth]}>
-        <ScrollView
-          {...dividerProps}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
+        <OverlayScrollView
+          hasFooter
           contentContainerStyle={[styles.content, { paddingHorizontal }]}
         >
           <OverlayTitle title={title} />
           {!isMessageLast && <Text>{message}</Text>}
           {children}
           {isMessageLast && <Text>{message}</Text>}
-        </ScrollView>
+        </OverlayScrollView>
         <View style={[styles.footer, { paddingHorizontal }]}>
           {failureReason && <ErrorMessage message={t(`${failureMessageKey}.${failureReason}`)} />}
           <Grid columnCount={isLandscapePhone ? 2 : 1}>

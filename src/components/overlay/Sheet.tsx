@@ -1,7 +1,7 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { layoutStyles, useLayout } from '../../theme/layout';
@@ -15,7 +15,7 @@ import {
 import { IconButton } from '../IconButton';
 import { ScreenFooter, useBodyStyle } from '../Screen';
 import { Text } from '../Text';
-import { useOverflowDivider } from '../useOverflowDivider';
+import { OverlayScrollView } from './OverlayScrollView';
 import { OverlayTitle } from './OverlayTitle';
 
 interface SheetProps extends PropsWithChildren {
@@ -40,17 +40,11 @@ export function Sheet({
   const styles = useStyles();
   const hasFooter = footer !== undefined;
   const bodyStyle = useBodyStyle({ hasFooter });
-  const dividerProps = useOverflowDivider({ hasFooter });
   const isInset = useLayout().width > MAX_CONTENT_WIDTH;
 
   return (
     <View style={[styles.sheet, isInset && styles.inset]}>
-      <ScrollView
-        {...dividerProps}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={[bodyStyle, styles.body]}
-      >
+      <OverlayScrollView hasFooter={hasFooter} contentContainerStyle={[bodyStyle, styles.body]}>
         <View style={styles.header}>
           {leading}
           <View style={styles.titles}>
@@ -64,7 +58,7 @@ export function Sheet({
           <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
         </View>
         {children}
-      </ScrollView>
+      </OverlayScrollView>
       {hasFooter && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
