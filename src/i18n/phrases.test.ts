@@ -31,6 +31,16 @@ test.each([
   expect(formatList(t, NAMES.slice(0, itemCount))).toBe(expectedText);
 });
 
+test.each([
+  ['Leo', 'Mia y Leo'],
+  ['Inés', 'Mia e Inés'],
+  ['Íñigo', 'Mia e Íñigo'],
+  ['Hilda', 'Mia e Hilda'],
+  ['Iago', 'Mia y Iago'],
+])('formatList in Spanish ends with %s as "%s"', (name, expectedText) => {
+  expect(formatList(i18n.getFixedT('es'), ['Mia', name])).toBe(expectedText);
+});
+
 test('formatList keeps right-to-left names in list order', () => {
   expect(formatList(t, ['مريم', 'علي', 'Leo'])).toMatch(
     /\u2068مريم\u2069, \u200E\u2068علي\u2069\u2069 and Leo$/,

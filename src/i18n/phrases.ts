@@ -7,6 +7,9 @@ import { isolateRightToLeftText } from './bidi';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
+/** Spanish "y" becomes "e" before "Inés" or "Hilda", but not before a diphthong, as in "Hierro". */
+const INITIAL_VOWEL_I_PATTERN = /^h?[ií](?![aeouáéóú])/i;
+
 /** "+5", "0" or "−2", with a true minus sign, which screen readers pronounce. */
 export function formatNet(counts: EntryCounts): string {
   const net = calculateNet(counts);
@@ -22,7 +25,8 @@ function joinWithCommas(items: string[]): string {
 export function formatList(t: TFunction, items: string[]): string {
   const last = items.at(-1) ?? '';
   if (items.length <= 1) return last;
-  return t('common.listEnd', { first: joinWithCommas(items.slice(0, -1)), last });
+  const key = INITIAL_VOWEL_I_PATTERN.test(last) ? 'common.listEndBeforeI' : 'common.listEnd';
+  return t(key, { first: joinWithCommas(items.slice(0, -1)), last });
 }
 
 /** "Mia, Leo, Amara and 27 others" */

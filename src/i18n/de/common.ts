@@ -15,6 +15,7 @@ export const common: Messages<typeof en.common> = {
   settings: 'Einstellungen',
   separator: ' · ',
   listEnd: '{{first}} und {{last}}',
+  listEndBeforeI: '{{first}} und {{last}}',
   nameAndOthers_one: '{{names}} und {{count}} weitere Person',
   nameAndOthers_other: '{{names}} und {{count}} weitere',
   kind: { star: 'Stern', setback: 'Ausrutscher' },

@@ -42,7 +42,7 @@ export const privacy: Messages<typeof en.privacy> = {
   stored: {
     title: 'Was gespeichert wird',
     message:
-      'Nur, was du eingibst: Personen, Gruppen, Verhalten, Einträge mit Uhrzeit, Notizen, Ereignisse, Ziele, Belohnungen und Einstellungen. Alles liegt im privaten Speicher der App auf diesem Handy.',
+      'Nur, was du eingibst: Personen, Gruppen, Verhaltensweisen, Einträge mit Uhrzeit, Notizen, Ereignisse, Ziele, Belohnungen und Einstellungen. Alles liegt im privaten Speicher der App auf diesem Handy.',
   },
   network: {
     title: 'Nichts wird gesendet',
@@ -74,6 +74,6 @@ export const wipe: Messages<typeof en.wipe> = {
   uncountedMessage:
     'Das entfernt alle Personen, Einträge und Ziele und setzt deine Einstellungen zurück. Es lässt sich nicht rückgängig machen.',
   keyword: 'DELETE',
-  prompt: 'Tippe DELETE zum Bestätigen',
-  mismatch: 'Tippe nur DELETE, in Großbuchstaben.',
+  prompt: 'Gib zum Bestätigen DELETE ein',
+  mismatch: 'Gib nur DELETE ein, in Großbuchstaben.',
 };

@@ -12,6 +12,8 @@ export const common = {
   settings: 'Settings',
   separator: ' · ',
   listEnd: '{{first}} and {{last}}',
+  /** Replaces `listEnd` if `last` starts with the sound of the vowel i. */
+  listEndBeforeI: '{{first}} and {{last}}',
   nameAndOthers_one: '{{names}} and {{count}} other',
   nameAndOthers_other: '{{names}} and {{count}} others',
   kind: { star: 'Star', setback: 'Setback' },

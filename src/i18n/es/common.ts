@@ -15,6 +15,7 @@ export const common: Messages<typeof en.common> = {
   settings: 'Ajustes',
   separator: ' · ',
   listEnd: '{{first}} y {{last}}',
+  listEndBeforeI: '{{first}} e {{last}}',
   nameAndOthers_one: '{{names}} y {{count}} más',
   nameAndOthers_other: '{{names}} y {{count}} más',
   kind: { star: 'Estrella', setback: 'Tropiezo' },
