@@ -5,7 +5,7 @@ import { createReward, type Reward } from './reward';
 export const CELEBRATION_DURATION_MS = 3000;
 
 /** A goal with a larger target is a long goal, which can have a milestone. */
-export const MAX_SHORT_TARGET_STARS = 20;
+const MAX_SHORT_TARGET_STARS = 20;
 export const MILESTONE_INTERVALS = [5, 10, 20] as const;
 export type MilestoneInterval = (typeof MILESTONE_INTERVALS)[number];
 

@@ -27,7 +27,7 @@ export type SkippedPersonIds = Record<BehaviorConflict, string[]>;
 
 /**
  * Adds the behaviour for each of `personIds` who has no conflict, in one transaction. One of the
- * same kind and name that was removed today is restored, so that a slip does not split its history.
+ * same kind and name that was removed today is restored, so that its entries stay together.
  */
 export function addBehavior(
   personIds: string[],
