@@ -9,6 +9,7 @@ import {
 import { buildBehaviorEntries } from '../support/behaviorEntries';
 import type { TestOptions } from '../support/createTestServices';
 import { getHeading, getLabel, getSlider, listButtonNames, readFigure } from '../support/elements';
+import { countNetMarks } from '../support/graphics';
 import { CHART_WIDTH } from '../support/historyActions';
 import { buildDailyStars } from '../support/recordBuilders';
 import { renderPatterns } from '../support/renderScreens';
@@ -144,6 +145,16 @@ describe('one behaviour’s patterns', () => {
     }
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('mark the recorded day with 0 in the day chart, and no unrecorded day', async () => {
+    await renderBehavior('Hitting', opposingChanges);
+
+    const chart = getSlider('Chart of setbacks by day');
+    await fireEvent.layout(chart, { width: CHART_WIDTH, height: 184 });
+
+    expect(countNetMarks()).toBe(1);
+    expect(screen.getByText('A dot is a recorded day with 0.')).toBeOnTheScreen();
   });
 
   test.each([

@@ -61,6 +61,7 @@ export const patterns: Messages<typeof en.patterns> = {
       star: 'Diagramm der Sterne nach Tag',
       setback: 'Diagramm der Ausrutscher nach Tag',
     },
+    zeroMark: 'Ein Punkt ist ein erfasster Tag mit 0.',
   },
   hours: {
     title: 'Tageszeit',

@@ -48,6 +48,7 @@ export const patterns = {
   days: {
     title: 'Day by day',
     label: { star: 'Chart of stars by day', setback: 'Chart of setbacks by day' },
+    zeroMark: 'A dot is a recorded day with 0.',
   },
   hours: {
     title: 'Time of day',

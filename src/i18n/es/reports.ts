@@ -61,6 +61,7 @@ export const patterns: Messages<typeof en.patterns> = {
       star: 'Gráfico de estrellas por día',
       setback: 'Gráfico de tropiezos por día',
     },
+    zeroMark: 'Un punto es un día registrado con 0.',
   },
   hours: {
     title: 'Hora del día',

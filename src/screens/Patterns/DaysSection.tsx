@@ -7,12 +7,14 @@ import { BarChart } from '../../components/chart/BarChart';
 import { createDayBars } from '../../components/chart/dayBars';
 import { MarkerLegend } from '../../components/chart/MarkerLegend';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import type { ChartMarker } from '../../domain/chartMarkers';
 import { clamp } from '../../domain/clamp';
 import { type DailyTotal, getKindCount } from '../../domain/dailyTotal';
 import type { EntryKind } from '../../domain/entry';
 import { addLocalDays } from '../../domain/localDay';
 import type { Period } from '../../domain/period';
+import { countEntries } from '../../domain/statistics/periodTotals';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { SelectionCaption } from './SelectionCaption';
 
@@ -40,12 +42,19 @@ export function DaysSection({ period, dailyTotals, markers, kind }: DaysSectionP
       : t('patterns.notRecorded'),
   });
   const hasSelection = selectedIndex !== null;
+  const zeroDays = new Set(
+    dailyTotals.filter((total) => countEntries(total) === 0).map((total) => total.localDay),
+  );
+  const bars = createDayBars(period, dailyTotals, markers, formats).map((bar) => ({
+    ...bar,
+    hasZeroMark: zeroDays.has(bar.localDay),
+  }));
 
   return (
     <Section title={t('patterns.days.title')}>
       <Card isPadded>
         <BarChart
-          bars={createDayBars(period, dailyTotals, markers, formats)}
+          bars={bars}
           accessibilityProps={createAdjustableProps({
             label: t(`patterns.days.label.${kind}`),
             value: focusedIndex,
@@ -57,6 +66,11 @@ export function DaysSection({ period, dailyTotals, markers, kind }: DaysSectionP
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
+        {bars.some((bar) => bar.hasZeroMark) && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('patterns.days.zeroMark')}
+          </Text>
+        )}
         <SelectionCaption text={hasSelection ? valueText : undefined} />
         <MarkerLegend markers={markers} selectedDay={hasSelection ? focusedDay : undefined} />
       </Card>
