@@ -12,8 +12,9 @@ const STORAGE_MESSAGE =
 /** SQLITE_CORRUPT and SQLITE_NOTADB. */
 const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|is not a database/;
 
-/** The app's SQL is fixed, so a missing table or column means that the stored schema is damaged. */
-const SCHEMA_MISMATCH_MESSAGE = /no such (table|column)|has no column named/;
+/** The app's SQL is fixed, so these mean that the stored schema or `schemaVersion` is damaged. */
+const SCHEMA_MISMATCH_MESSAGE =
+  /no such (table|column|index)|has no column named|duplicate column name|table \w+ already exists/;
 
 export function classifyError(error: unknown): FailureReason {
   const message = String(error);

@@ -77,5 +77,7 @@ export async function recreateSchema(database: Database): Promise<void> {
       await database.execAsync(`DROP TABLE ${name}`);
     }
     await applyMigrations(database, 0);
+    // The dropped rows stay in the file until a checkpoint, which a kill can prevent.
+    await database.execAsync('UPDATE Maintenance SET isVacuumDue = 1');
   });
 }

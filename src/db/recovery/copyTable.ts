@@ -1,5 +1,6 @@
 import { type Database, getRequiredRow } from '../database';
 import type { Table } from '../tables';
+import { overrideRootPage } from './damagedSchema';
 import { tryOperation } from './tryOperation';
 
 const MAX_BATCH_ROW_COUNT = 512;
@@ -52,8 +53,9 @@ async function findReadableRowId(
   return null;
 }
 
-/** Returns whether it met no damaged row. */
-async function copyRows(copyBatch: BatchCopier): Promise<boolean> {
+/** Copies the rows that the root page of `table` leads to. Returns whether it met no damage. */
+export async function copyTable(source: Database, target: Database, table: Table): Promise<boolean> {
+  const copyBatch = createBatchCopier(source, target, table);
   let isComplete = true;
   let rowId: number | null = 0;
   let limit = MAX_BATCH_ROW_COUNT;
@@ -73,20 +75,26 @@ async function copyRows(copyBatch: BatchCopier): Promise<boolean> {
   return isComplete;
 }
 
-async function countRows(database: Database, table: Table): Promise<number> {
-  const sql = `SELECT count(*) AS rowCount FROM ${table.name}`;
-  return (await getRequiredRow<{ rowCount: number }>(database, sql)).rowCount;
-}
-
-/** Copies the readable rows of `table` from `source` to `target`. Returns whether that was all. */
-export async function copyTable(
+/**
+ * Copies the rows of each page that is a valid root for `table`, which finds the leaves under a
+ * damaged definition or interior page. The table's constraints reject the pages of other tables,
+ * and `secure_delete` has zeroed the free pages.
+ */
+export async function copyTableByPage(
   source: Database,
   target: Database,
   table: Table,
-): Promise<boolean> {
-  if (!(await copyRows(createBatchCopier(source, target, table)))) return false;
-
-  // SQLite counts in an index, which reveals the rows that a page omits without an error.
-  const expectedRowCount = (await tryOperation(countRows(source, table))) ?? 0;
-  return (await countRows(target, table)) >= expectedRowCount;
+): Promise<void> {
+  const copyBatch = createBatchCopier(source, target, table);
+  const { page_count: pageCount } = await getRequiredRow<{ page_count: number }>(
+    source,
+    'PRAGMA page_count',
+  );
+  for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1) {
+    // One transaction for each page, because SQLite makes it read-only once it meets damage.
+    await source.execAsync('BEGIN');
+    await overrideRootPage(source, table, pageNumber);
+    await copyBatch(0, MAX_BATCH_ROW_COUNT);
+    await source.execAsync('ROLLBACK');
+  }
 }

@@ -4,6 +4,8 @@ import { MIGRATIONS } from '../migrations/migrations';
 import { getTables, type Table } from '../tables';
 import { tryOperation } from './tryOperation';
 
+const RELOAD_SCHEMA_SQL = 'PRAGMA writable_schema = RESET; PRAGMA writable_schema = ON';
+
 /** Returns one query for each column, which fails in a database without that column. */
 async function listColumnProbes(database: Database): Promise<string[]> {
   return (await getTables(database)).flatMap((table) =>
@@ -55,5 +57,22 @@ export async function overrideTableDefinitions(source: Database, tables: Table[]
       ),
     );
   }
-  await source.execAsync('PRAGMA writable_schema = RESET; PRAGMA writable_schema = ON');
+  await source.execAsync(RELOAD_SCHEMA_SQL);
+}
+
+/**
+ * Makes `source` read `table` from `pageNumber`. The first row of the schema wins over a later one
+ * with the same name, and loads before any damaged one. The caller rolls this back.
+ */
+export async function overrideRootPage(
+  source: Database,
+  { name, sql }: Table,
+  pageNumber: number,
+): Promise<void> {
+  await source.runAsync(
+    `REPLACE INTO sqlite_master (rowid, type, name, tbl_name, rootpage, sql)
+     VALUES (1, 'table', ?1, ?1, ?2, ?3)`,
+    [name, pageNumber, sql],
+  );
+  await source.execAsync(RELOAD_SCHEMA_SQL);
 }

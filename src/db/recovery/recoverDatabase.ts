@@ -1,12 +1,43 @@
 import type { RecoveryReport } from '../../domain/recoveryReport';
-import { type Database, type DatabaseStorage, runTransaction } from '../database';
+import { type Database, type DatabaseStorage, getRequiredRow, runTransaction } from '../database';
 import { DamageError } from '../errors';
 import { countAllRecords } from '../recordCounts';
 import { applyMigrations, CONNECTION_PRAGMAS } from '../schema';
-import { getTables } from '../tables';
-import { copyTable } from './copyTable';
+import { getTables, type Table } from '../tables';
+import { copyTable, copyTableByPage } from './copyTable';
 import { createMatchingSchema, overrideTableDefinitions } from './damagedSchema';
 import { insertMissingPeople, resolveOrphans } from './repairReferences';
+import { tryOperation } from './tryOperation';
+
+async function countRows(database: Database, table: Table): Promise<number> {
+  const sql = `SELECT count(*) AS rowCount FROM ${table.name}`;
+  return (await getRequiredRow<{ rowCount: number }>(database, sql)).rowCount;
+}
+
+/** Copies the readable rows of each table of `target`. Returns whether that is known to be all. */
+async function copyTables(source: Database, target: Database): Promise<boolean> {
+  const tables = await getTables(target);
+  const incompleteTables: { table: Table; expectedRowCount: number }[] = [];
+  await source.execAsync('BEGIN');
+  await overrideTableDefinitions(source, tables);
+  for (const table of tables) {
+    const isIntact = await copyTable(source, target, table);
+    // SQLite counts in an index, which reveals the rows that a page omits without an error.
+    const expectedRowCount =
+      (await tryOperation(countRows(source, table))) ?? (isIntact ? 0 : Infinity);
+    if (!isIntact || (await countRows(target, table)) < expectedRowCount) {
+      incompleteTables.push({ table, expectedRowCount });
+    }
+  }
+  await source.execAsync('ROLLBACK');
+
+  let isComplete = true;
+  for (const { table, expectedRowCount } of incompleteTables) {
+    await copyTableByPage(source, target, table);
+    if ((await countRows(target, table)) !== expectedRowCount) isComplete = false;
+  }
+  return isComplete;
+}
 
 /** Copies every readable row, and returns the version of the schema that it gave `target`. */
 async function copyReadableRows(
@@ -17,15 +48,7 @@ async function copyReadableRows(
   await source.execAsync(`${CONNECTION_PRAGMAS}; PRAGMA writable_schema = ON`);
   const schemaVersion = await createMatchingSchema(source, target);
   if (schemaVersion === 0) throw new DamageError('The file has no readable table');
-  const tables = await getTables(target);
-
-  await source.execAsync('BEGIN');
-  await overrideTableDefinitions(source, tables);
-  let isComplete = true;
-  for (const table of tables) {
-    if (!(await copyTable(source, target, table))) isComplete = false;
-  }
-  await source.execAsync('ROLLBACK');
+  const isComplete = await copyTables(source, target);
 
   // A commit corrects the page count in the header of a truncated file, which the backup API would
   // refuse to overwrite. It changes no other file.
@@ -39,6 +62,8 @@ async function copyReadableRows(
  */
 export function recoverDatabase(storage: DatabaseStorage): Promise<RecoveryReport> {
   return storage.replaceDatabase(async (target) => {
+    // The copy includes the free pages, which must hold no row.
+    await target.execAsync('PRAGMA secure_delete = ON');
     const source = await storage.openDatabase();
     const { schemaVersion, isComplete } = await copyReadableRows(source, target).finally(() =>
       source.closeAsync(),

@@ -5,13 +5,14 @@ import { getTables, type Reference } from '../tables';
 interface ForeignKey {
   table: string;
   column: string;
+  isPrimaryKey: boolean;
   parent: Reference;
 }
 
 async function getForeignKeys(database: Database): Promise<ForeignKey[]> {
   return (await getTables(database)).flatMap((table) =>
-    table.columns.flatMap(({ name, reference }) =>
-      reference ? [{ table: table.name, column: name, parent: reference }] : [],
+    table.columns.flatMap(({ name, isPrimaryKey, reference }) =>
+      reference ? [{ table: table.name, column: name, isPrimaryKey, parent: reference }] : [],
     ),
   );
 }
@@ -21,8 +22,9 @@ async function getForeignKeys(database: Database): Promise<ForeignKey[]> {
  * their count. One page holds dozens of people, and its loss would otherwise cost all their entries.
  */
 export async function insertMissingPeople(database: Database): Promise<number> {
+  // A table that is keyed by its references has too few constraints to reject another's rows.
   const referencedIds = (await getForeignKeys(database))
-    .filter(({ parent }) => parent.table === 'Person')
+    .filter(({ parent, isPrimaryKey }) => parent.table === 'Person' && !isPrimaryKey)
     .map(({ table, column }) => `SELECT ${column} AS id FROM ${table}`);
   const insertedRows = await database.getAllAsync(
     `INSERT INTO Person (id, name, colorKey, createdAt, sortOrder)
