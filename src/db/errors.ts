@@ -9,8 +9,9 @@ export class DamageError extends Error {}
 const STORAGE_MESSAGE =
   /database or disk is full|disk I\/O error|unable to open database file|could not open database/i;
 
-/** SQLITE_CORRUPT and SQLITE_NOTADB. */
-const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|is not a database/;
+/** SQLITE_CORRUPT, SQLITE_NOTADB, and an invalid schema format number in the header. */
+const CORRUPTION_MESSAGE =
+  /disk image is malformed|malformed database schema|is not a database|unsupported file format/;
 
 /** The app's SQL is fixed, so these mean that the stored schema or `schemaVersion` is damaged. */
 const SCHEMA_MISMATCH_MESSAGE =

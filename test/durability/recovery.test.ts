@@ -25,6 +25,9 @@ import { FAULTS, FaultyStorage } from './FaultyStorage';
 import { copySchemaFixture, queryFile } from './schemaFixtures';
 import { WRITE_FIXTURE } from './writeCases';
 
+/** The position of the page count in SQLite's file header. */
+const PAGE_COUNT_OFFSET = 28;
+
 function createFileWithStars(starCount, note = null) {
   return createDatabaseFile({
     people: [buildPerson()],
@@ -35,6 +38,15 @@ function createFileWithStars(starCount, note = null) {
 
 function zeroPage(path, { pageIndex }) {
   return corruptFile(path, pageIndex, 0);
+}
+
+async function getRootPage(path, tableName) {
+  const [rootPage] = await queryFile(path, (database) =>
+    database.getAllAsync('SELECT rootpage - 1 AS pageIndex FROM sqlite_master WHERE name = ?', [
+      tableName,
+    ]),
+  );
+  return rootPage;
 }
 
 /** Changes a key in a leaf of `indexName`. The page stays well formed. */
@@ -96,6 +108,33 @@ describe('in 10,000 entries', () => {
   );
 });
 
+test('a zeroed root page of Entry costs nothing', async () => {
+  const path = await createFileWithStars(500);
+  const expectedTables = await queryFile(path, readTables);
+  zeroPage(path, await getRootPage(path, 'Entry'));
+
+  const { report, tables } = await recoverFile(path);
+
+  expect(tables).toEqual(expectedTables);
+  expect(report.hasLostRows).toBe(false);
+});
+
+test('deleted entries do not return from free pages', async () => {
+  const path = await createFileWithStars(500);
+  executeSqlOnFile(path, 'PRAGMA secure_delete = ON; DELETE FROM Entry WHERE rowid > 200');
+  zeroPage(path, await getRootPage(path, 'Entry'));
+
+  expect((await recoverFile(path)).report.entryCount).toBe(200);
+});
+
+test('a lowered schemaVersion costs nothing', async () => {
+  const path = await createDatabaseFile(WRITE_FIXTURE);
+  const expectedTables = await queryFile(path, readTables);
+  executeSqlOnFile(path, 'UPDATE Settings SET schemaVersion = 4');
+
+  expect(await recoverFile(path)).toMatchObject({ wasDetected: true, tables: expectedTables });
+});
+
 test('a truncated file keeps the entries of its remaining pages', async () => {
   const path = await createFileWithStars(2000);
   const leafPages = listLeafPages(path, 'Entry');
@@ -129,6 +168,30 @@ describe.each([
     expect(wasDetected).toBe(true);
     expect(tables).toEqual(expectedTables);
     expect(report.hasLostRows).toBe(false);
+  });
+
+  test('gets every row back without the definitions of all tables but Person', async () => {
+    const expectedTables = await readMigratedTables(await createFile());
+    const path = await createFile();
+    executeSqlOnFile(
+      path,
+      "PRAGMA writable_schema = ON; DELETE FROM sqlite_master WHERE tbl_name <> 'Person'",
+    );
+
+    expect((await recoverFile(path)).tables).toEqual(expectedTables);
+  });
+
+  test('stays unchanged if its header counts too few pages', async () => {
+    const path = await createFile();
+    const bytes = readFileSync(path);
+    bytes.writeUInt32BE(bytes.length / PAGE_SIZE - 1, PAGE_COUNT_OFFSET);
+    writeFileSync(path, bytes);
+    const damagedFiles = readDatabaseFiles(path);
+    const store = await launchStore(createFileServices(path));
+
+    await expect(store.dispatch(recoverData())).rejects.toThrow('The header counts');
+
+    expect(readDatabaseFiles(path)).toEqual(damagedFiles);
   });
 
   test.each(['Person', 'Goal', 'Settings'])('keeps every entry without %s', async (tableName) => {

@@ -1,3 +1,5 @@
+import { copyFileSync, existsSync } from 'node:fs';
+
 import { buildGoal, buildPerson, buildStars } from '../../dev/fixtures/builders';
 import { selectIsDamaged } from '../../src/store/slices/damage';
 import { selectPeople } from '../../src/store/slices/people';
@@ -7,10 +9,12 @@ import { wipeAllData } from '../../src/store/thunks/startup';
 import {
   corruptFile,
   createDatabaseFile,
+  createDatabasePath,
   listLeafPages,
   readDatabaseFiles,
 } from '../support/databaseFiles';
 import { createFileServices, launchStore } from '../support/launchStore';
+import { runMaintenance } from '../support/maintenance';
 import { readTables } from '../support/readTables';
 import { allowSql, failSql } from '../support/sqlInterceptors';
 import { startStore } from '../support/startStore';
@@ -107,6 +111,23 @@ test.each([/^DROP TABLE Goal/, /^VACUUM/, /wal_checkpoint/])(
     expectFirstRun(store, path);
   },
 );
+
+test('removes the old text in the background after a kill that followed the drop', async () => {
+  const path = await createDatabaseFile(FIXTURE);
+  const services = createFileServices(path);
+  const store = await launchStore(services);
+  const killedPath = createDatabasePath();
+  services.interceptSql = (sql) => {
+    if (!sql.includes('wal_checkpoint') || existsSync(killedPath)) return;
+    for (const suffix of ['', '-wal']) copyFileSync(path + suffix, killedPath + suffix);
+  };
+  await store.dispatch(wipeAllData());
+  const restartedStore = await launchStore(createFileServices(killedPath));
+
+  await runMaintenance(restartedStore);
+
+  expectFirstRun(restartedStore, killedPath);
+});
 
 test('ends at First run on a file whose damage appears after start-up', async () => {
   const path = await createDatabaseFile(FIXTURE);

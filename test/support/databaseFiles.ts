@@ -91,7 +91,10 @@ export function truncateFile(path: string, byteCount = PAGE_SIZE) {
 /** Runs `sql` with foreign keys off. Returns a function that restores the file. */
 export function executeSqlOnFile(path: string, sql: string) {
   return damageFile(path, () => {
-    const connection = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+    const connection = new DatabaseSync(path, {
+      enableForeignKeyConstraints: false,
+      defensive: false,
+    });
     connection.exec(sql);
     connection.close();
   });

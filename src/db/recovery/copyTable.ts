@@ -1,6 +1,7 @@
 import { type Database, getRequiredRow } from '../database';
 import type { Table } from '../tables';
 import { overrideRootPage } from './damagedSchema';
+import { getPageCount } from './pageCount';
 import { tryOperation } from './tryOperation';
 
 const MAX_BATCH_ROW_COUNT = 512;
@@ -54,7 +55,11 @@ async function findReadableRowId(
 }
 
 /** Copies the rows that the root page of `table` leads to. Returns whether it met no damage. */
-export async function copyTable(source: Database, target: Database, table: Table): Promise<boolean> {
+export async function copyTable(
+  source: Database,
+  target: Database,
+  table: Table,
+): Promise<boolean> {
   const copyBatch = createBatchCopier(source, target, table);
   let isComplete = true;
   let rowId: number | null = 0;
@@ -86,10 +91,7 @@ export async function copyTableByPage(
   table: Table,
 ): Promise<void> {
   const copyBatch = createBatchCopier(source, target, table);
-  const { page_count: pageCount } = await getRequiredRow<{ page_count: number }>(
-    source,
-    'PRAGMA page_count',
-  );
+  const pageCount = await getPageCount(source);
   for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1) {
     // One transaction for each page, because SQLite makes it read-only once it meets damage.
     await source.execAsync('BEGIN');

@@ -6,6 +6,7 @@ import { applyMigrations, CONNECTION_PRAGMAS } from '../schema';
 import { getTables, type Table } from '../tables';
 import { copyTable, copyTableByPage } from './copyTable';
 import { createMatchingSchema, overrideTableDefinitions } from './damagedSchema';
+import { checkPageCount } from './pageCount';
 import { insertMissingPeople, resolveOrphans } from './repairReferences';
 import { tryOperation } from './tryOperation';
 
@@ -48,6 +49,7 @@ async function copyReadableRows(
   await source.execAsync(`${CONNECTION_PRAGMAS}; PRAGMA writable_schema = ON`);
   const schemaVersion = await createMatchingSchema(source, target);
   if (schemaVersion === 0) throw new DamageError('The file has no readable table');
+  await checkPageCount(source);
   const isComplete = await copyTables(source, target);
 
   // A commit corrects the page count in the header of a truncated file, which the backup API would

@@ -56,8 +56,8 @@ export const errors: Messages<typeof en.errors> = {
       '„Rückgängig“ wurde nicht gespeichert. Der Eintrag für {{names}} steht noch im Verlauf. Dort kannst du ihn löschen.',
     undo_other:
       '„Rückgängig“ wurde nicht gespeichert. Die Einträge für {{names}} stehen noch im Verlauf. Dort kannst du sie löschen.',
-    restartGoal_one: 'Das Ziel für {{names}} wurde nicht neu gestartet.',
-    restartGoal_other: 'Die Ziele für {{names}} wurden nicht neu gestartet.',
+    restartGoal_one: 'Das Ziel von {{names}} wurde nicht neu gestartet.',
+    restartGoal_other: 'Die Ziele von {{names}} wurden nicht neu gestartet.',
     archivePerson_one: '{{names}} wurde nicht archiviert.',
     archivePerson_other: '{{names}} wurden nicht archiviert.',
     restorePerson: '{{names}} wurde nicht zurückgeholt.',
@@ -74,9 +74,9 @@ export const recovery: Messages<typeof en.recovery> = {
   notNow: 'Jetzt nicht',
   failed: {
     storage:
-      'Die Rettung wurde nicht beendet. Nichts ging verloren. Schaffe Platz und versuche es erneut.',
-    damage: 'Keine deiner Daten waren lesbar. Sie sind unverändert.',
-    unknown: 'Die Rettung wurde nicht beendet. Nichts ging verloren. Versuche es erneut.',
+      'Die Rettung wurde nicht abgeschlossen. Nichts ging verloren. Schaffe Platz und versuche es erneut.',
+    damage: 'Deine Daten ließen sich nicht retten. Sie sind unverändert.',
+    unknown: 'Die Rettung wurde nicht abgeschlossen. Nichts ging verloren. Versuche es erneut.',
   },
   complete: {
     title: 'Deine Daten sind gerettet',

@@ -68,7 +68,7 @@ export const recovery = {
   notNow: 'Not now',
   failed: {
     storage: 'Recover did not finish, and nothing was lost. Free some space, then try again.',
-    damage: 'None of your data could be read. It has not been changed.',
+    damage: 'Your data could not be recovered. It has not been changed.',
     unknown: 'Recover did not finish, and nothing was lost. Try again.',
   },
   complete: {

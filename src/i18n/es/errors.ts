@@ -51,9 +51,9 @@ export const errors: Messages<typeof en.errors> = {
     setback_other: 'No se han guardado {{count, number}} tropiezos de {{names}}.',
     hiddenEntry: 'No se ha guardado un registro de {{names}}.',
     undo_one:
-      'No se ha podido deshacer. El registro de {{names}} sigue en Historial, donde puedes eliminarlo.',
+      'No se ha podido deshacer. El registro de {{names}} sigue en el Historial, donde puedes eliminarlo.',
     undo_other:
-      'No se ha podido deshacer. Los registros de {{names}} siguen en Historial, donde puedes eliminarlos.',
+      'No se ha podido deshacer. Los registros de {{names}} siguen en el Historial, donde puedes eliminarlos.',
     restartGoal_one: 'No se ha repetido la meta de {{names}}.',
     restartGoal_other: 'No se han repetido las metas de {{names}}.',
     archivePerson_one: 'No se ha archivado a {{names}}.',
@@ -73,7 +73,7 @@ export const recovery: Messages<typeof en.recovery> = {
   failed: {
     storage:
       'La recuperación no ha terminado y no se ha perdido nada. Libera espacio y vuelve a intentarlo.',
-    damage: 'No se ha podido leer ningún dato. Nada ha cambiado.',
+    damage: 'No se han podido recuperar tus datos. No han cambiado.',
     unknown: 'La recuperación no ha terminado y no se ha perdido nada. Vuelve a intentarlo.',
   },
   complete: {

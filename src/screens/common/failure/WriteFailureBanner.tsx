@@ -59,6 +59,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   // The height limits keep a long message from moving the Board's buttons off a small screen.
   scroll: { flex: 1, maxHeight: 120 },
-  stackedScroll: { maxHeight: 92 },
+  stackedScroll: { maxHeight: 112 },
   message: { paddingVertical: SPACING.sm },
 }));
