@@ -18,6 +18,7 @@ import { renderBoard } from '../support/renderScreens';
 import { failSql } from '../support/sqlInterceptors';
 import { enterText, pressButton, selectOption } from '../support/userActions';
 
+const ADD_HINT = 'Tap Edit rewards to add rewards to choose from.';
 const BUBBLES = { text: 'Bubbles', emoji: '🫧' };
 const PUZZLE = { text: 'Puzzle', emoji: '🧩' };
 const SIX_REWARDS = [...'ABCDEF'].map((text) => ({ text, emoji: null }));
@@ -93,7 +94,17 @@ describe('the reward sheet', () => {
   test('says how to add more to a single reward', async () => {
     await renderSheet([BUBBLES]);
 
-    expect(screen.getByText('Tap Edit rewards to add more to choose from.')).toBeOnTheScreen();
+    expect(screen.getByText(ADD_HINT)).toBeOnTheScreen();
+  });
+
+  test('says how to add a reward if the goal has only a small one and the list is empty', async () => {
+    const goal = buildGoal({ targetStars: 21, milestoneInterval: 20, milestoneRewardText: 'Zoo' });
+    await renderBoard({ goals: [goal], entries: buildStars(20) });
+
+    await pressButton(/^In 1 more star/);
+
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+    expect(screen.getByText(ADD_HINT)).toBeOnTheScreen();
   });
 
   test('stays open with an error if the change is not saved', async () => {

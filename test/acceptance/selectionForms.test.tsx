@@ -160,6 +160,15 @@ describe('Add behaviour', () => {
     ]);
   });
 
+  test('names a person who has no room while the others already have the name', async () => {
+    const behaviors = [...conflicts.behaviors, buildBehavior({ personId: 'ava' })];
+    await renderFormForEveryone('Add behaviour', { behaviors });
+
+    await saveName('Waits');
+
+    expect(screen.getByText(/^Mia has no room/)).toBeOnTheScreen();
+  });
+
   test('says at once if no one has room', async () => {
     const behaviors = PEOPLE.flatMap(({ id }) => buildFullList(id));
 

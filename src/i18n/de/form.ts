@@ -13,7 +13,7 @@ export const form: Messages<typeof en.form> = {
   remove: 'Entfernen',
   off: 'Aus',
   emoji: {
-    none: 'Keins',
+    none: 'Kein Emoji',
     type: 'Emoji eingeben',
     typed: 'Dein eigenes Emoji',
     notOneEmoji: 'Gib ein Emoji ein oder lass das Feld leer.',

@@ -39,11 +39,10 @@ export const goals: Messages<typeof en.goals> = {
   reuse: 'Erneut verwenden',
   reuseDetail: 'Neues Ziel mit diesen Angaben starten',
   remove: {
-    detail: 'Sterne und Ausrutscher bleiben im Verlauf',
+    detail: 'Die Sterne bleiben im Verlauf',
     title_one: 'Dieses Ziel löschen?',
     title_other: 'Diese {{count}} Ziele löschen?',
-    message:
-      '„{{title}}“ wird aus den früheren Zielen entfernt. Sterne und Ausrutscher bleiben im Verlauf.',
+    message: '„{{title}}“ wird aus den früheren Zielen entfernt. Die Sterne bleiben im Verlauf.',
   },
 };
 
@@ -82,9 +81,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
 
 export const rewards: Messages<typeof en.rewards> = {
   choose: { main: 'Wähle eine Belohnung', milestone: 'Wähle eine kleine Belohnung' },
-  noRewards:
-    'Es gibt noch keine Belohnungen. Tippe auf „Belohnungen bearbeiten“, um welche anzulegen.',
-  oneReward: 'Tippe auf „Belohnungen bearbeiten“, um mehr zur Auswahl zu haben.',
+  addHint: 'Tippe auf „Belohnungen bearbeiten“, um welche zur Auswahl hinzuzufügen.',
   editList: 'Belohnungen bearbeiten',
   title: 'Belohnungen für {{name}}',
   intro: '{{name}} kann auf der Tafel die Belohnung antippen und eine von diesen wählen.',

@@ -35,10 +35,10 @@ export const goals = {
   reuse: 'Use again',
   reuseDetail: 'Start a new goal with these details',
   remove: {
-    detail: 'Stars and setbacks stay in History',
+    detail: 'The stars stay in History',
     title_one: 'Delete this goal?',
     title_other: 'Delete these {{count}} goals?',
-    message: '“{{title}}” will be removed from past goals. Stars and setbacks stay in History.',
+    message: '“{{title}}” will be removed from past goals. The stars stay in History.',
   },
 } as const;
 
@@ -77,8 +77,7 @@ export const goalEdit = {
 
 export const rewards = {
   choose: { main: 'Choose a reward', milestone: 'Choose a small reward' },
-  noRewards: 'There are no rewards yet. Tap Edit rewards to add some.',
-  oneReward: 'Tap Edit rewards to add more to choose from.',
+  addHint: 'Tap Edit rewards to add rewards to choose from.',
   editList: 'Edit rewards',
   title: '{{name}}’s rewards',
   intro: '{{name}} can choose one of these by tapping the reward on the board.',

@@ -19,7 +19,7 @@ export const personEdit = {
   joinsGroup: 'Joins the group “{{group}}”.',
   options: {
     title: 'Options',
-    detail: 'Setbacks, sound, streak days, token',
+    detail: 'Stars only, quiet, days, token',
     hideSetbacks: 'Stars only',
     hideSetbacksDetail: 'Setbacks are logged silently and appear only in History.',
     isFeedbackMuted: 'Quiet',

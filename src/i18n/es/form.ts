@@ -12,7 +12,7 @@ export const form: Messages<typeof en.form> = {
   remove: 'Quitar',
   off: 'No',
   emoji: {
-    none: 'Ninguno',
+    none: 'Sin emoji',
     type: 'Escribir un emoji',
     typed: 'Tu propio emoji',
     notOneEmoji: 'Escribe un solo emoji o deja el campo vacío.',

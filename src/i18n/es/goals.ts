@@ -40,11 +40,11 @@ export const goals: Messages<typeof en.goals> = {
   reuse: 'Volver a usar',
   reuseDetail: 'Empieza una meta nueva con estos datos',
   remove: {
-    detail: 'Las estrellas y los tropiezos siguen en el Historial',
+    detail: 'Las estrellas siguen en el Historial',
     title_one: '¿Eliminar esta meta?',
     title_other: '¿Eliminar estas {{count}} metas?',
     message:
-      '«{{title}}» se quitará de las metas anteriores. Las estrellas y los tropiezos siguen en el Historial.',
+      '«{{title}}» se quitará de las metas anteriores. Las estrellas siguen en el Historial.',
   },
 };
 
@@ -83,8 +83,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
 
 export const rewards: Messages<typeof en.rewards> = {
   choose: { main: 'Elige un premio', milestone: 'Elige un premio pequeño' },
-  noRewards: 'Aún no hay premios. Toca «Editar premios» para añadirlos.',
-  oneReward: 'Toca «Editar premios» para tener más entre los que elegir.',
+  addHint: 'Toca «Editar premios» para añadir premios entre los que elegir.',
   editList: 'Editar premios',
   title: 'Premios de {{name}}',
   intro: '{{name}} puede elegir uno de estos tocando el premio en el tablero.',

@@ -22,7 +22,7 @@ export const personEdit: Messages<typeof en.personEdit> = {
   joinsGroup: 'Se une al grupo «{{group}}».',
   options: {
     title: 'Opciones',
-    detail: 'Tropiezos, sonido, días de racha, ficha',
+    detail: 'Solo estrellas, silencio, días, ficha',
     hideSetbacks: 'Solo estrellas',
     hideSetbacksDetail: 'Los tropiezos se anotan sin sonido y solo aparecen en el Historial.',
     isFeedbackMuted: 'Silencio',

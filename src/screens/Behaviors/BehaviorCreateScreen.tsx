@@ -5,7 +5,11 @@ import { shallowEqual } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { type BehaviorConflict, findBehaviorConflict } from '../../domain/behavior';
+import {
+  type BehaviorConflict,
+  findBehaviorConflict,
+  hasRoomForBehavior,
+} from '../../domain/behavior';
 import { ENTRY_KINDS } from '../../domain/entry';
 import {
   type NewBehaviorFields,
@@ -64,7 +68,7 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     });
     return {
       title: t('behaviors.conflict.title', { count }),
-      message: sentences.join('\n'),
+      message: sentences.join('\n\n'),
       confirmTitle: t('behaviors.conflict.confirm'),
     };
   }
@@ -72,8 +76,11 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
   const { isSaved, pendingSave, requestSave } = useConfirmedSave(getConfirmation, (fields) =>
     dispatch(addBehavior(personIds, fields)),
   );
-  const allNames = people.map((person) => person.name);
-  const kindError = form.errors.kind && describeConflict('full', allNames);
+  const namesWithoutRoom = people
+    .filter((_person, index) => !hasRoomForBehavior(behaviorLists[index] ?? [], input.kind))
+    .map((person) => person.name);
+  const noRoomMessage =
+    namesWithoutRoom.length > 0 ? describeConflict('full', namesWithoutRoom) : undefined;
 
   return (
     <FormScreen
@@ -85,7 +92,11 @@ export function BehaviorCreateScreen({ route }: ScreenProps<'BehaviorCreate'>): 
     >
       <PeopleNotice personIds={personIds} />
       {kind === undefined && (
-        <Field label={t('behaviors.kind')} errorMessage={kindError}>
+        <Field
+          label={t('behaviors.kind')}
+          hint={form.errors.kind ? undefined : noRoomMessage}
+          errorMessage={form.errors.kind && noRoomMessage}
+        >
           <SegmentedControl
             label={t('behaviors.kind')}
             segments={ENTRY_KINDS.map((value) => ({

@@ -74,7 +74,7 @@ export function BehaviorSection({
           <Pressable
             label={t(`${reorderKey}Label`, { section: title })}
             onPress={() => setIsReordering(!isReordering)}
-            style={layoutStyles.centered}
+            style={styles.reorderButton}
           >
             <Text variant="control" color="primary">
               {t(reorderKey)}
@@ -124,5 +124,6 @@ export function BehaviorSection({
 const styles = StyleSheet.create({
   // The height is that of the Reorder button, so that the rows do not move when it appears.
   header: { ...layoutStyles.row, minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.md },
+  reorderButton: { alignItems: 'flex-end', justifyContent: 'center' },
   content: { gap: SPACING.lg },
 });

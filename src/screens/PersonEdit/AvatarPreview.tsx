@@ -15,7 +15,8 @@ interface AvatarPreviewProps {
 
 export function AvatarPreview({ input, errors }: AvatarPreviewProps): ReactNode {
   const { boxShadow } = useTheme();
-  const size = useLayout().sizeClass === 'compact' ? 64 : 96;
+  // A larger size pushes the Options row under the footer of a phone.
+  const size = useLayout().sizeClass === 'expanded' ? 96 : 64;
   const person = {
     name: errors.name ? '' : input.name.trim(),
     colorKey: input.colorKey,

@@ -62,7 +62,7 @@ export function RewardSheet({ goal, role, onClose }: RewardSheetProps): ReactNod
 
   return (
     <Overlay onClose={onClose}>
-      <Sheet title={title} subtitle={goal.title} footer={footer} onClose={onClose}>
+      <Sheet title={title} footer={footer} onClose={onClose}>
         {rewards.length > 0 && (
           <RewardGrid
             label={title}
@@ -71,12 +71,7 @@ export function RewardSheet({ goal, role, onClose }: RewardSheetProps): ReactNod
             onSelect={(reward) => submitAction(() => selectReward(reward))}
           />
         )}
-        {rewards.length < 2 && (
-          <Notice
-            icon={GiftIcon}
-            message={t(rewards.length === 0 ? 'rewards.noRewards' : 'rewards.oneReward')}
-          />
-        )}
+        {rewards.length < 2 && <Notice icon={GiftIcon} message={t('rewards.addHint')} />}
       </Sheet>
     </Overlay>
   );

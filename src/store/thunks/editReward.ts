@@ -22,8 +22,9 @@ export function editReward(personId: string, oldReward: Reward, newReward: Rewar
     if (!goal) return;
     let fields: GoalFields = goal;
     for (const role of ['main', 'milestone'] as const) {
-      if (isOldReward(getGoalReward(goal, role)))
+      if (isOldReward(getGoalReward(goal, role))) {
         fields = replaceGoalReward(fields, role, newReward);
+      }
     }
     await updateGoalFields(database, goal.id, fields);
   });
