@@ -2,7 +2,13 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import type { TestInstance } from 'test-renderer';
 
 import type { FakeServices } from '../../dev/fakes/FakeServices';
-import { buildEntry, buildGoal, buildPerson } from '../../dev/fixtures/builders';
+import {
+  buildBehavior,
+  buildEntry,
+  buildGoal,
+  buildGroup,
+  buildPerson,
+} from '../../dev/fixtures/builders';
 import { auditControls } from '../support/auditControls';
 import { createTestServices } from '../support/createTestServices';
 import { finishModalTransition } from '../support/device';
@@ -19,6 +25,7 @@ import {
   performAction,
   pressButton,
 } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 /** Longer than a modal's closing transition. */
 const TRANSITION_TIMEOUT_MS = 1000;
@@ -30,7 +37,13 @@ const fixture = {
     buildPerson({ name: 'Sam', archived: true }),
   ],
   entries: [buildEntry({ note: 'Waited' })],
-  goals: [buildPastGoal('2026-03-05', { title: 'Sharing' }), buildGoal({ targetStars: 2 })],
+  goals: [
+    buildPastGoal('2026-03-05', { title: 'Sharing' }),
+    buildGoal({ targetStars: 2, rewardText: 'Bubbles' }),
+  ],
+  behaviors: [buildBehavior(), buildBehavior({ name: 'Hitting', kind: 'setback' })],
+  rewardLists: { mia: [{ text: 'Puzzle', emoji: '🧩' }] },
+  groups: [buildGroup()],
 };
 
 const MIA_CARD = /^Mia, /;
@@ -46,21 +59,24 @@ async function renderPath(buttonNames: Name[]) {
 describe('every control has a role, a name and a state', () => {
   test.each<[string, Name[]]>([
     ['the list', []],
-    ['the list with a toast and a celebration', [/^Add star for Mia/]],
+    ['Last 7 days', ['7 days']],
+    ['Options for a selection', ['Select', 'Select all', 'More', 'Options']],
     ['the list in selection mode', ['Select', 'Select all']],
     ['Person Edit', ['Add person', 'Options']],
     ['the Board', [MIA_CARD]],
     ['the Board without a goal', [/^Leo, /]],
-    ['the Board with a pending note', [MIA_CARD, 'Note', 'Waited']],
-    ['the Board with a toast and a celebration', [MIA_CARD, /^Add star/]],
-    ['the Board with a full goal', [MIA_CARD, /^Add star/, 'Done']],
+    ['the reward list', [MIA_CARD, /Bubbles/, 'Edit rewards']],
+    ['Behaviours', [MIA_CARD, 'Goals', /^Behaviours/]],
+    ['Edit behaviour', [MIA_CARD, 'Goals', /^Behaviours/, /^Waits/]],
     ['Goals', [MIA_CARD, 'Goals']],
     ['Goal Edit', [MIA_CARD, 'Goals', 'Edit goal']],
     ['History', [MIA_CARD, 'History']],
     ['Add missed entry', [MIA_CARD, 'History', /^Add missed entry/]],
     ['Patterns', [MIA_CARD, 'History', 'Patterns']],
+    ['the patterns of one behaviour', [MIA_CARD, 'History', 'Patterns', /^Waits/]],
     ['the Summary', [MIA_CARD, 'History', 'Summary']],
     ['Settings', ['Settings']],
+    ['Privacy', ['Settings', /^Privacy/]],
     ['Archived people', ['Settings', /^Archived people/]],
   ])('on %s', async (_screenName, path) => {
     await renderPath(path);
@@ -68,10 +84,26 @@ describe('every control has a role, a name and a state', () => {
     expect(auditControls(screen.container)).toEqual([]);
   });
 
+  test.each<[string, Name[]]>([
+    ['the list', []],
+    ['the Board', [MIA_CARD]],
+  ])('on %s with a toast and a celebration', async (_screenName, path) => {
+    await renderPath([...path, 'Add star for Mia, today 1']);
+    await waitForCelebration();
+
+    expect(auditControls(screen.container)).toEqual([]);
+  });
+
+  test('on the Board with a full goal', async () => {
+    await renderBoard({ goals: [buildPastGoal('2026-03-09')] });
+
+    expect(auditControls(screen.container)).toEqual([]);
+  });
+
   test.each([
     ['First run', []],
     ['the list with everyone archived', [buildPerson({ archived: true })]],
-    ['the list with a search field', buildPupils(13)],
+    ['the compact list', buildPupils(13)],
   ])('on %s', async (_screenName, people) => {
     await renderApp({ people });
 
@@ -112,61 +144,84 @@ interface OverlayCase {
   openButtonLabel: RegExp;
   /** The accessibility action of `openButtonLabel` that opens the overlay. Defaults to a press. */
   actionName?: string;
-  closer: string;
+  closeButtonLabel: string;
 }
 
 describe.each<OverlayCase>([
-  { title: 'Mia', path: [], openButtonLabel: MIA_CARD, actionName: 'longpress', closer: 'Close' },
-  { title: 'Note', path: [MIA_CARD], openButtonLabel: /^Note$/, closer: 'Close' },
-  { title: 'Sharing', path: [MIA_CARD, 'Goals'], openButtonLabel: /^Sharing, /, closer: 'Close' },
+  {
+    title: 'Mia',
+    path: [],
+    openButtonLabel: MIA_CARD,
+    actionName: 'longpress',
+    closeButtonLabel: 'Close',
+  },
+  { title: 'Note', path: [MIA_CARD], openButtonLabel: /^Note$/, closeButtonLabel: 'Close' },
+  {
+    title: 'Choose a reward',
+    path: [MIA_CARD],
+    openButtonLabel: /Bubbles/,
+    closeButtonLabel: 'Close',
+  },
+  {
+    title: 'Add event',
+    path: [MIA_CARD, 'History'],
+    openButtonLabel: /^Add event/,
+    closeButtonLabel: 'Close',
+  },
+  {
+    title: 'Sharing',
+    path: [MIA_CARD, 'Goals'],
+    openButtonLabel: /^Sharing, /,
+    closeButtonLabel: 'Close',
+  },
   {
     title: 'End this goal?',
     path: [MIA_CARD, 'Goals'],
     openButtonLabel: /^End goal$/,
-    closer: 'Cancel',
+    closeButtonLabel: 'Cancel',
   },
   {
     title: 'Star at 12:00',
     path: [MIA_CARD, 'History'],
     openButtonLabel: /, Waited$/,
-    closer: 'Close',
+    closeButtonLabel: 'Close',
   },
   {
     title: 'Delete all data?',
     path: ['Settings'],
     openButtonLabel: /^Delete all data$/,
-    closer: 'Cancel',
+    closeButtonLabel: 'Cancel',
   },
   {
     title: 'Delete this entry?',
     path: [MIA_CARD, 'History'],
     openButtonLabel: ENTRY_ROW,
     actionName: 'delete',
-    closer: 'Cancel',
+    closeButtonLabel: 'Cancel',
   },
   {
     title: 'Replace the active goal?',
     path: [MIA_CARD, 'Goals', 'New goal'],
     fieldLabel: 'Title',
     openButtonLabel: /^Save goal$/,
-    closer: 'Cancel',
+    closeButtonLabel: 'Cancel',
   },
   {
     title: 'Achieve the goal now?',
     path: [MIA_CARD, 'Goals', 'Edit goal', 'Fewer stars'],
     openButtonLabel: /^Save goal$/,
-    closer: 'Cancel',
+    closeButtonLabel: 'Cancel',
   },
   {
     title: 'Discard changes?',
     path: ['Add person'],
     fieldLabel: 'Name',
     openButtonLabel: /^Back$/,
-    closer: 'Keep editing',
+    closeButtonLabel: 'Keep editing',
   },
 ])(
   'the sheet or dialog $title',
-  ({ title, path, fieldLabel, openButtonLabel, actionName, closer }) => {
+  ({ title, path, fieldLabel, openButtonLabel, actionName, closeButtonLabel }) => {
     async function renderOverlay() {
       const app = await renderPath(path);
       if (fieldLabel) await enterText(fieldLabel, 'Sam');
@@ -186,7 +241,7 @@ describe.each<OverlayCase>([
       const { services } = await renderOverlay();
       expect(getFocusedName(services)).toBe(title);
 
-      await pressButton(closer);
+      await pressButton(closeButtonLabel);
       await advanceTime(TRANSITION_TIMEOUT_MS);
 
       expect(getFocusedName(services)).toMatch(openButtonLabel);

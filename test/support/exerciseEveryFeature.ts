@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCard, getSlider, listPastGoalRows, queryWelcome, readFigure } from './elements';
+import {
+  getButton,
+  getCard,
+  getProgressBar,
+  getSlider,
+  listPastGoalRows,
+  queryWelcome,
+  readFigure,
+} from './elements';
 import {
   addStar,
   deleteAllData,
@@ -18,6 +26,7 @@ import {
   selectOption,
   toggleSwitch,
 } from './userActions';
+import { waitForCelebration } from './waitForCelebration';
 
 async function exercisePeople() {
   await pressButton('Add person');
@@ -31,7 +40,14 @@ async function exercisePeople() {
   await pressButton('Select');
   await pressButton('Select all');
   await addStar();
+  await pressButton('More');
+  await pressButton('Save as group');
+  await enterText('Group name', 'Family');
+  await pressButton('Save group');
   await pressButton('Stop selecting');
+  await pressButton('7 days');
+  expect(screen.getByText('Everyone has had a star in these 7 days.')).toBeOnTheScreen();
+  await goBack();
   await openCardSheet('Leo');
   await pressButton('Archive');
   await addStar();
@@ -43,6 +59,7 @@ async function exerciseBoardAndGoals() {
   await pressButton('Set a goal');
   await saveGoal('Taking turns', '1');
   await addStar();
+  await waitForCelebration();
   await pressButton('Note');
   await saveNote('Waited calmly');
   await pressButton('Start again');
@@ -61,6 +78,24 @@ async function exerciseBoardAndGoals() {
   await goBack();
 }
 
+async function exerciseBehaviorsAndRewards() {
+  await openCardSheet('Mia');
+  await pressButton('Behaviours');
+  await pressButton('Add suggestion: Shares');
+  await goBack();
+  await openBoard('Mia');
+  await pressButton('Set a goal');
+  await enterText('Reward (optional)', 'Bubbles');
+  await saveGoal('Playing together', '50');
+  await pressButton('Add star for Mia: Shares, today 0');
+  expect(getProgressBar()).toHaveAccessibleName('Playing together, 1 of 50 stars');
+  await pressButton(/Bubbles/);
+  await pressButton('Edit rewards');
+  expect(getButton(/Bubbles/)).toBeOnTheScreen();
+  await goBack();
+  await goBack();
+}
+
 async function exerciseHistory() {
   await openBoard('Mia');
   await pressButton('History');
@@ -69,11 +104,14 @@ async function exerciseHistory() {
   await selectOption('Setback');
   await pressButton('Add entry');
   await deleteEntry(/^Setback at /);
+  await pressButton(/^Add event/);
+  await enterText('Event', 'First day of term');
+  await pressButton('Save');
   await pressButton('Patterns');
-  expect(readFigure('Stars')).toBe('3');
+  expect(readFigure('Stars')).toBe('4');
   await goBack();
   await pressButton('Summary');
-  expect(screen.getByText(/3 stars and no setbacks/)).toBeOnTheScreen();
+  expect(screen.getByText(/4 stars and no setbacks/)).toBeOnTheScreen();
   await goBack();
   await goBack();
   await goBack();
@@ -101,6 +139,7 @@ async function exerciseSettingsAndDeletion() {
 export async function exerciseEveryFeature() {
   await exercisePeople();
   await exerciseBoardAndGoals();
+  await exerciseBehaviorsAndRewards();
   await exerciseHistory();
   await exerciseSettingsAndDeletion();
 }
