@@ -67,7 +67,7 @@ describe('every control has a role, a name and a state', () => {
     ['the Board without a goal', [/^Leo, /]],
     ['the reward list', [MIA_CARD, /Bubbles/, 'Edit rewards']],
     ['Behaviours', [MIA_CARD, 'Goals', /^Behaviours/]],
-    ['Edit behaviour', [MIA_CARD, 'Goals', /^Behaviours/, /^Waits/]],
+    ['Edit behaviour', [MIA_CARD, 'Goals', /^Behaviours/, 'Edit Waits']],
     ['Goals', [MIA_CARD, 'Goals']],
     ['Goal Edit', [MIA_CARD, 'Goals', 'Edit goal']],
     ['History', [MIA_CARD, 'History']],

@@ -40,6 +40,7 @@ import {
   pressButton,
   selectOption,
 } from '../support/userActions';
+import { waitForCelebration } from '../support/waitForCelebration';
 
 test('acceptance check 1, empty start: shows the welcome screen and has no records', async () => {
   const { getRows } = await renderApp();
@@ -99,6 +100,7 @@ test('acceptance check 6, goal achieved: celebrates and shows the goal as Achiev
   });
 
   await addStar();
+  await waitForCelebration();
   await advanceTime(500);
 
   expect(queryCelebration()).toHaveTextContent('You did it, Mia.');

@@ -89,7 +89,7 @@ async function exerciseBehaviorsAndRewards() {
   await saveGoal('Playing together', '50');
   await pressButton('Add star for Mia: Shares, today 0');
   expect(getProgressBar()).toHaveAccessibleName('Playing together, 1 of 50 stars');
-  await pressButton(/Bubbles/);
+  await pressButton('Working for: Bubbles');
   await pressButton('Edit rewards');
   expect(getButton(/Bubbles/)).toBeOnTheScreen();
   await goBack();
