@@ -241,6 +241,16 @@ describe('the form’s goal notice', () => {
     expect(queryNotice()).toHaveTextContent(/^This star will count/);
   });
 
+  test('ignores a time that was set and then marked as not known', async () => {
+    await renderFormWithGoal('2026-03-09T13:00:00Z');
+    await selectOption('Set a time');
+    await pressButton('Later hour');
+
+    await selectOption('Time not known');
+
+    expect(queryNotice()).toHaveTextContent(/^This star will not count/);
+  });
+
   test('is absent for a setback', async () => {
     await renderFormWithGoal('2026-03-09T11:00:00Z');
 

@@ -9,6 +9,7 @@ import {
   type ClockContext,
   getBackdatedTimestamp,
   joinsGoal,
+  validateBackdatedEntryInput,
 } from '../../domain/backdatedEntry';
 import { toLocalDateTime } from '../../domain/localDateTime';
 import { useAppSelector } from '../../store/hooks/redux';
@@ -26,7 +27,9 @@ export function GoalNotice({ star, clock }: GoalNoticeProps): ReactNode {
   const { t } = useTranslation();
   const goal = useAppSelector((state) => selectCurrentGoal(state, star.personId));
   const { data: goalStart = null } = useQuery(loadActiveGoalStart, star.personId);
-  const occurredAt = getBackdatedTimestamp(star, clock);
+  // Validation yields the time that is stored, which is not `star.localTime` if it is not known.
+  const { fields } = validateBackdatedEntryInput({ ...star, note: '' }, clock);
+  const occurredAt = fields && getBackdatedTimestamp(fields, clock);
   if (goal === null || goalStart === null || occurredAt === null) return null;
 
   const isOnStartDay = toLocalDateTime(goalStart, clock.timeZone).localDay === star.localDay;
