@@ -8,6 +8,7 @@ import {
   buildStars,
 } from '../../dev/fixtures/builders';
 import type { Entry } from '../../src/domain/entry';
+import { pressAndroidBack } from '../support/device';
 import {
   getButton,
   getCard,
@@ -60,6 +61,20 @@ describe('deleting an entry', () => {
     await pressButton('Delete');
 
     expect(listEntryRows()).toEqual(['Setback at 12:00']);
+  });
+
+  test.each([
+    ['no changes', ''],
+    ['an unsaved note', 'Waited'],
+  ])('is cancelled by Android Back, which returns to a sheet with %s', async (_draft, text) => {
+    await renderHistory({ entries: buildStars(1) });
+    await pressButton('Star at 12:00');
+    await enterText('What happened?', text);
+    await pressButton('Delete entry');
+
+    await pressAndroidBack();
+
+    expect(getField('What happened?')).toHaveDisplayValue(text);
   });
 
   test('updates the streak, the Board, the goal and the list', async () => {

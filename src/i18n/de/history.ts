@@ -46,8 +46,8 @@ export const history: Messages<typeof en.history> = {
     delete: 'Eintrag löschen',
     deleteTitle: 'Diesen Eintrag löschen?',
     deleteMessage: {
-      star: 'Stern um {{time}} am {{date}}. Das lässt sich nicht rückgängig machen.',
-      setback: 'Ausrutscher um {{time}} am {{date}}. Das lässt sich nicht rückgängig machen.',
+      star: 'Stern am {{date}} um {{time}}. Das lässt sich nicht rückgängig machen.',
+      setback: 'Ausrutscher am {{date}} um {{time}}. Das lässt sich nicht rückgängig machen.',
     },
     deleteMessageWithoutTime: {
       star: 'Stern am {{date}}. Das lässt sich nicht rückgängig machen.',

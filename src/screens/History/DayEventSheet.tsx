@@ -1,4 +1,3 @@
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +34,6 @@ export function DayEventSheet({
   const storedText = dayEvent?.text ?? '';
   const [draft, setDraft] = useState(storedText);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function saveEvent(): void {
     setHasTriedToSave(true);
@@ -47,15 +45,18 @@ export function DayEventSheet({
     void submitAction(() => dispatch(write).then(onClose));
   }
 
-  const deleteDialog = dayEvent && isConfirmingDelete && (
-    <DeleteDialog
-      operation="removeDayEvent"
-      title={t('dayEvent.deleteTitle')}
-      message={t('dayEvent.deleteMessage', { text: dayEvent.text, date })}
-      onConfirm={() => dispatch(removeDayEvent(dayEvent.id)).then(onClose)}
-      onCancel={() => setIsConfirmingDelete(false)}
-    />
-  );
+  const deleteAction = dayEvent && {
+    title: t('dayEvent.delete'),
+    renderDialog: (onCancel: () => void) => (
+      <DeleteDialog
+        operation="removeDayEvent"
+        title={t('dayEvent.deleteTitle')}
+        message={t('dayEvent.deleteMessage', { text: dayEvent.text, date })}
+        onConfirm={() => dispatch(removeDayEvent(dayEvent.id)).then(onClose)}
+        onCancel={onCancel}
+      />
+    ),
+  };
 
   return (
     <DraftSheet
@@ -64,7 +65,7 @@ export function DayEventSheet({
       isDirty={draft !== storedText}
       failureReason={failureReason}
       actions={<Button title={t('common.save')} onPress={saveEvent} />}
-      dialog={deleteDialog}
+      deleteAction={deleteAction}
       onClose={onClose}
     >
       <TextField
@@ -79,15 +80,6 @@ export function DayEventSheet({
         returnKeyType="done"
         onSubmitEditing={saveEvent}
       />
-      {dayEvent && (
-        <Button
-          title={t('dayEvent.delete')}
-          icon={TrashIcon}
-          variant="secondary"
-          size="small"
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      )}
     </DraftSheet>
   );
 }

@@ -48,14 +48,17 @@ export function DayList({ personId, period, history, header }: DayListProps): Re
   const { dailyTotals, dayEvents, behaviors } = history;
   const entries = entriesQuery.hasFailed ? null : entriesQuery.data;
   // Rows rendered before the first entries arrive would be displaced by them at once.
-  const items = entries === undefined ? [] : createDayListItems({
-    period,
-    today,
-    dailyTotals,
-    dayEvents,
-    expandedDays,
-    entries,
-  });
+  const items =
+    entries === undefined
+      ? []
+      : createDayListItems({
+          period,
+          today,
+          dailyTotals,
+          dayEvents,
+          expandedDays,
+          entries,
+        });
 
   function renderRow(item: DayListItem): ReactNode {
     switch (item.type) {

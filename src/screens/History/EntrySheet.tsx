@@ -1,4 +1,3 @@
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +34,6 @@ export function EntrySheet({ entry, behaviors, onClose }: EntrySheetProps): Reac
   const storedText = entry.note ?? '';
   const [text, setText] = useState(storedText);
   const [behaviorId, setBehaviorId] = useState(entry.behaviorId);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const offeredBehaviors = behaviors.filter(
     (behavior) =>
       behavior.kind === entry.kind &&
@@ -60,27 +58,17 @@ export function EntrySheet({ entry, behaviors, onClose }: EntrySheetProps): Reac
       isDirty={text !== storedText || behaviorId !== entry.behaviorId}
       failureReason={failureReason}
       actions={<Button title={t('common.save')} onPress={() => saveEntry(text)} />}
-      dialog={
-        isConfirmingDelete && (
-          <DeleteEntryDialog
-            entry={entry}
-            onDeleted={onClose}
-            onCancel={() => setIsConfirmingDelete(false)}
-          />
-        )
-      }
+      deleteAction={{
+        title: t('history.entry.delete'),
+        renderDialog: (onCancel) => (
+          <DeleteEntryDialog entry={entry} onDeleted={onClose} onCancel={onCancel} />
+        ),
+      }}
       onClose={onClose}
     >
       <NoteField value={text} onChange={setText} onSubmit={() => saveEntry(text)} />
       <RecentNotes personId={entry.personId} kind={entry.kind} onSelect={selectRecentNote} />
       <BehaviorField behaviors={offeredBehaviors} value={behaviorId} onChange={setBehaviorId} />
-      <Button
-        title={t('history.entry.delete')}
-        icon={TrashIcon}
-        variant="secondary"
-        size="small"
-        onPress={() => setIsConfirmingDelete(true)}
-      />
     </DraftSheet>
   );
 }

@@ -1,11 +1,22 @@
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { Overlay } from '../../../components/overlay/Overlay';
 import { Sheet } from '../../../components/overlay/Sheet';
 import type { FailureReason } from '../../../domain/failureReason';
+import { SPACING } from '../../../theme/tokens';
 import { DiscardDialog } from '../form/DiscardDialog';
+
+interface DeleteAction {
+  title: string;
+  /** Returns the confirmation, which replaces the sheet until it calls `onCancel`. */
+  renderDialog: (onCancel: () => void) => ReactNode;
+}
 
 interface DraftSheetProps extends PropsWithChildren {
   title: string;
@@ -15,8 +26,8 @@ interface DraftSheetProps extends PropsWithChildren {
   /** Why the latest save failed, or null. It is shown above `actions`. */
   failureReason: FailureReason | null;
   actions: ReactNode;
-  /** Replaces the sheet while it is set. */
-  dialog?: ReactNode;
+  /** Adds a delete button below `children`. */
+  deleteAction?: DeleteAction;
   onClose: () => void;
 }
 
@@ -27,15 +38,19 @@ export function DraftSheet({
   isDirty,
   failureReason,
   actions,
-  dialog,
+  deleteAction,
   onClose,
   children,
 }: DraftSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [dialog, setDialog] = useState<'delete' | 'discard' | null>(null);
+
+  function closeDialog(): void {
+    setDialog(null);
+  }
 
   function requestClose(): void {
-    if (isDirty) setIsConfirmingDiscard(!isConfirmingDiscard);
+    if (isDirty) setDialog('discard');
     else onClose();
   }
 
@@ -47,16 +62,29 @@ export function DraftSheet({
   );
 
   return (
-    <Overlay onClose={requestClose}>
-      {isConfirmingDiscard ? (
-        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      ) : (
-        dialog || (
-          <Sheet title={title} subtitle={subtitle} footer={footer} onClose={requestClose}>
-            {children}
-          </Sheet>
-        )
+    <Overlay onClose={dialog ? closeDialog : requestClose}>
+      {dialog === 'discard' && <DiscardDialog onDiscard={onClose} onCancel={closeDialog} />}
+      {dialog === 'delete' && deleteAction?.renderDialog(closeDialog)}
+      {dialog === null && (
+        <Sheet title={title} subtitle={subtitle} footer={footer} onClose={requestClose}>
+          {children}
+          {deleteAction && (
+            <Button
+              title={deleteAction.title}
+              icon={TrashIcon}
+              variant="secondary"
+              size="small"
+              onPress={() => setDialog('delete')}
+              style={styles.deleteButton}
+            />
+          )}
+        </Sheet>
       )}
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrower than the option tiles above it, so that it is not taken for one of them.
+  deleteButton: { alignSelf: 'center', maxWidth: '100%', marginTop: SPACING.sm },
+});
