@@ -27,3 +27,9 @@ test('the font scale applies to the size and the line height up to the variant�
 
   expect(screen.getByText('Émile')).toHaveStyle({ fontSize: 32, lineHeight: 48 });
 });
+
+test('right-to-left text is aligned like the rest of the interface', async () => {
+  await render(<Text>مريم</Text>);
+
+  expect(screen.getByText('مريم')).toHaveStyle({ textAlign: 'left' });
+});

@@ -38,8 +38,9 @@ export function Text({
           fontFamily,
           fontSize: fontSize * scale,
           lineHeight: Math.max(lineHeight, minLineHeight) * scale,
+          // The default follows the text's script, which would move a right-to-left name in its row.
+          textAlign: isCentered ? 'center' : 'left',
         },
-        isCentered && { textAlign: 'center' },
         style,
       ]}
     />
