@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
-import { layoutStyles } from '../theme/layout';
+import { layoutStyles, useLayout } from '../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
@@ -16,8 +16,9 @@ interface NoticeProps {
 
 export function Notice({ icon, message, isInGroup = false }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   return (
-    <View style={[styles.notice, !isInGroup && styles.outlined]}>
+    <View style={[styles.notice, isLargeText && styles.topAligned, !isInGroup && styles.outlined]}>
       <Icon glyph={icon} />
       <Text variant="caption" style={layoutStyles.fill}>
         {message}
@@ -33,6 +34,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.md,
     backgroundColor: colors.surfacePositive,
   },
+  topAligned: { alignItems: 'flex-start' },
   outlined: {
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: RADIUS.card,

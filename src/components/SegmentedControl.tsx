@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
-import { useLayout } from '../theme/layout';
+import { layoutStyles, useLayout } from '../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Pressable } from './Pressable';
@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { isNarrow, isLargeText } = useLayout();
-  const hasIcons = !(isNarrow && isLargeText);
+  const isCompact = isNarrow && isLargeText;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {segments.map((segment, index) => {
@@ -44,9 +44,14 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isChecked}
             label={segment.label ?? segment.title}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, index > 0 && styles.divided, isChecked && styles.checked]}
+            style={[
+              styles.segment,
+              isCompact ? styles.contentWidth : layoutStyles.fill,
+              index > 0 && styles.divided,
+              isChecked && styles.checked,
+            ]}
           >
-            {hasIcons && segment.icon && <Icon glyph={segment.icon} color={color} size={18} />}
+            {!isCompact && segment.icon && <Icon glyph={segment.icon} color={color} size={18} />}
             <Text variant="control" color={color} isCentered>
               {segment.title}
             </Text>
@@ -67,7 +72,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
@@ -76,6 +80,8 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: SPACING.xs,
     padding: SPACING.xs,
   },
+  // Equal widths would break the longest title within a word.
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   divided: { borderLeftWidth: BORDER_WIDTH.medium, borderColor: colors.outline },
   checked: { backgroundColor: colors.primary },
 }));

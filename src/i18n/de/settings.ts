@@ -42,7 +42,7 @@ export const privacy: Messages<typeof en.privacy> = {
   stored: {
     title: 'Was gespeichert wird',
     message:
-      'Nur, was du eingibst: Personen, Gruppen, Verhaltensweisen, Einträge mit Uhrzeit, Notizen, Ereignisse, Ziele, Belohnungen und Einstellungen. Alles liegt im privaten Speicher der App auf diesem Handy.',
+      'Nur, was du eingibst: Personen, Gruppen, Verhalten, Einträge mit Uhrzeit, Notizen, Ereignisse, Ziele, Belohnungen und Einstellungen. Alles liegt im privaten Speicher der App auf diesem Handy.',
   },
   network: {
     title: 'Nichts wird gesendet',

@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectDevice } from '../../store/slices/device';
 import { selectSettings } from '../../store/slices/settings';
 import { changeSettings } from '../../store/thunks/settings';
+import { useLayout } from '../../theme/layout';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { PalettePreview } from './PalettePreview';
 import { PreviewPicker } from './PreviewPicker';
@@ -25,6 +26,9 @@ export function AppearanceSection(): ReactNode {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const { isSystemMotionReduced } = useAppSelector(selectDevice);
+  const { isLargeText, isNarrow } = useLayout();
+  // A large sample would leave too little width for the font's name.
+  const hasBodySample = !(isLargeText && isNarrow);
 
   return (
     <Section title={t('settings.appearance')}>
@@ -60,7 +64,7 @@ export function AppearanceSection(): ReactNode {
           preview: (
             <ThemeProvider font={font}>
               <Text variant="headline">{t('settings.fontSample.heading')}</Text>
-              <Text variant="caption">{t('settings.fontSample.body')}</Text>
+              {hasBodySample && <Text variant="caption">{t('settings.fontSample.body')}</Text>}
             </ThemeProvider>
           ),
         }))}
