@@ -132,7 +132,7 @@ export const GOAL_STATES = {
   'rewards-sheet-single': {
     scenario: 'board-setup',
     steps: openRewardSheet('Mia', /Trip to the park/),
-    expectedText: 'to choose from',
+    expectedText: 'to add choices',
   },
   'rewards-list': { scenario: 'board-setup', steps: OPEN_LEO_REWARDS, expectedText: 'Add reward' },
   'rewards-list-full': {

@@ -1,10 +1,13 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildGroup, buildPerson } from '../../dev/fixtures/builders';
-import { getButton, getField, listCardNames } from '../support/elements';
+import { getButton, getField, getProgressBar, listCardNames } from '../support/elements';
+import { renderApp } from '../support/renderApp';
 import { renderNewPerson, renderPeople } from '../support/renderScreens';
 import {
+  addStar,
   enterText,
+  openBoard,
   pressButton,
   savePerson,
   selectOption,
@@ -16,6 +19,21 @@ async function saveAndAddAnother(name: string) {
   await enterText('Name', name);
   await pressButton('Save and add another');
 }
+
+test('a first person, goal and star take 6 taps from an empty start', async () => {
+  await renderApp();
+
+  await pressButton('Add person');
+  await enterText('Name', 'Mia');
+  await pressButton('Save');
+  await openBoard('Mia');
+  await pressButton('Set a goal');
+  await enterText('Title', 'Bedtime');
+  await pressButton('Save goal');
+  await addStar();
+
+  expect(getProgressBar()).toHaveAccessibleName('Bedtime, 1 of 5 stars');
+});
 
 describe('"Save and add another"', () => {
   test('saves and empties the form', async () => {

@@ -88,6 +88,16 @@ describe('a past goal', () => {
     ]);
   });
 
+  test('shows its sheet again if the deletion is cancelled', async () => {
+    await renderGoals({ goals: [buildPastGoal('2026-03-05')] });
+    await pressButton(/^Morning routine/);
+    await pressButton('Delete');
+
+    await pressButton('Cancel');
+
+    expect(getButton('Use again')).toBeOnTheScreen();
+  });
+
   test('is deleted after confirmation, and its entries stay', async () => {
     const { getRows } = await renderGoals({
       goals: [buildPastGoal('2026-03-05')],

@@ -18,7 +18,7 @@ import { renderBoard } from '../support/renderScreens';
 import { failSql } from '../support/sqlInterceptors';
 import { enterText, pressButton, selectOption } from '../support/userActions';
 
-const ADD_HINT = 'Tap Edit rewards to add rewards to choose from.';
+const ADD_HINT = 'Tap Edit rewards to add choices.';
 const BUBBLES = { text: 'Bubbles', emoji: '🫧' };
 const PUZZLE = { text: 'Puzzle', emoji: '🧩' };
 const SIX_REWARDS = [...'ABCDEF'].map((text) => ({ text, emoji: null }));

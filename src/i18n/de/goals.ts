@@ -81,7 +81,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
 
 export const rewards: Messages<typeof en.rewards> = {
   choose: { main: 'Wähle eine Belohnung', milestone: 'Wähle eine kleine Belohnung' },
-  addHint: 'Tippe auf „Belohnungen bearbeiten“, um welche zur Auswahl hinzuzufügen.',
+  addHint: 'Tippe für mehr Auswahl auf „Belohnungen bearbeiten“.',
   editList: 'Belohnungen bearbeiten',
   title: 'Belohnungen für {{name}}',
   intro: '{{name}} kann auf der Tafel die Belohnung antippen und eine von diesen wählen.',

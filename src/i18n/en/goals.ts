@@ -77,7 +77,7 @@ export const goalEdit = {
 
 export const rewards = {
   choose: { main: 'Choose a reward', milestone: 'Choose a small reward' },
-  addHint: 'Tap Edit rewards to add rewards to choose from.',
+  addHint: 'Tap Edit rewards to add choices.',
   editList: 'Edit rewards',
   title: '{{name}}’s rewards',
   intro: '{{name}} can choose one of these by tapping the reward on the board.',

@@ -83,7 +83,7 @@ export const goalEdit: Messages<typeof en.goalEdit> = {
 
 export const rewards: Messages<typeof en.rewards> = {
   choose: { main: 'Elige un premio', milestone: 'Elige un premio pequeño' },
-  addHint: 'Toca «Editar premios» para añadir premios entre los que elegir.',
+  addHint: 'Toca «Editar premios» para añadir opciones.',
   editList: 'Editar premios',
   title: 'Premios de {{name}}',
   intro: '{{name}} puede elegir uno de estos tocando el premio en el tablero.',

@@ -70,6 +70,7 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
           icon={PencilSimpleIcon}
           variant="secondary"
           size="small"
+          style={layoutStyles.grow}
           onPress={() => navigation.navigate('GoalEdit', { goal })}
         />
         <Button
@@ -77,6 +78,7 @@ export function ActiveGoalCard({ goal }: { goal: Goal }): ReactNode {
           icon={XCircleIcon}
           variant="secondary"
           size="small"
+          style={layoutStyles.grow}
           onPress={() => setIsConfirmingEnd(true)}
         />
       </Grid>

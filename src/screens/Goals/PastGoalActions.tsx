@@ -31,20 +31,24 @@ export function PastGoalActions({ group, goals, onClose }: PastGoalActionsProps)
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { latestGoal: goal, goalIds } = group;
 
+  function closeDialog(): void {
+    setIsConfirmingDelete(false);
+  }
+
   function handleReuse(): void {
     onClose();
     navigation.navigate('GoalCreate', { personIds: [goal.personId], template: goal });
   }
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={isConfirmingDelete ? closeDialog : onClose}>
       {isConfirmingDelete ? (
         <DeleteDialog
           operation="removeGoals"
           title={t('goals.remove.title', { count: goalIds.length })}
           message={t('goals.remove.message', { title: goal.title })}
           onConfirm={() => dispatch(removeGoals(goal.personId, goalIds)).then(onClose)}
-          onCancel={onClose}
+          onCancel={closeDialog}
         />
       ) : (
         <Sheet title={goal.title} subtitle={detail} onClose={onClose}>

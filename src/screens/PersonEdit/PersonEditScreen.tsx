@@ -22,7 +22,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks/redux';
 import { selectGroups } from '../../store/slices/groups';
 import { selectActivePeople } from '../../store/slices/people';
 import { addPerson, editPeople } from '../../store/thunks/people';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, useLayout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { FormScreen } from '../common/form/FormScreen';
 import { useForm } from '../common/form/useForm';
@@ -35,6 +35,7 @@ const AVATAR_PRESETS = ['🦊', '🐢', '🦖', '🐙', '🦄', '🚂', '🚀', 
 export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isNarrow, isLargeText } = useLayout();
   const people = useAppSelector(selectActivePeople);
   const person = people.find(({ id }) => id === route.params?.personId);
   const group = useAppSelector(selectGroups).find(({ id }) => id === route.params?.groupId);
@@ -82,7 +83,12 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
             style={layoutStyles.shrink}
           />
         )}
-        <Button title={t('common.save')} onPress={handleSave} style={styles.saveButton} />
+        <Button
+          title={t('common.save')}
+          size={isNarrow && isLargeText ? 'small' : undefined}
+          onPress={handleSave}
+          style={styles.saveButton}
+        />
       </View>
     </>
   );
