@@ -14,7 +14,10 @@ const KATAKANA_OFFSET = 0x60;
 const LETTER_EQUIVALENTS: Record<string, string> = {
   Æ: 'AE',
   Œ: 'OE',
-  Đ: 'D',
+  Þ: 'TH',
+  // Eth, and D with stroke.
+  '\u00D0': 'D',
+  '\u0110': 'D',
   Ł: 'L',
   Ø: 'O',
   // Persian yeh and keheh, to Arabic yeh and kaf.
