@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Person } from '../../../domain/person';
 import { layoutStyles, useLayout } from '../../../theme/layout';
-import { SPACING } from '../../../theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
 import { PersonCard } from './PersonCard';
 import type { PersonItemProps } from './PersonPressable';
 import { PersonTile } from './PersonTile';
@@ -29,6 +30,13 @@ function useColumnCount(isCompact: boolean): number {
   return Math.max(MIN_TILE_COLUMN_COUNT, Math.floor(width / MIN_TILE_COLUMN_WIDTH));
 }
 
+function useColumnWidth(columnCount: number): number {
+  const { left, right } = useSafeAreaInsets();
+  const safeWidth = useLayout().width - left - right;
+  const listWidth = columnCount === 1 ? Math.min(safeWidth, MAX_CONTENT_WIDTH) : safeWidth;
+  return (listWidth - 2 * styles.list.padding) / columnCount;
+}
+
 export function PeopleList({
   people,
   isCompact,
@@ -40,6 +48,7 @@ export function PeopleList({
   const columnCount = useColumnCount(isCompact);
   const PersonItem = isCompact ? PersonTile : PersonCard;
   const cellStyle = isCompact ? styles.tileCell : styles.cardCell;
+  const itemWidth = useColumnWidth(columnCount) - 2 * cellStyle.paddingHorizontal;
 
   return (
     <FlatList
@@ -60,6 +69,7 @@ export function PeopleList({
           <PersonItem
             {...itemProps}
             person={person}
+            width={itemWidth}
             isSelected={selectedIds?.includes(person.id)}
           />
         </View>
@@ -73,6 +83,6 @@ export function PeopleList({
 const styles = StyleSheet.create({
   list: { flexGrow: 1, padding: SPACING.sm },
   tileList: { paddingTop: 0 },
-  cardCell: { padding: SPACING.sm },
+  cardCell: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
   tileCell: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,19 +9,22 @@ import { GoalProgress } from '../../../components/GoalProgress';
 import { ReducedMotionScope } from '../../../components/motion/ReducedMotionScope';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
-import { NAME_RULE } from '../../../domain/person';
-import { countNormalizedGraphemes } from '../../../domain/text';
 import { createStyles } from '../../../theme/createStyles';
-import { layoutStyles, useLayout } from '../../../theme/layout';
-import { SPACING } from '../../../theme/tokens';
+import { FontScaleContext, layoutStyles, useLayout } from '../../../theme/layout';
+import { BORDER_WIDTH, SPACING } from '../../../theme/tokens';
 import { PersonStarButton, STAR_BUTTON_SIZES } from '../../common/star/PersonStarButton';
+import { getNameLayout } from './nameLayout';
 import { type PersonItemProps, PersonPressable } from './PersonPressable';
 import { usePersonFigures } from './usePersonFigures';
 
-/** The longest name that fits beside the avatar as a heading, without a break inside a word. */
-const MAX_HEADING_NAME_LENGTHS = { regular: 11, constrained: 6 };
+/** The width of the borders, paddings, avatar and star button around the name. */
+const FRAME_WIDTH =
+  2 * (BORDER_WIDTH.thick + 2 * SPACING.md + STAR_BUTTON_SIZES.card.width) - SPACING.xs;
 
-export const PersonCard = memo(function PersonCard(props: PersonItemProps): ReactNode {
+export const PersonCard = memo(function PersonCard({
+  width,
+  ...props
+}: PersonItemProps): ReactNode {
   const { person, isSelected } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,11 +33,13 @@ export const PersonCard = memo(function PersonCard(props: PersonItemProps): Reac
   const isSelecting = isSelected !== undefined;
 
   const isConstrained = isNarrow || isLargeText;
-  const isNameLong =
-    countNormalizedGraphemes(person.name, NAME_RULE) >
-    MAX_HEADING_NAME_LENGTHS[isConstrained ? 'constrained' : 'regular'];
-  const isNameStacked = isNameLong && isLargeText;
-  const name = <Text variant={isNameLong ? 'title' : 'heading'}>{person.name}</Text>;
+  const { variant, isStacked: isNameStacked } = getNameLayout(person.name, {
+    width: width - FRAME_WIDTH,
+    fontScale: use(FontScaleContext),
+    variants: ['heading', 'title'],
+  });
+  const areFiguresStacked = isNameStacked || isLargeText;
+  const name = <Text variant={variant}>{person.name}</Text>;
   const figures = (
     <Text variant="caption" color="textSecondary">
       <Text variant="label">{scoreText}</Text>
@@ -51,12 +56,12 @@ export const PersonCard = memo(function PersonCard(props: PersonItemProps): Reac
             <Avatar person={person} size={STAR_BUTTON_SIZES.card.height} />
             <View style={styles.nameColumn}>
               {!isNameStacked && name}
-              {!isLargeText && figures}
+              {!areFiguresStacked && figures}
             </View>
             <View style={styles.actionSlot}>{isSelecting && <CheckMark state={isSelected} />}</View>
           </View>
           {isNameStacked && name}
-          {isLargeText && figures}
+          {areFiguresStacked && figures}
           {goal && (
             <View aria-hidden style={styles.goalRow}>
               <View style={styles.progress}>

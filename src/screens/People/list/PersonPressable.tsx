@@ -8,6 +8,8 @@ import type { Person } from '../../../domain/person';
 /** The props of a card and of a tile. The callbacks are stable, so that both can be memoised. */
 export interface PersonItemProps {
   person: Person;
+  /** The outer width of the card or tile. */
+  width: number;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onPress: (personId: string) => void;
@@ -15,7 +17,7 @@ export interface PersonItemProps {
 }
 
 type PersonPressableProps = PropsWithChildren<
-  PersonItemProps & Pick<PressableProps, 'label' | 'style'>
+  Omit<PersonItemProps, 'width'> & Pick<PressableProps, 'label' | 'style'>
 >;
 
 /** A button with a long press, or a checkbox in selection mode. */

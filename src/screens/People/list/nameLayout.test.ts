@@ -1,0 +1,20 @@
+import { getNameLayout } from './nameLayout';
+
+test.each([
+  ['Maximilian', 88, 1, 'control', false],
+  ['Maximilian', 73, 1, 'iconLabel', false],
+  ['Maximilian', 88, 1.15, 'iconLabel', false],
+  ['Mohammed', 80, 1, 'iconLabel', false],
+  ['MOHAMMED', 73, 1, 'iconLabel', true],
+  ['Amara Okafor-Williams', 88, 1, 'iconLabel', false],
+  ['Anne-Marie Featherstonehaugh', 88, 1, 'iconLabel', true],
+  ['さくらさくらさくら', 88, 1, 'iconLabel', true],
+])(
+  '%s in %i pt at font scale %d has the variant %s, and isStacked is %s',
+  (name, width, fontScale, variant, isStacked) => {
+    expect(getNameLayout(name, { width, fontScale, variants: ['control', 'iconLabel'] })).toEqual({
+      variant,
+      isStacked,
+    });
+  },
+);
