@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildGroup, buildPerson } from '../../dev/fixtures/builders';
 import type { TestOptions } from '../support/createTestServices';
@@ -107,6 +108,19 @@ describe('while a group is shown', () => {
     await pressButton('Close search');
     expect(listCardNames()).toEqual(['Mia', 'Amara']);
   });
+
+  // BackHandler is a no-op under the iOS preset.
+  if (Platform.OS === 'android') {
+    test('Android Back closes a search and returns to the group', async () => {
+      await renderGroups({ people: [...people, ...buildPupils(10)] });
+      await selectOption('Red table');
+      await pressButton('Search');
+
+      await pressAndroidBack();
+
+      expect(listCardNames()).toEqual(['Mia', 'Amara']);
+    });
+  }
 });
 
 describe('selection mode', () => {
@@ -140,6 +154,18 @@ describe('selection mode', () => {
 
     expect(getHeading('2 selected')).toBeOnTheScreen();
     expect(listSelectedNames()).toEqual(['Leo', 'Amara']);
+  });
+
+  test('gives no star to a person who was since removed from the shown group', async () => {
+    const { getRows } = await selectRedTable();
+    await pressButton('Groups');
+    await pressButton('Red table');
+    await toggleCheckbox('Mia');
+    await pressButton('Save group');
+
+    await addStar();
+
+    expect(await getRows('Entry')).toMatchObject([{ personId: 'amara' }]);
   });
 
   test('shows everyone and keeps the selection under All', async () => {

@@ -17,6 +17,7 @@ import { SelectionActions } from './selection/SelectionActions';
 import { SelectionBar } from './selection/SelectionBar';
 import { SelectionHeader } from './selection/SelectionHeader';
 import { useSelection } from './selection/useSelection';
+import { useAndroidBack } from './useAndroidBack';
 import { usePeopleFilter } from './usePeopleFilter';
 
 /** With more active people than this, the list has tiles and a search. */
@@ -26,7 +27,7 @@ export function PeopleView({ people }: { people: Person[] }): ReactNode {
   const navigation = useAppNavigation();
   const isCompact = people.length > MAX_CARD_COUNT;
   const filter = usePeopleFilter(people, isCompact);
-  const selection = useSelection(people);
+  const selection = useSelection(filterMembers(people, filter.shownGroup));
   const [actionsPersonId, setActionsPersonId] = useState<string | null>(null);
   const [isMoreOpen, setIsMoreOpen] = useState(false);
   const openBoard = useCallback(
@@ -49,6 +50,9 @@ export function PeopleView({ people }: { people: Person[] }): ReactNode {
     if (isSelecting) filter.showGroup(null);
     else filter.setQuery(null);
   }
+
+  const isSearching = filter.groups.length > 0 ? filter.query !== null : Boolean(filter.query);
+  useAndroidBack(isSearching || isSelecting, isSearching ? closeSearch : selection.stopSelection);
 
   const header = isSelecting ? (
     <SelectionHeader selection={selection} shownPeople={shownPeople} />

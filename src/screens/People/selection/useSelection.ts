@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 
 import type { Person } from '../../../domain/person';
 import { useToggleSet } from '../../../hooks/useToggleSet';
@@ -16,22 +14,11 @@ export interface Selection {
   togglePerson: (personId: string) => void;
 }
 
-/** The list's selection mode. Android Back leaves the mode instead of the app. */
-export function useSelection(activePeople: Person[]): Selection {
+/** The list's selection mode. A person who leaves `selectablePeople` leaves the selection. */
+export function useSelection(selectablePeople: Person[]): Selection {
   const [isActive, setIsActive] = useState(false);
   const { items, setItems, toggleItem } = useToggleSet<string>();
-  const people = activePeople.filter((person) => items.includes(person.id));
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsActive(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  const people = selectablePeople.filter((person) => items.includes(person.id));
 
   return {
     isActive,
