@@ -34,3 +34,14 @@ test('a failed write does not move the star buttons on the list', async ({ page 
 
   expect(await getBox(button)).toEqual(boxWithBanner);
 });
+
+test('a double tap on Select does not reach Add star under it', async ({ page }) => {
+  await openState(page, { scenario: 'school-30', expectedText: 'Aarav' });
+  await tapOnce(page.getByRole('radio', { name: 'Red table' }));
+
+  await tapRepeatedly(getButton(page, 'Select'), 2);
+  await getVisibleText(page, '5 selected').waitFor();
+  await waitUntilStable(page);
+
+  await expect(getButton(page, 'Undo')).toBeHidden();
+});

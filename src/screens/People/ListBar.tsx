@@ -55,9 +55,15 @@ export function ListBar({
   const { isLargeText, width } = useLayout();
   const isStacked = isLargeText && width < MAX_CONTENT_WIDTH;
   const isSlotInline = hasSeveralPeople && !isStacked;
+  const undoSlot = (
+    <UndoSlot style={isSlotInline && layoutStyles.fill}>
+      <TodayCaption textAlign={isSlotInline ? 'right' : 'center'} />
+    </UndoSlot>
+  );
 
   return (
     <View style={isSlotInline ? styles.row : layoutStyles.stack}>
+      {!isSlotInline && undoSlot}
       {hasSeveralPeople && (
         <View style={styles.row}>
           <BarButton
@@ -74,15 +80,12 @@ export function ListBar({
           />
         </View>
       )}
-      <UndoSlot style={isSlotInline && layoutStyles.fill}>
-        <TodayCaption textAlign={isSlotInline ? 'right' : 'center'} />
-      </UndoSlot>
+      {isSlotInline && undoSlot}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // A toast of several lines grows upwards and leaves the buttons still.
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   button: {
     ...layoutStyles.centered,

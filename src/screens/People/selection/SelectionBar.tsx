@@ -65,24 +65,32 @@ export function SelectionBar({ people, onMore }: SelectionBarProps): ReactNode {
 
   return (
     <ReducedMotionScope isReduced={people.every((person) => person.isFeedbackMuted)}>
-      <SharedBehaviorRow personIds={personIds} />
-      <View style={styles.actions}>
-        <View style={layoutStyles.fill}>
-          <SelectionStarButton personIds={personIds} />
+      <View style={isSlotInline ? styles.columns : layoutStyles.stack}>
+        {!isSlotInline && undoSlot}
+        <View style={[layoutStyles.stack, isSlotInline && styles.buttonColumn]}>
+          <SharedBehaviorRow personIds={personIds} />
+          <View style={styles.actions}>
+            <View style={layoutStyles.fill}>
+              <SelectionStarButton personIds={personIds} />
+            </View>
+            <Button
+              title={t('selection.more')}
+              icon={isLargeText ? undefined : DotsThreeIcon}
+              variant="secondary"
+              size="small"
+              disabled={people.length === 0}
+              onPress={onMore}
+            />
+          </View>
         </View>
-        <Button
-          title={t('selection.more')}
-          icon={isLargeText ? undefined : DotsThreeIcon}
-          variant="secondary"
-          size="small"
-          disabled={people.length === 0}
-          onPress={onMore}
-        />
         {isSlotInline && undoSlot}
       </View>
-      {!isSlotInline && undoSlot}
     </ReducedMotionScope>
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.md } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  buttonColumn: { flex: 2 },
+  actions: { flexDirection: 'row', gap: SPACING.md },
+});

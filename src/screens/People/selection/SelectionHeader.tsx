@@ -1,3 +1,5 @@
+import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
+import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import type { Person } from '../../../domain/person';
-import { layoutStyles } from '../../../theme/layout';
+import { layoutStyles, useLayout } from '../../../theme/layout';
 import type { Selection } from './useSelection';
 
 interface SelectionHeaderProps {
@@ -21,8 +23,14 @@ export function SelectionHeader({
   shownPeople,
 }: SelectionHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText, isNarrow } = useLayout();
   const hiddenSelection = people.filter((person) => !shownPeople.includes(person));
   const areAllSelected = shownPeople.every((person) => people.includes(person));
+  const toggleTitle = t(areAllSelected ? 'selection.selectNone' : 'selection.selectAll');
+
+  function toggleShownPeople(): void {
+    selectPeople(areAllSelected ? hiddenSelection : [...hiddenSelection, ...shownPeople]);
+  }
 
   return (
     <HeaderContainer>
@@ -35,15 +43,18 @@ export function SelectionHeader({
       <Text role="heading" variant="headerTitle" color="onHeader" style={layoutStyles.fill}>
         {t('selection.title', { count: people.length })}
       </Text>
-      {shownPeople.length > 0 && (
-        <TextButton
-          title={t(areAllSelected ? 'selection.selectNone' : 'selection.selectAll')}
-          color="onHeader"
-          onPress={() =>
-            selectPeople(areAllSelected ? hiddenSelection : [...hiddenSelection, ...shownPeople])
-          }
-        />
-      )}
+      {shownPeople.length > 0 &&
+        // Beside a text button, the count would wrap and change the header's height.
+        (isNarrow && isLargeText ? (
+          <IconButton
+            icon={areAllSelected ? SquareIcon : ChecksIcon}
+            label={toggleTitle}
+            color="onHeader"
+            onPress={toggleShownPeople}
+          />
+        ) : (
+          <TextButton title={toggleTitle} color="onHeader" onPress={toggleShownPeople} />
+        ))}
     </HeaderContainer>
   );
 }

@@ -15,7 +15,8 @@ interface UndoSlotProps extends PropsWithChildren {
 
 /**
  * Reserves the area of the Undo toast, and shows `children` there while there is nothing to undo.
- * They take no touches, so a tap after the undo timeout does nothing.
+ * They take no touches, so a tap after the undo timeout does nothing. A toast of several lines
+ * grows upwards, so the slot goes above or beside the bar's buttons, never below them.
  */
 export function UndoSlot({ style, children }: UndoSlotProps): ReactNode {
   const canUndo = useAppSelector((state) => selectUndoableBatch(state) !== null);
