@@ -28,14 +28,14 @@ export function GroupChips({ groups, shownGroupId, onChoose }: GroupChipsProps):
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [isListOpen, setIsListOpen] = useState(false);
 
-  /** The shown group's chip can mount out of view: when it is new, or after a search. */
+  /** The shown group's chip can be out of view when it is new, after a search, or at a new text size. */
   function revealShownChip(groupId: string, { nativeEvent }: LayoutChangeEvent): void {
     const { x, width } = nativeEvent.layout;
-    if (groupId !== shownGroupId || x + width < windowWidth - 2 * MIN_TARGET_SIZE) return;
+    if (groupId !== shownGroupId) return;
+    const fitsUnscrolled = x + width < windowWidth - 2 * MIN_TARGET_SIZE;
+    const offset = fitsUnscrolled ? 0 : Math.max(0, x - MIN_TARGET_SIZE);
     // Android would clamp an offset in this frame to the content's previous width.
-    requestAnimationFrame(() =>
-      scrollRef.current?.scrollTo({ x: Math.max(0, x - MIN_TARGET_SIZE), animated: false }),
-    );
+    requestAnimationFrame(() => scrollRef.current?.scrollTo({ x: offset, animated: false }));
   }
 
   return (

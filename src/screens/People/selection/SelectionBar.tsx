@@ -18,10 +18,13 @@ import { useNames } from '../useNames';
 import { SharedBehaviorRow } from './SharedBehaviorRow';
 
 const BURST_RADIUS = 110;
+/** In a narrower window, the large button's title wraps in German and Spanish. */
+const MIN_LARGE_BUTTON_WINDOW_WIDTH = 390;
 
 function SelectionStarButton({ personIds }: { personIds: string[] }): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText, sizeClass } = useLayout();
+  const { isLargeText, sizeClass, width } = useLayout();
+  const isLarge = !isLargeText && sizeClass !== 'compact' && width >= MIN_LARGE_BUTTON_WINDOW_WIDTH;
   const { burst, addStar } = useAddStar(personIds);
   return (
     <StarBurst burst={burst} radius={BURST_RADIUS}>
@@ -30,7 +33,7 @@ function SelectionStarButton({ personIds }: { personIds: string[] }): ReactNode 
         label={t('selection.addStar', { count: personIds.length })}
         icon={isLargeText ? undefined : StarIcon}
         variant="star"
-        size={isLargeText || sizeClass === 'compact' ? 'medium' : 'large'}
+        size={isLarge ? 'large' : 'medium'}
         disabled={personIds.length === 0}
         onPress={addStar}
       />

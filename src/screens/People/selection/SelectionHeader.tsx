@@ -1,5 +1,5 @@
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
-import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
+import { MinusSquareIcon } from 'phosphor-react-native/src/icons/MinusSquare';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function SelectionHeader({
         // Beside a text button, the count would wrap and change the header's height.
         (isNarrow && isLargeText ? (
           <IconButton
-            icon={areAllSelected ? SquareIcon : ChecksIcon}
+            icon={areAllSelected ? MinusSquareIcon : ChecksIcon}
             label={toggleTitle}
             color="onHeader"
             onPress={toggleShownPeople}
