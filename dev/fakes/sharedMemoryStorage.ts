@@ -3,7 +3,8 @@ import { interceptDatabase } from './interceptDatabase';
 
 /**
  * Storage on one in-memory database from `openMemoryDatabase`, which all connections share. Opening
- * a connection resets the PRAGMAs that a new one would not have.
+ * a connection resets the PRAGMAs that a new one would not have, and closing one discards the
+ * schema that it parsed.
  */
 export function createSharedMemoryStorage(
   openMemoryDatabase: () => Promise<Database>,
@@ -13,7 +14,10 @@ export function createSharedMemoryStorage(
     async openDatabase() {
       const database = await (currentDatabase ??= openMemoryDatabase());
       await database.execAsync('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
-      return { ...interceptDatabase(database, () => undefined), closeAsync: async () => undefined };
+      return {
+        ...interceptDatabase(database, () => undefined),
+        closeAsync: () => database.execAsync('PRAGMA writable_schema = RESET'),
+      };
     },
     async deleteDatabase() {
       currentDatabase = undefined;

@@ -35,8 +35,9 @@ interface ColumnRow {
 
 /** Returns the app's tables in creation order. */
 export async function getTables(database: Database): Promise<Table[]> {
+  // One flipped bit turns a name into a BLOB, which SQLite still accepts.
   const rows = await database.getAllAsync<ColumnRow>(
-    `SELECT object.name AS tableName, sql, info.name, info.type, pk,
+    `SELECT CAST(object.name AS TEXT) AS tableName, sql, info.name, info.type, pk,
        "table", "to" AS "column", on_delete AS onDelete
      FROM sqlite_master AS object
      JOIN pragma_table_info(object.name) AS info

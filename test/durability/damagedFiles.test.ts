@@ -140,3 +140,13 @@ test.each([0, 1])('a %i-byte file opens as a new database', async (byteCount) =>
 
   expect(await attemptStartup(path)).toEqual({ status: 'ready', isModified: true });
 });
+
+test('a table name that is stored as a BLOB does not prevent start-up', async () => {
+  const path = await createDatabaseFile(FIXTURE);
+  executeSqlOnFile(
+    path,
+    "PRAGMA writable_schema = ON; UPDATE sqlite_master SET name = CAST(name AS BLOB) WHERE name = 'Goal'",
+  );
+
+  expect((await attemptStartup(path)).status).toBe('ready');
+});

@@ -135,6 +135,13 @@ test('a lowered schemaVersion costs nothing', async () => {
   expect(await recoverFile(path)).toMatchObject({ wasDetected: true, tables: expectedTables });
 });
 
+test('the report admits a row that is dropped for a damaged reference', async () => {
+  const path = await createDatabaseFile(WRITE_FIXTURE);
+  executeSqlOnFile(path, "UPDATE GroupMember SET groupId = 'damaged' WHERE rowid = 1");
+
+  expect((await recoverFile(path)).report.hasLostRows).toBe(true);
+});
+
 test('a truncated file keeps the entries of its remaining pages', async () => {
   const path = await createFileWithStars(2000);
   const leafPages = listLeafPages(path, 'Entry');

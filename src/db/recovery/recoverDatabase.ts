@@ -73,9 +73,9 @@ export function recoverDatabase(storage: DatabaseStorage): Promise<RecoveryRepor
 
     return runTransaction(target, async () => {
       const unnamedPersonCount = await insertMissingPeople(target);
-      await resolveOrphans(target);
+      const orphanCount = await resolveOrphans(target);
       await applyMigrations(target, schemaVersion);
-      const hasLostRows = !isComplete || unnamedPersonCount > 0;
+      const hasLostRows = !isComplete || unnamedPersonCount > 0 || orphanCount > 0;
       return { ...(await countAllRecords(target)), hasLostRows, unnamedPersonCount };
     });
   });

@@ -1,5 +1,5 @@
 /** Restores the foreign keys of rows whose parent row could not be read. */
-import type { Database } from '../database';
+import { type Database, getRequiredRow } from '../database';
 import { getTables, type Reference } from '../tables';
 
 interface ForeignKey {
@@ -40,15 +40,23 @@ export async function insertMissingPeople(database: Database): Promise<number> {
   return insertedRows.length;
 }
 
-/** Applies the ON DELETE action of each foreign key to the rows whose parent is missing. */
-export async function resolveOrphans(database: Database): Promise<void> {
+/** Applies each foreign key's ON DELETE action to the rows without a parent, and counts them. */
+export async function resolveOrphans(database: Database): Promise<number> {
+  let orphanCount = 0;
   for (const { table, column, parent } of await getForeignKeys(database)) {
     const action =
       parent.onDelete === 'SET NULL'
         ? `UPDATE ${table} SET ${column} = NULL`
         : `DELETE FROM ${table}`;
     await database.execAsync(
-      `${action} WHERE ${column} NOT IN (SELECT ${parent.column} FROM ${parent.table})`,
+      `${action} WHERE ${column} IS NOT NULL
+       AND ${column} NOT IN (SELECT ${parent.column} FROM ${parent.table})`,
     );
+    const { rowCount } = await getRequiredRow<{ rowCount: number }>(
+      database,
+      'SELECT changes() AS rowCount',
+    );
+    orphanCount += rowCount;
   }
+  return orphanCount;
 }

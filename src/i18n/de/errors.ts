@@ -70,7 +70,7 @@ export const recovery: Messages<typeof en.recovery> = {
   action: 'Daten retten',
   title: 'Deine Daten sind beschädigt',
   message: '„Daten retten“ behält alles, was noch lesbar ist, und zeigt dir das Ergebnis.',
-  pending: 'Deine Daten werden gerettet. Das kann eine Minute dauern. Lass die App geöffnet.',
+  pending: 'Deine Daten werden gerettet. Das kann einige Minuten dauern. Lass die App geöffnet.',
   notNow: 'Jetzt nicht',
   failed: {
     storage:

@@ -64,7 +64,7 @@ export const recovery = {
   action: 'Recover',
   title: 'Your data is damaged',
   message: 'Recover keeps everything that can still be read, and tells you what it found.',
-  pending: 'Recovering your data. This can take a minute, so keep the app open.',
+  pending: 'Recovering your data. This can take a few minutes, so keep the app open.',
   notNow: 'Not now',
   failed: {
     storage: 'Recover did not finish, and nothing was lost. Free some space, then try again.',

@@ -68,7 +68,7 @@ export const recovery: Messages<typeof en.recovery> = {
   action: 'Recuperar',
   title: 'Tus datos están dañados',
   message: '«Recuperar» conserva todo lo que aún se puede leer y te muestra el resultado.',
-  pending: 'Recuperando tus datos. Puede tardar un minuto: deja la app abierta.',
+  pending: 'Recuperando tus datos. Puede tardar unos minutos: deja la app abierta.',
   notNow: 'Ahora no',
   failed: {
     storage:
