@@ -1,4 +1,4 @@
-import { appendRewards, listOfferedRewards } from './reward';
+import { appendRewards, listOfferedRewards, mergeGoalRewards } from './reward';
 
 /** Returns one reward for each character of `letters`. */
 function buildRewards(letters) {
@@ -30,4 +30,21 @@ test.each([
   const [currentReward = null] = buildRewards(current);
 
   expect(listOfferedRewards(buildRewards(rewards), currentReward)).toEqual(buildRewards(expected));
+});
+
+describe('mergeGoalRewards', () => {
+  const zoo = { text: 'Zoo', emoji: '🦁' };
+
+  test.each([
+    ['emoji', { text: 'zoo', emoji: null }],
+    ['text', { text: null, emoji: '🦁' }],
+  ])('replaces a listed reward that lacks only the %s', (_field, partialReward) => {
+    expect(mergeGoalRewards([partialReward], [zoo])).toEqual([zoo]);
+  });
+
+  test('keeps a listed reward that has another emoji', () => {
+    const otherZoo = { text: 'Zoo', emoji: '🐘' };
+
+    expect(mergeGoalRewards([otherZoo], [zoo])).toEqual([otherZoo, zoo]);
+  });
 });

@@ -34,6 +34,23 @@ export function appendRewards(rewards: Reward[], newRewards: Reward[]): Reward[]
     .slice(0, MAX_REWARD_OPTION_COUNT);
 }
 
+/** Whether `partialReward` is `reward` without its text or without its emoji. */
+function isPartOfReward(partialReward: Reward, reward: Reward): boolean {
+  if (reward.text === null || reward.emoji === null) return false;
+  return (
+    isSameReward(partialReward, { ...reward, text: null }) ||
+    isSameReward(partialReward, { ...reward, emoji: null })
+  );
+}
+
+/** Appends a saved goal's rewards. One that adds a text or an emoji to a listed one replaces it. */
+export function mergeGoalRewards(rewards: Reward[], goalRewards: Reward[]): Reward[] {
+  const completedRewards = rewards.map(
+    (reward) => goalRewards.find((goalReward) => isPartOfReward(reward, goalReward)) ?? reward,
+  );
+  return appendRewards(completedRewards, goalRewards);
+}
+
 /** Returns the choices for a goal. `currentReward` is always one, in the last position if needed. */
 export function listOfferedRewards(rewards: Reward[], currentReward: Reward | null): Reward[] {
   if (!currentReward || rewards.some((reward) => isSameReward(reward, currentReward))) {

@@ -10,7 +10,6 @@ import {
 import { swapAdjacentRows } from '../../db/sortOrder';
 import {
   type Behavior,
-  type BehaviorConflict,
   type BehaviorFields,
   findBehaviorByName,
   findBehaviorConflict,
@@ -22,9 +21,6 @@ import type { AppAsyncThunk } from '../store';
 import { syncClock } from './clock';
 import { writeBoardData } from './writes';
 
-/** For each conflict, the ids of the people who did not get the behaviour because of it. */
-export type SkippedPersonIds = Record<BehaviorConflict, string[]>;
-
 /**
  * Adds the behaviour for each of `personIds` who has no conflict, in one transaction. One of the
  * same kind and name that was removed today is restored, so that its entries stay together.
@@ -32,21 +28,16 @@ export type SkippedPersonIds = Record<BehaviorConflict, string[]>;
 export function addBehavior(
   personIds: string[],
   fields: BehaviorFields & Pick<Behavior, 'kind'>,
-): AppAsyncThunk<SkippedPersonIds> {
+): AppAsyncThunk {
   return (dispatch, _getState, { services }) => {
     const today = dispatch(syncClock()).localDay;
     return dispatch(
       writeBoardData(personIds, async (database) => {
         const storedLists = groupByPersonId(await getBehaviors(database, personIds), (row) => row);
-        const skippedPersonIds: SkippedPersonIds = { duplicate: [], full: [] };
         const newBehaviors: NewBehavior[] = [];
         for (const personId of personIds) {
           const behaviors = storedLists.get(personId) ?? [];
-          const conflict = findBehaviorConflict(behaviors.filter(isBehaviorCurrent), fields);
-          if (conflict) {
-            skippedPersonIds[conflict].push(personId);
-            continue;
-          }
+          if (findBehaviorConflict(behaviors.filter(isBehaviorCurrent), fields)) continue;
           const restorable = behaviors.filter(
             ({ kind, removedDay }) => kind === fields.kind && removedDay === today,
           );
@@ -54,7 +45,6 @@ export function addBehavior(
           newBehaviors.push({ ...fields, id, personId, addedDay: today, removedDay: null });
         }
         await upsertBehaviors(database, newBehaviors);
-        return skippedPersonIds;
       }),
     );
   };

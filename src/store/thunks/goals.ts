@@ -20,7 +20,7 @@ import {
   type StoredGoal,
 } from '../../domain/goal';
 import type { Timestamp } from '../../domain/localDateTime';
-import { appendRewards, type Reward } from '../../domain/reward';
+import { mergeGoalRewards, type Reward } from '../../domain/reward';
 import type { AppAsyncThunk } from '../store';
 import { celebrateAchievedGoals } from './feedback';
 import { withFailureReport } from './writeFailures';
@@ -52,7 +52,7 @@ async function appendToRewardLists(
 ): Promise<void> {
   const rewardLists = await getRewardLists(database, personIds);
   for (const id of personIds) {
-    rewardLists.set(id, appendRewards(rewardLists.get(id) ?? [], listGoalRewards(fields)));
+    rewardLists.set(id, mergeGoalRewards(rewardLists.get(id) ?? [], listGoalRewards(fields)));
   }
   await saveRewardLists(database, rewardLists);
 }

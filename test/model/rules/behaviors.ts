@@ -14,10 +14,10 @@ export function findCurrentBehavior(person: ModelPerson, name: string) {
   return person.behaviors.find((behavior) => !behavior.removedDay && hasName(behavior, name));
 }
 
-/** Returns why the behaviour was not added, or null. Adding undoes a removal of the same day. */
+/** A duplicate name or a full list adds nothing. Adding undoes a removal of the same day. */
 export function addBehavior(person: ModelPerson, kind: Kind, name: string, today: string) {
-  if (findCurrentBehavior(person, name)) return 'duplicate';
-  if (listCurrentBehaviors(person, kind).length === MAX_COUNTS[kind]) return 'full';
+  if (findCurrentBehavior(person, name)) return;
+  if (listCurrentBehaviors(person, kind).length === MAX_COUNTS[kind]) return;
 
   const removedBehavior = person.behaviors.find(
     (behavior) =>
@@ -27,7 +27,6 @@ export function addBehavior(person: ModelPerson, kind: Kind, name: string, today
     ...person.behaviors.filter((behavior) => behavior !== removedBehavior),
     Object.assign(removedBehavior ?? { kind, addedDay: today }, { name, removedDay: null }),
   ];
-  return null;
 }
 
 export function moveBehavior(person: ModelPerson, behavior: ModelBehavior, offset: number) {

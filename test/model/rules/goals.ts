@@ -1,6 +1,6 @@
 import { formatLocalDateTime } from './calendar';
 import type { GoalFields, ModelEntry, ModelGoal, ModelPerson } from './records';
-import { addRewards } from './rewards';
+import { addGoalRewards } from './rewards';
 
 function listStars(person: ModelPerson, goal: ModelGoal) {
   return person.entries.filter((entry) => entry.goal === goal);
@@ -44,7 +44,7 @@ export function startGoal(person: ModelPerson, fields: GoalFields, now: number) 
 export function submitGoalForm(person: ModelPerson, input: GoalFields): GoalFields {
   const hasMilestone = input.targetStars > 20 && input.milestoneInterval !== null;
   const rewards = { ...input.rewards, milestone: hasMilestone ? input.rewards.milestone : null };
-  addRewards(person, [rewards.main, rewards.milestone]);
+  addGoalRewards(person, [rewards.main, rewards.milestone]);
   return { ...input, rewards, milestoneInterval: hasMilestone ? input.milestoneInterval : null };
 }
 

@@ -9,11 +9,30 @@ function includesReward(rewards: Reward[], { text, emoji }: Reward) {
 }
 
 /** Each reward joins the person's list while there is room. */
-export function addRewards(person: ModelPerson, rewards: (Reward | null)[]) {
+function addRewards(person: ModelPerson, rewards: (Reward | null)[]) {
   for (const reward of rewards) {
     const hasRoom = person.rewards.length < MAX_REWARD_COUNT;
     if (reward && hasRoom && !includesReward(person.rewards, reward)) person.rewards.push(reward);
   }
+}
+
+/** A goal's reward with both a text and an emoji takes the index of one with only one of them. */
+export function addGoalRewards(person: ModelPerson, rewards: (Reward | null)[]) {
+  const completeRewards = rewards.filter((reward) => reward?.text && reward.emoji);
+  const completedList = person.rewards.map(
+    (listedReward) =>
+      completeRewards.find(({ text, emoji }) =>
+        includesReward(
+          [
+            { text, emoji: null },
+            { text: null, emoji },
+          ],
+          listedReward,
+        ),
+      ) ?? listedReward,
+  );
+  setRewardList(person, completedList);
+  addRewards(person, rewards);
 }
 
 export function setRewardList(person: ModelPerson, rewards: Reward[]) {
