@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { STATES } from './states/allStates';
 import { openState } from './states/appState';
-import { DISPLAYS, setDisplay } from './support/displays';
+import { type Display, DISPLAYS, setDisplay } from './support/displays';
 import { ADD_STAR, type Box, getBoardButtons, getBox, getButton } from './support/locators';
 import { sharedPageTest as test } from './support/test';
 
@@ -14,6 +14,14 @@ async function measureButtonsByDisplay(page: Page) {
   }
   return boxesByDisplay;
 }
+
+const SMALL_PHONE: Display = {
+  name: '375x667',
+  device: 'phone',
+  width: 375,
+  height: 667,
+  fontScale: 1,
+};
 
 const UNSCROLLED_CASES = [
   { width: 375, height: 667, stateNames: ['board-behaviors', 'board-crowded', 'board-long-text'] },
@@ -27,7 +35,7 @@ for (const { width, height, stateNames } of UNSCROLLED_CASES) {
       page,
     }) => {
       await openState(page, STATES[stateName]);
-      await setDisplay(page, { name: stateName, device: 'phone', width, height, fontScale: 1 });
+      await setDisplay(page, { ...SMALL_PHONE, width, height });
 
       for (const element of [
         page.getByLabel(/^Stars today:/),
@@ -59,6 +67,43 @@ for (const stateName of [
     expect(await measureButtonsByDisplay(page)).toEqual(expectedBoxes);
   });
 }
+
+test('the tokens are in view below the longest reward at 320 × 568 with 200% text', async ({
+  page,
+}) => {
+  await openState(page, STATES['board-long-text']);
+
+  await setDisplay(page, { ...SMALL_PHONE, width: 320, height: 568, fontScale: 2 });
+
+  await expect(page.getByTestId('empty-slot').last()).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('with behaviour buttons in the body, the celebration', () => {
+  test.beforeEach(async ({ page }) => {
+    await openState(page, STATES['board-nine-behaviors']);
+    await setDisplay(page, SMALL_PHONE);
+  });
+
+  test('neither covers nor moves them', async ({ page }) => {
+    const button = getButton(page, /^Add star for Kai: Waits/);
+    const expectedBox = await getBox(button);
+
+    await button.tap();
+    await getButton(page, 'Done').waitFor();
+    await page.getByLabel(/^Stars today:/).waitFor({ state: 'detached' });
+
+    expect(await getBox(button)).toEqual(expectedBox);
+    await button.tap({ trial: true });
+  });
+
+  test('comes into view if the body is scrolled', async ({ page }) => {
+    await page.getByRole('progressbar').evaluate((element) => element.scrollIntoView());
+
+    await getButton(page, /^Add star for Kai: Listens/).tap();
+
+    await expect(page.getByRole('heading', { name: 'You did it' })).toBeInViewport({ ratio: 1 });
+  });
+});
 
 test('the goal card spans a tablet in either orientation', async ({ page }) => {
   await openState(page, STATES['board-typical']);

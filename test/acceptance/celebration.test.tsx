@@ -108,6 +108,28 @@ describe('the pause after the last star', () => {
     },
   );
 
+  test('is not restarted by a change of screen', async () => {
+    await renderBoard(fourOfFiveStars);
+    await pressRepeatedly(/^Add star/, 1, 400);
+
+    await pressRepeatedly('Back', 1, 299);
+    expect(queryCelebration()).not.toBeOnTheScreen();
+
+    await advanceTime(1);
+    expect(queryCelebration()).toBeOnTheScreen();
+  });
+
+  test('is not extended by a clock that is set back', async () => {
+    let offsetMs = 0;
+    await renderPause({ readElapsedMs: () => offsetMs });
+    offsetMs = -3_600_000;
+
+    await goBack();
+    await waitForCelebration();
+
+    expect(queryCelebration()).toBeOnTheScreen();
+  });
+
   test('lasts for as long as another person’s Board is open', async () => {
     const { audio } = await renderPause({ people: [buildPerson(), buildPerson({ name: 'Leo' })] });
     await goBack();

@@ -4,7 +4,7 @@ import { buildGoal, buildPerson, buildStars } from '../../dev/fixtures/builders'
 import type { TestOptions } from '../support/createTestServices';
 import { listAnnouncements } from '../support/device';
 import { getButton, getProgressBar, queryButton, queryCelebration } from '../support/elements';
-import { countTokenSlots } from '../support/graphics';
+import { countBouncingViews, countTokenSlots } from '../support/graphics';
 import { advanceTime } from '../support/renderApp';
 import { renderBoard, renderPeople } from '../support/renderScreens';
 import { delaySql } from '../support/sqlInterceptors';
@@ -19,6 +19,7 @@ import {
 import { waitForCelebration } from '../support/waitForCelebration';
 
 const EARNED = 'Earned: Ice cream';
+const MID_BOUNCE_MS = 575;
 
 function createOptions(progress: number, targetStars = 40): TestOptions {
   const goal = buildGoal({
@@ -52,6 +53,23 @@ describe('an earned milestone', () => {
     await renderEarnedMilestone();
 
     expect(countTokenSlots()).toEqual({ filled: 10, empty: 0 });
+  });
+
+  test('bounces with its row', async () => {
+    await renderEarnedMilestone();
+
+    await advanceTime(MID_BOUNCE_MS);
+
+    expect(countBouncingViews()).toBe(2);
+  });
+
+  test('does not bounce for a later star', async () => {
+    await renderEarnedMilestone();
+
+    await addStar();
+    await advanceTime(MID_BOUNCE_MS);
+
+    expect(countBouncingViews()).toBe(0);
   });
 
   test('stays through later entries', async () => {

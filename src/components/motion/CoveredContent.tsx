@@ -1,14 +1,17 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { layoutStyles } from '../../theme/layout';
 import { FADE_DURATION_MS } from '../../theme/motion';
 
-/** Keeps `children` visible below a view that fades in over them, and then unmounts them. */
-export function CoveredContent({
-  isCovered,
-  children,
-}: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
+interface CoveredContentProps extends PropsWithChildren {
+  /** An absolutely positioned view that fades in, or null. */
+  cover: ReactNode;
+  minHeight?: number;
+}
+
+/** Keeps `children` visible while `cover` fades in over them, and then unmounts them. */
+export function CoveredContent({ cover, minHeight, children }: CoveredContentProps): ReactNode {
+  const isCovered = cover !== null;
   const [hasFadeEnded, setHasFadeEnded] = useState(false);
   if (hasFadeEnded && !isCovered) setHasFadeEnded(false);
 
@@ -19,8 +22,14 @@ export function CoveredContent({
   }, [isCovered]);
 
   return (
-    <View aria-hidden={isCovered} collapsable={false} style={layoutStyles.fill}>
-      {!hasFadeEnded && children}
+    <View style={[styles.flexible, { minHeight }]}>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.flexible}>
+        {!hasFadeEnded && children}
+      </View>
+      {cover}
     </View>
   );
 }
+
+// Unlike `flex: 1`, this keeps the content's height inside a scroll view.
+const styles = StyleSheet.create({ flexible: { flexGrow: 1, flexShrink: 1 } });

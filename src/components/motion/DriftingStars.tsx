@@ -10,13 +10,13 @@ import { StarShape } from '../StarShape';
 import { useMountProgress } from './useMountProgress';
 
 const STARS = [
-  { left: '7%', top: '24%', sizeRatio: 1, angle: -14 },
-  { left: '21%', top: '9%', sizeRatio: 0.55, angle: 20 },
-  { left: '15%', top: '60%', sizeRatio: 0.65, angle: 12 },
+  { left: '6%', top: '32%', sizeRatio: 1, angle: -14 },
+  { left: '14%', top: '9%', sizeRatio: 0.55, angle: 20 },
+  { left: '13%', top: '62%', sizeRatio: 0.65, angle: 12 },
   { left: '5%', top: '86%', sizeRatio: 0.5, angle: -24 },
-  { left: '80%', top: '11%', sizeRatio: 0.5, angle: -18 },
-  { left: '92%', top: '28%', sizeRatio: 0.8, angle: 16 },
-  { left: '93%', top: '74%', sizeRatio: 1, angle: -8 },
+  { left: '86%', top: '8%', sizeRatio: 0.5, angle: -18 },
+  { left: '94%', top: '25%', sizeRatio: 0.8, angle: 16 },
+  { left: '92%', top: '54%', sizeRatio: 1, angle: -8 },
 ] as const;
 
 interface DriftingStarProps {

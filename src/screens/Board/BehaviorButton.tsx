@@ -70,14 +70,11 @@ export function BehaviorButton({
           </Text>
         )}
         {!isNameHidden && (
-          <Text
-            variant={textVariant}
-            color={isStar ? 'text' : 'textSecondary'}
-            isCentered
-            style={styles.name}
-          >
-            {name}
-          </Text>
+          <View style={[styles.name, isStar && layoutStyles.grow]}>
+            <Text variant={textVariant} color={isStar ? 'text' : 'textSecondary'} isCentered>
+              {name}
+            </Text>
+          </View>
         )}
       </Pressable>
       {/* Outside the button, so that voice control has only the name to match. */}
@@ -105,7 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   setback: { paddingVertical: 0, backgroundColor: colors.surfaceMuted },
-  name: { alignSelf: 'stretch' },
+  name: { alignSelf: 'stretch', justifyContent: 'center' },
   count: {
     position: 'absolute',
     top: 0,

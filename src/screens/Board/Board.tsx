@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CoveredContent } from '../../components/motion/CoveredContent';
 import { FlightOverlay } from '../../components/motion/FlightOverlay';
 import type { Burst } from '../../components/motion/useBurst';
 import { useFlight } from '../../components/motion/useFlight';
@@ -13,7 +12,6 @@ import { useAppSelector } from '../../store/hooks/redux';
 import { selectTodayCounts } from '../../store/selectors';
 import { selectBehaviors } from '../../store/slices/boardSetups';
 import { layoutStyles, useLayout } from '../../theme/layout';
-import { SPACING } from '../../theme/tokens';
 import { useCelebration } from '../common/celebration/useCelebration';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
 import { BehaviorButtonGrid } from './BehaviorButtonGrid';
@@ -56,58 +54,53 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
         .slotSize
     : null;
 
+  const countProps = { counts, areSetbacksHidden, burst };
+  const celebration = celebratedGoal ? (
+    <CelebrationPanel
+      person={person}
+      goal={celebratedGoal}
+      boardLayout={boardLayout}
+      burst={burst}
+      flight={flight}
+      onDismiss={dismissCelebration}
+    />
+  ) : null;
+  const setGoalButton = goalView ? null : <SetGoalButton personId={personId} />;
+  const bodyControls = boardLayout.areGridsInBody ? (
+    <>
+      <BehaviorButtonGrid person={person} grid={boardLayout.starGrid} onLog={handleLog} />
+      <BehaviorButtonGrid person={person} grid={boardLayout.setbackGrid} onLog={handleLog} />
+      {setGoalButton}
+    </>
+  ) : (
+    setGoalButton
+  );
+
   return (
     <View style={[layoutStyles.fill, isLandscapePhone && styles.columns]}>
       <View style={layoutStyles.fill}>
         <WriteFailureBanner />
         <View style={layoutStyles.fill}>
-          <CoveredContent isCovered={celebratedGoal !== undefined}>
-            <BoardBody>
-              {goalView ? (
-                <>
-                  <CountsStrip
-                    counts={counts}
-                    areSetbacksHidden={areSetbacksHidden}
-                    burst={burst}
-                  />
-                  <GoalCard
-                    key={goalView.goal.id}
-                    person={person}
-                    view={goalView}
-                    burst={burst}
-                    flight={flight}
-                  />
-                </>
-              ) : (
-                <TodayCounts counts={counts} areSetbacksHidden={areSetbacksHidden} burst={burst} />
-              )}
-              {boardLayout.areGridsInBody && (
-                <View style={styles.grids}>
-                  <BehaviorButtonGrid
-                    person={person}
-                    grid={boardLayout.starGrid}
-                    onLog={handleLog}
-                  />
-                  <BehaviorButtonGrid
-                    person={person}
-                    grid={boardLayout.setbackGrid}
-                    onLog={handleLog}
-                  />
-                </View>
-              )}
-              {!goalView && <SetGoalButton personId={personId} />}
-            </BoardBody>
-          </CoveredContent>
-          {celebratedGoal && (
-            <CelebrationPanel
-              person={person}
-              goal={celebratedGoal}
-              boardLayout={boardLayout}
-              burst={burst}
-              flight={flight}
-              onDismiss={dismissCelebration}
-            />
-          )}
+          <BoardBody
+            celebration={celebration}
+            controls={bodyControls}
+            minHeight={goalView ? boardLayout.goalAreaHeight : undefined}
+          >
+            {goalView ? (
+              <>
+                <CountsStrip {...countProps} />
+                <GoalCard
+                  key={goalView.goal.id}
+                  person={person}
+                  view={goalView}
+                  burst={burst}
+                  flight={flight}
+                />
+              </>
+            ) : (
+              <TodayCounts {...countProps} />
+            )}
+          </BoardBody>
         </View>
       </View>
       <View style={isLandscapePhone && styles.footerColumn}>
@@ -125,5 +118,4 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   footerColumn: { width: `${FOOTER_COLUMN_RATIO * 100}%`, justifyContent: 'flex-end' },
-  grids: { gap: SPACING.sm, paddingVertical: SPACING.xs },
 });

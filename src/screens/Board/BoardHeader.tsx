@@ -12,16 +12,12 @@ import { Pressable } from '../../components/Pressable';
 import { Emoji, Text } from '../../components/Text';
 import type { Person } from '../../domain/person';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { layoutStyles, useLayout } from '../../theme/layout';
+import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { BackButton } from '../common/header/ScreenHeader';
 import { RoundAvatar } from './goal/RoundAvatar';
+import { calculateHeaderLayout } from './layout/headerLayout';
 import { useBoardMetrics } from './layout/useBoardMetrics';
-
-/** The width that the back button, the avatar, the links and the padding take. */
-const CONTROLS_WIDTH = 236;
-/** A name is one word with a capital, so it is wider than running text of its length. */
-const NAME_WIDTH_RATIO = 1.15;
 
 const LINKS = [
   { route: 'Goals', titleKey: 'board.goals', icon: TargetIcon },
@@ -31,11 +27,8 @@ const LINKS = [
 export function BoardHeader({ person, burst }: { person: Person; burst: Burst }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isLargeText, isNarrow } = useLayout();
   const { width, text } = useBoardMetrics();
-  const isNameLong =
-    text.estimateWidth(person.name, 'headline') * NAME_WIDTH_RATIO > width - CONTROLS_WIDTH;
-  const hasAvatar = !(isNameLong && isLargeText && isNarrow);
+  const { nameVariant, maxLineCount, hasAvatar } = calculateHeaderLayout(person.name, width, text);
 
   return (
     <HeaderContainer colorKey={person.colorKey}>
@@ -51,9 +44,9 @@ export function BoardHeader({ person, burst }: { person: Person; burst: Burst })
       )}
       <Text
         role="heading"
-        variant={isNameLong ? 'headerTitle' : 'headline'}
+        variant={nameVariant}
         color="onPerson"
-        numberOfLines={isNameLong && !isLargeText ? 2 : 1}
+        numberOfLines={maxLineCount}
         style={styles.name}
       >
         {person.name}

@@ -32,7 +32,7 @@ interface CelebrationPanelProps {
   onDismiss: () => void;
 }
 
-/** Covers the Board's body, and keeps the full row of tokens. */
+/** Covers the counts and the goal card, and keeps the full row of tokens. */
 export function CelebrationPanel({
   person,
   goal,
@@ -48,8 +48,9 @@ export function CelebrationPanel({
   const metrics = useBoardMetrics();
   const headline = t('celebration.headline', { name: person.name });
   const caption = t('celebration.overline', { title: goal.title, target: goal.targetStars });
-  const { width, gap, pictureSize, isStacked, headlineVariant, rewardVariant, slotArea } =
-    calculateCelebrationLayout({ goal, headline, caption }, boardLayout, metrics);
+  const layout = calculateCelebrationLayout({ goal, headline, caption }, boardLayout, metrics);
+  const { width, gap, pictureSize, isStacked } = layout;
+  const isFullHeightColumn = isLandscapePhone && !boardLayout.areGridsInBody;
   const isCompact = sizeClass === 'compact';
   const bottomPadding = isCompact ? SPACING.md : SPACING.xxl;
 
@@ -59,12 +60,13 @@ export function CelebrationPanel({
     <CelebrationSurface
       style={[
         styles.panel,
-        isLandscapePhone
+        isFullHeightColumn
           ? [styles.besideFooter, { left: -insets.left, paddingLeft: insets.left }]
-          : styles.aboveFooter,
+          : [styles.aboveFooter, isLandscapePhone && styles.sideBorders],
       ]}
     >
       <ScrollView
+        nestedScrollEnabled
         alwaysBounceVertical={false}
         contentContainerStyle={[columnStyle, styles.content, { gap, paddingVertical: gap }]}
       >
@@ -83,7 +85,7 @@ export function CelebrationPanel({
           <View style={isStacked ? { gap } : styles.besideText}>
             <Text
               role="heading"
-              variant={headlineVariant}
+              variant={layout.headlineVariant}
               color="onCelebration"
               isCentered={isStacked}
             >
@@ -92,7 +94,11 @@ export function CelebrationPanel({
             {goal.rewardText !== null && (
               <View style={[layoutStyles.row, isStacked && layoutStyles.centered]}>
                 {isStacked && <Icon glyph={GiftIcon} color="onCelebration" />}
-                <Text variant={rewardVariant} color="onCelebration" style={layoutStyles.shrink}>
+                <Text
+                  variant={layout.rewardVariant}
+                  color="onCelebration"
+                  style={layoutStyles.shrink}
+                >
                   {goal.rewardText}
                 </Text>
               </View>
@@ -102,11 +108,16 @@ export function CelebrationPanel({
         <View style={styles.tokenRow}>
           <TokenSlots
             range={getTokenSlotRange(goal)}
-            area={slotArea}
+            area={layout.slotArea}
             tokenEmoji={person.tokenEmoji}
             flight={flight}
           />
-          <Text variant="overline" color="textSecondary" isCentered style={styles.caption}>
+          <Text
+            variant={layout.captionVariant}
+            color="textSecondary"
+            isCentered
+            style={styles.caption}
+          >
             {caption}
           </Text>
         </View>
@@ -115,7 +126,7 @@ export function CelebrationPanel({
         style={[
           columnStyle,
           styles.actions,
-          { paddingBottom: isLandscapePhone ? metrics.bottomPadding : bottomPadding },
+          { paddingBottom: isFullHeightColumn ? metrics.bottomPadding : bottomPadding },
         ]}
       >
         <RestartActions
@@ -140,6 +151,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   besideFooter: { borderRightWidth: BORDER_WIDTH.medium },
   aboveFooter: { borderBottomWidth: BORDER_WIDTH.medium },
+  sideBorders: { borderLeftWidth: BORDER_WIDTH.medium, borderRightWidth: BORDER_WIDTH.medium },
   column: { maxWidth: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
   content: { flexGrow: 1, justifyContent: 'center' },
   stars: { maxWidth: '100%', paddingVertical: SPACING.xs },
@@ -153,6 +165,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  caption: { alignSelf: 'stretch' },
+  caption: { alignSelf: 'stretch', textTransform: 'uppercase' },
   actions: { paddingTop: SPACING.xs },
 }));

@@ -10,6 +10,8 @@ export interface Celebration {
   goals: Goal[];
   /** Those of `goals` that no screen has shown yet. */
   pendingGoalIds: string[];
+  /** When the latest of `goals` was committed. */
+  queuedAt: Timestamp;
   /** When a goal last appeared, or null if none has. */
   shownAt: Timestamp | null;
 }
@@ -26,11 +28,10 @@ const INITIAL_STATE: CelebrationState = { current: null, milestoneGoals: [] };
 
 function removeAchievedGoals(state: CelebrationState, shouldRemove: (goal: Goal) => boolean): void {
   if (!state.current?.goals.some(shouldRemove)) return;
-  const { pendingGoalIds, shownAt } = state.current;
   const goals = state.current.goals.filter((goal) => !shouldRemove(goal));
   const goalIds = new Set(goals.map((goal) => goal.id));
-  const remainingIds = pendingGoalIds.filter((id) => goalIds.has(id));
-  state.current = goals.length > 0 ? { goals, pendingGoalIds: remainingIds, shownAt } : null;
+  const pendingGoalIds = state.current.pendingGoalIds.filter((id) => goalIds.has(id));
+  state.current = goals.length > 0 ? { ...state.current, goals, pendingGoalIds } : null;
 }
 
 function removeMilestones(state: CelebrationState, shouldRemove: (goal: Goal) => boolean): void {
@@ -70,8 +71,12 @@ export const celebrationSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     /** Extends a celebration that has not ended, so that every achieved goal is named. */
-    celebrationQueued(state, { payload: goals }: PayloadAction<Goal[]>) {
-      state.current ??= { goals: [], pendingGoalIds: [], shownAt: null };
+    celebrationQueued(
+      state,
+      { payload: { goals, queuedAt } }: PayloadAction<Pick<Celebration, 'goals' | 'queuedAt'>>,
+    ) {
+      state.current ??= { goals: [], pendingGoalIds: [], queuedAt, shownAt: null };
+      state.current.queuedAt = queuedAt;
       state.current.goals.push(...goals);
       state.current.pendingGoalIds.push(...goals.map((goal) => goal.id));
     },

@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/clamp';
 import { type EntryKind, isKindHidden } from '../../domain/entry';
 import { CELEBRATION_DURATION_MS, type Goal } from '../../domain/goal';
 import { isAtMilestone } from '../../domain/goalSegments';
@@ -44,9 +45,18 @@ export function playEntryFeedback(personIds: string[], kind: EntryKind): AppThun
 
 /** Queues one celebration for those of `changedGoals` that are achieved, if there are any. */
 export function celebrateAchievedGoals(changedGoals: Goal[]): AppThunk {
-  return (dispatch) => {
+  return (dispatch, _getState, { services }) => {
     const goals = changedGoals.filter((goal) => goal.status === 'achieved');
-    if (goals.length > 0) dispatch(celebrationQueued(goals));
+    if (goals.length === 0) return;
+    dispatch(celebrationQueued({ goals, queuedAt: services.clock.getTimestamp() }));
+  };
+}
+
+/** Returns how much of `delayMs` remains since the latest goal was queued. */
+export function getRemainingCelebrationDelay(delayMs: number): AppThunk<number> {
+  return (_dispatch, getState, { services }) => {
+    const queuedAt = selectCelebration(getState())?.queuedAt ?? 0;
+    return clamp(queuedAt + delayMs - services.clock.getTimestamp(), 0, delayMs);
   };
 }
 

@@ -108,5 +108,5 @@ export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactN
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  actions: { paddingBottom: SPACING.xs },
+  actions: { paddingVertical: SPACING.xs },
 });

@@ -35,7 +35,7 @@ interface RewardSectionProps {
 }
 
 export function RewardSection({
-  featured: { reward, isEarned, remainingStarCount },
+  featured: { reward, isEarned, isJustEarned, remainingStarCount },
   colorKey,
   layout: { padding, rewardColumnWidth, reward: rewardLayout },
   flight,
@@ -58,7 +58,7 @@ export function RewardSection({
 
   const content = (
     <>
-      <LandingBounce flight={flight} height={isEarned ? EARNED_BOUNCE_HEIGHT : 0}>
+      <LandingBounce flight={flight} height={isJustEarned ? EARNED_BOUNCE_HEIGHT : 0}>
         <RewardPicture reward={reward} colorKey={colorKey} size={pictureSize} />
       </LandingBounce>
       <FadeIn key={String(isEarned)} style={isStacked ? styles.stackedText : styles.besideText}>
@@ -134,6 +134,7 @@ const useStyles = createStyles(({ colors }) => ({
   earnedBadge: {
     maxWidth: '100%',
     overflow: 'hidden',
+    marginBottom: SPACING.xs / 2,
     paddingHorizontal: SPACING.sm,
     borderWidth: BORDER_WIDTH.thin,
     borderRadius: RADIUS.control,

@@ -1,5 +1,5 @@
 import { getGoalReward, type Goal, listGoalRewards, type RewardRole } from '../../../domain/goal';
-import { getNextReward } from '../../../domain/goalSegments';
+import { getNextReward, isAtMilestone } from '../../../domain/goalSegments';
 import type { Reward } from '../../../domain/reward';
 
 export interface FeaturedReward {
@@ -7,6 +7,8 @@ export interface FeaturedReward {
   /** Null at the end of a goal that has only a milestone reward. */
   reward: Reward | null;
   isEarned: boolean;
+  /** The latest star is the one that earned the milestone reward. */
+  isJustEarned: boolean;
   /** Null for a goal without milestones, whose caption needs no count. */
   remainingStarCount: number | null;
 }
@@ -30,6 +32,7 @@ export function getFeaturedReward(
     role,
     reward: getGoalReward(goal, role),
     isEarned: isAchievementShown || isMilestoneEarned,
+    isJustEarned: isMilestoneEarned && isAtMilestone(goal),
     remainingStarCount: hasCount ? next.remainingStarCount : null,
   };
 }

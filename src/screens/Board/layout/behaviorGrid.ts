@@ -8,10 +8,6 @@ const EMOJI_SIZES = { compact: 22, regular: 30, expanded: 44 };
 const MIN_BUTTON_WIDTH = 88;
 /** The borders and padding of a button. */
 const INSET = { horizontal: 8, vertical: 12 };
-/** A word has no narrow spaces, so it is wider than running text of its length. */
-const WORD_WIDTH_RATIO = 1.15;
-/** A longer word may break across lines. */
-const MAX_UNBROKEN_WORD_LENGTH = 18;
 
 export interface BehaviorGrid {
   behaviors: Behavior[];
@@ -20,18 +16,6 @@ export interface BehaviorGrid {
   textVariant: TextVariant;
   /** An estimate, which includes the gap after each row. */
   height: number;
-}
-
-/** Estimates the width of the longest word in `names`. */
-export function estimateWordWidth(
-  names: string[],
-  variant: TextVariant,
-  text: TextMetrics,
-): number {
-  const widths = names
-    .flatMap((name) => name.split(' '))
-    .map((word) => text.estimateWidth(word.slice(0, MAX_UNBROKEN_WORD_LENGTH), variant));
-  return Math.max(0, ...widths) * WORD_WIDTH_RATIO;
 }
 
 /** Returns the fewest rows of equal columns in which the longest word fits its button. */
@@ -43,7 +27,7 @@ export function calculateBehaviorGrid(
   const names = behaviors.map((behavior) => behavior.name);
   const textVariant = sizeClass === 'expanded' ? 'control' : 'label';
   const emojiSize = EMOJI_SIZES[sizeClass];
-  const wordWidth = estimateWordWidth(names, textVariant, text) + INSET.horizontal;
+  const wordWidth = text.estimateWordWidth(names, textVariant) + INSET.horizontal;
   const minPitch = Math.max(MIN_BUTTON_WIDTH, wordWidth) + SPACING.sm;
   const maxColumnCount = Math.max(1, Math.floor((width + SPACING.sm) / minPitch));
   const rowCount = Math.ceil(behaviors.length / maxColumnCount);
@@ -60,7 +44,7 @@ export function fitsInlineButton(names: string[], width: number, text: TextMetri
   const textWidth = width - INSET.horizontal;
   const maxHeight = 2 * text.getLineHeight('iconLabel');
   return (
-    estimateWordWidth(names, 'iconLabel', text) <= textWidth &&
+    text.estimateWordWidth(names, 'iconLabel') <= textWidth &&
     names.every((name) => text.estimateHeight(name, 'iconLabel', textWidth) <= maxHeight)
   );
 }

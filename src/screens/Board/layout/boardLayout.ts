@@ -6,12 +6,7 @@ import { TOAST_HEIGHT } from '../../../components/Toast';
 import type { Behavior } from '../../../domain/behavior';
 import { clamp } from '../../../domain/clamp';
 import { MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
-import {
-  type BehaviorGrid,
-  calculateBehaviorGrid,
-  estimateWordWidth,
-  fitsInlineButton,
-} from './behaviorGrid';
+import { type BehaviorGrid, calculateBehaviorGrid, fitsInlineButton } from './behaviorGrid';
 import type { BoardMetrics } from './useBoardMetrics';
 
 export const FOOTER_COLUMN_RATIO = 0.5;
@@ -31,6 +26,8 @@ const MIN_WIDE_SETBACK_BUTTON_WIDTH = 180;
 const MIN_BODY_HEIGHT = 256;
 /** The height of the body that the card leaves for the first row of the behaviour buttons in it. */
 const GRID_PREVIEW_HEIGHT = 120;
+/** Above behaviour buttons, this is the least height that holds a celebration. */
+const MIN_GOAL_AREA_HEIGHT = 240;
 
 interface BoardControls {
   behaviors: Behavior[];
@@ -40,9 +37,10 @@ interface BoardControls {
 }
 
 export interface BoardLayout {
-  /** The size of the body's viewport, without its side padding. */
+  /** The width of the body, without its side padding. */
   bodyWidth: number;
-  bodyHeight: number;
+  /** The height of the counts strip and the goal card, or of the celebration that covers them. */
+  goalAreaHeight: number;
   /** The height that the counts strip leaves for the goal card. */
   cardHeight: number;
   gap: number;
@@ -72,7 +70,7 @@ export function calculateBoardLayout(
   const setbackRowWidth = footerWidth * (isButtonRow ? SETBACK_ROW_RATIO : 1);
   const minSetbackButtonWidth = Math.max(
     MIN_SETBACK_BUTTON_WIDTH,
-    estimateWordWidth([setbackTitle], 'control', text) + SPACING.md,
+    text.estimateWordWidth([setbackTitle], 'control') + SPACING.md,
   );
   const spareWidth =
     (setbackRowWidth - minSetbackButtonWidth) / Math.max(setbacks.length, 1) - SPACING.sm;
@@ -103,12 +101,17 @@ export function calculateBoardLayout(
   const stackedBodyHeight = freeHeight - (areGridsInBody ? 0 : gridsHeight);
   const bodyHeight = isFooterBeside ? height - metrics.bottomPadding : stackedBodyHeight;
   const stripHeight = Math.max(STRIP_STAR_SIZES[sizeClass], 2 * text.getLineHeight('overline'));
-  const reservedHeight = areGridsInBody ? GRID_PREVIEW_HEIGHT : 0;
+  const goalAreaHeight = areGridsInBody
+    ? Math.max(bodyHeight - GRID_PREVIEW_HEIGHT, MIN_GOAL_AREA_HEIGHT)
+    : bodyHeight;
+  const setbackButtonWidth =
+    setbackRowWidth - inlineSetbacks.length * (inlineSetbackWidth + SPACING.sm);
+  const setbackTitleWidth = text.estimateLabelWidth(setbackTitle, 'title') + 2 * SPACING.md;
 
   return {
     bodyWidth,
-    bodyHeight,
-    cardHeight: bodyHeight - stripHeight - 3 * BODY_GAPS[sizeClass] - reservedHeight,
+    goalAreaHeight,
+    cardHeight: goalAreaHeight - stripHeight - 3 * BODY_GAPS[sizeClass],
     gap,
     starButtonHeight,
     isButtonRow,
@@ -117,8 +120,7 @@ export function calculateBoardLayout(
     inlineSetbacks,
     inlineSetbackWidth,
     isSetbackButtonNarrow:
-      setbackRowWidth - inlineSetbacks.length * (inlineSetbackWidth + SPACING.sm) <
-      MIN_WIDE_SETBACK_BUTTON_WIDTH,
+      setbackButtonWidth < Math.max(MIN_WIDE_SETBACK_BUTTON_WIDTH, setbackTitleWidth),
     areGridsInBody,
   };
 }

@@ -32,6 +32,7 @@ export interface CelebrationLayout {
   isStacked: boolean;
   headlineVariant: TextVariant;
   rewardVariant: TextVariant;
+  captionVariant: TextVariant;
   slotArea: SlotArea;
 }
 
@@ -43,19 +44,20 @@ interface CelebrationContent {
 
 export function calculateCelebrationLayout(
   { goal, headline, caption }: CelebrationContent,
-  { bodyWidth, bodyHeight }: BoardLayout,
+  { bodyWidth, goalAreaHeight }: BoardLayout,
   { sizeClass, isLandscape, text }: BoardMetrics,
 ): CelebrationLayout {
   const { gap, actionsHeight, maxSlotSize, maxPictureSize } = SIZES[sizeClass];
   const width = Math.min(bodyWidth, MAX_WIDTH);
   const slotArea = fitSlotArea(getTokenSlotRange(goal).slotCount, {
     width: width - ROW_INSET,
-    height: Math.max(bodyHeight * SLOT_HEIGHT_RATIO, MIN_SLOT_AREA_HEIGHT),
+    height: Math.max(goalAreaHeight * SLOT_HEIGHT_RATIO, MIN_SLOT_AREA_HEIGHT),
     maxSlotSize,
   });
+  const captionVariant = sizeClass === 'compact' ? 'axis' : 'overline';
   const rowHeight =
-    slotArea.height + text.estimateHeight(caption, 'overline', slotArea.width) + ROW_INSET;
-  const freeHeight = bodyHeight - actionsHeight - rowHeight - 3 * gap;
+    slotArea.height + text.estimateHeight(caption, captionVariant, slotArea.width) + ROW_INSET;
+  const freeHeight = goalAreaHeight - actionsHeight - rowHeight - 3 * gap;
 
   const isHeadlineShort = text.estimateWidth(headline, 'display') * HEADLINE_WIDTH_RATIO <= width;
   const headlineVariant = isHeadlineShort ? 'display' : 'headline';
@@ -65,7 +67,7 @@ export function calculateCelebrationLayout(
   const stackedSize = freeHeight - textHeight - 2 * gap - SPACING.sm;
 
   const isTablet = sizeClass === 'expanded';
-  const sizes = { width, gap, slotArea };
+  const sizes = { width, gap, slotArea, captionVariant } as const;
   if (stackedSize >= MIN_STACKED_PICTURE_SIZE && !(isTablet && isLandscape)) {
     const pictureSize = Math.min(stackedSize, maxPictureSize);
     return { ...sizes, pictureSize, isStacked: true, headlineVariant, rewardVariant: 'title' };

@@ -26,6 +26,8 @@ const MIN_TWO_ROW_TRACK_CARD_HEIGHT = 350;
 const SLOT_HEIGHT_RATIO = 0.48;
 const REWARD_COLUMN_RATIO = 0.4;
 const MAX_SHORT_TEXT_LENGTH = 28;
+/** A reward text may exceed its area up to this height before the slots leave the viewport. */
+const MAX_OVERFLOWING_TEXT_HEIGHT = 96;
 
 interface RewardLayout {
   pictureSize: number;
@@ -88,10 +90,14 @@ function calculateRewardLayout(
   const twoLineWidth = text.estimateWidth(rewardText ?? '', stackedVariant) / 2;
   const besideSize = Math.min(area.height, rowWidth - Math.max(twoLineWidth, MIN_TEXT_WIDTH));
   const pictureSize = clamp(besideSize, MIN_PICTURE_SIZE, maxPictureSize);
-  const fitsHeight =
-    estimateTextHeight(stackedVariant, rowWidth - pictureSize) <=
-    Math.max(area.height, pictureSize) + SPACING.xs;
-  return { pictureSize, isStacked: false, textVariant: fitsHeight ? stackedVariant : smallVariant };
+  const fitsHeight = (variant: TextVariant, minHeight: number): boolean =>
+    estimateTextHeight(variant, rowWidth - pictureSize) <=
+    Math.max(area.height, minHeight) + SPACING.xs;
+  const fallbackVariant = fitsHeight(smallVariant, MAX_OVERFLOWING_TEXT_HEIGHT)
+    ? smallVariant
+    : 'iconLabel';
+  const textVariant = fitsHeight(stackedVariant, pictureSize) ? stackedVariant : fallbackVariant;
+  return { pictureSize, isStacked: false, textVariant };
 }
 
 export function calculateGoalCardLayout(
@@ -121,7 +127,7 @@ export function calculateGoalCardLayout(
   // Above a track, the title shares its row with the count.
   const titleHeight = text.estimateHeight(goal.title, titleVariant, width * (track ? 0.6 : 1));
   const progressHeight = track?.height ?? text.getLineHeight('monospace');
-  const actionsHeight = hasRestartActions ? MIN_TARGET_SIZE + gap + SPACING.xs : 0;
+  const actionsHeight = hasRestartActions ? MIN_TARGET_SIZE + gap + SPACING.sm : 0;
   const flexibleHeight =
     innerHeight - 2 * (padding + gap) - titleHeight - progressHeight - actionsHeight;
 

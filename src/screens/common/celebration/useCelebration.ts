@@ -9,7 +9,7 @@ import {
   listShownGoals,
   selectCelebration,
 } from '../../../store/slices/celebration';
-import { showCelebration } from '../../../store/thunks/feedback';
+import { getRemainingCelebrationDelay, showCelebration } from '../../../store/thunks/feedback';
 import { CELEBRATION_DELAY_MS } from '../../../theme/motion';
 
 interface ScreenCelebration {
@@ -20,8 +20,8 @@ interface ScreenCelebration {
 }
 
 /**
- * Returns the goals that the focused screen celebrates: everyone's, or only that of `personId`. The
- * delay runs only on a screen that can show the goal, so leaving a screen cannot lose a pending
+ * Returns the goals that the focused screen celebrates: everyone's, or only that of `personId`. Only
+ * a screen that can show a goal ends its delay, so leaving a screen cannot lose a pending
  * celebration. Leaving it does dismiss one that has appeared.
  */
 export function useCelebration(personId?: string): ScreenCelebration {
@@ -36,9 +36,10 @@ export function useCelebration(personId?: string): ScreenCelebration {
   const showPendingGoals = useEffectEvent(() => dispatch(showCelebration(pendingGoals)));
   useEffect(() => {
     if (!isPending) return undefined;
-    const timer = setTimeout(() => showPendingGoals(), CELEBRATION_DELAY_MS);
+    const delayMs = dispatch(getRemainingCelebrationDelay(CELEBRATION_DELAY_MS));
+    const timer = setTimeout(() => showPendingGoals(), delayMs);
     return () => clearTimeout(timer);
-  }, [isPending]);
+  }, [dispatch, isPending]);
 
   const dismissCelebration = useCallback(() => void dispatch(celebrationDismissed()), [dispatch]);
   useFocusEffect(useCallback(() => dismissCelebration, [dismissCelebration]));
