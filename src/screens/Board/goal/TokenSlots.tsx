@@ -40,7 +40,9 @@ export function TokenSlots({
             testID={index < filledCount ? 'filled-slot' : 'empty-slot'}
             style={[styles.slot, { left: x - slotSize / 2, top: y - slotSize / 2 }]}
           >
-            <Token emoji={tokenEmoji} size={slotSize} isEmpty />
+            <View style={styles.placeholder}>
+              <Token emoji={tokenEmoji} size={slotSize} isEmpty />
+            </View>
             {index < filledCount && (
               <View style={StyleSheet.absoluteFill}>
                 {isMotionReduced ? (
@@ -59,4 +61,8 @@ export function TokenSlots({
   );
 }
 
-const styles = StyleSheet.create({ slot: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  slot: { position: 'absolute' },
+  // At full size, its dashes would show around the token that covers it.
+  placeholder: { transform: [{ scale: 0.95 }] },
+});

@@ -6,7 +6,7 @@ import type { TextMetrics } from './textMetrics';
 const CONTROLS_WIDTH = 200;
 const AVATAR_WIDTH = 36;
 /** From the largest to the smallest. */
-const NAME_VARIANTS = ['headline', 'headerTitle', 'control', 'iconLabel'] as const;
+const NAME_VARIANTS = ['headline', 'heading', 'headerTitle', 'control', 'iconLabel'] as const;
 
 interface HeaderLayout {
   nameVariant: TextVariant;

@@ -6,7 +6,7 @@ const SLOT_SIZE_RATIO = 0.94;
 /** The widest cell, as a multiple of the slot size. */
 const MAX_PITCH_RATIO = 1.6;
 /** A grid with a shorter last row is chosen only if its slots are this much larger. */
-const INCOMPLETE_GRID_PENALTY = 1.3;
+const INCOMPLETE_GRID_PENALTY = 1.24;
 
 export interface SlotArea {
   width: number;
