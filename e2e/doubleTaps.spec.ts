@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { STATES } from './states/allStates';
 import { openState } from './states/appState';
@@ -7,10 +7,24 @@ import { sharedPageTest as test } from './support/test';
 import { tapOnce, tapRepeatedly } from './support/touch';
 import { waitUntilStable } from './support/waitUntilStable';
 
+/** `page.clock` replaces an event's own timestamp, so both taps get a fixed one here. */
+async function tapTwice(target: Locator): Promise<void> {
+  const descriptor = await target.page().evaluateHandle(() => {
+    const original = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+    const timestamp = performance.now();
+    Object.defineProperty(Event.prototype, 'timeStamp', { get: () => timestamp });
+    return original ?? {};
+  });
+  await tapRepeatedly(target, 2);
+  await descriptor.evaluate((original) => {
+    Object.defineProperty(Event.prototype, 'timeStamp', original);
+  });
+}
+
 test('a double tap that saves a note does not reach Log setback under it', async ({ page }) => {
   await openState(page, STATES['note-latest-entry']);
 
-  await tapRepeatedly(getButton(page, 'Save to this setback'), 2);
+  await tapTwice(getButton(page, 'Save to this setback'));
 
   await expect(getButton(page, 'Log setback for Mia, today 2')).toBeVisible();
 });
@@ -39,7 +53,7 @@ test('a double tap on Select does not reach Add star under it', async ({ page })
   await openState(page, { scenario: 'school-30', expectedText: 'Aarav' });
   await tapOnce(page.getByRole('radio', { name: 'Red table' }));
 
-  await tapRepeatedly(getButton(page, 'Select'), 2);
+  await tapTwice(getButton(page, 'Select'));
   await getVisibleText(page, '5 selected').waitFor();
   await waitUntilStable(page);
 
