@@ -116,7 +116,7 @@ export function calculateGoalCardLayout(
 
   const track = isLongTarget(goal.targetStars)
     ? calculateTrackLayout({
-        stopCount: listProgressStops(goal).length,
+        stops: listProgressStops(goal),
         width,
         endSize: trackEndSize,
         allowsTwoRows: cardHeight >= MIN_TWO_ROW_TRACK_CARD_HEIGHT && !hasRestartActions,

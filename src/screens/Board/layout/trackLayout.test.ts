@@ -3,7 +3,8 @@ import { calculateTrackLayout, listTrackPoints } from './trackLayout';
 const WIDTH = 328;
 
 function createTrack(stopCount: number, allowsTwoRows = true) {
-  return calculateTrackLayout({ stopCount, width: WIDTH, endSize: 48, allowsTwoRows });
+  const stops = Array.from({ length: stopCount }, (_, index) => (index + 1) * 10);
+  return calculateTrackLayout({ stops, width: WIDTH, endSize: 48, allowsTwoRows });
 }
 
 test.each([
@@ -16,6 +17,26 @@ test.each([
     expect(createTrack(stopCount, allowsTwoRows)).toMatchObject({ height, hasStopLabels });
   },
 );
+
+test.each([
+  [
+    [10, 20, 30],
+    [18, 102, 187, 271],
+  ],
+  [
+    [10, 20, 25],
+    [18, 119, 220, 271],
+  ],
+  // The last stop stays clear of the picture.
+  [
+    [20, 21],
+    [18, 253, 271],
+  ],
+])('the stops %j have their nodes at %j', (stops, expectedXs) => {
+  const { nodes } = calculateTrackLayout({ stops, width: WIDTH, endSize: 48, allowsTwoRows: true });
+
+  expect(nodes.map(({ x }) => Math.round(x))).toEqual(expectedXs);
+});
 
 test.each([2, 5, 6, 7, 10])('the marker stays inside a track of %i stops', (stopCount) => {
   const track = createTrack(stopCount);

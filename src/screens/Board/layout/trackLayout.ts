@@ -24,29 +24,47 @@ export interface TrackLayout {
 }
 
 interface TrackOptions {
-  stopCount: number;
+  /** The star count at each stop. The last is the target. */
+  stops: number[];
   width: number;
   endSize: number;
   allowsTwoRows: boolean;
 }
 
-function distributeNodes(count: number, startX: number, endX: number, y: number): Point[] {
-  return Array.from({ length: count }, (_, index) => ({
-    x: startX + ((endX - startX) * index) / (count - 1),
-    y,
-  }));
+/** Spaces the nodes in proportion to `starCounts`, with at least `minLastGap` before the last. */
+function distributeNodes(
+  starCounts: number[],
+  startX: number,
+  end: Point,
+  minLastGap: number,
+): Point[] {
+  const [firstCount = 0] = starCounts;
+  const lastCount = starCounts.at(-1) ?? 0;
+  const penultimateCount = starCounts.at(-2) ?? 0;
+  const length = Math.abs(end.x - startX);
+  const starLength = Math.min(
+    length / (lastCount - firstCount),
+    (length - minLastGap) / (penultimateCount - firstCount),
+  );
+  const xPerStar = starLength * Math.sign(end.x - startX);
+  return starCounts.map((count) =>
+    count === lastCount ? end : { x: startX + (count - firstCount) * xPerStar, y: end.y },
+  );
 }
 
 export function calculateTrackLayout({
-  stopCount,
+  stops,
   width,
   endSize,
   allowsTwoRows,
 }: TrackOptions): TrackLayout {
+  const stopCount = stops.length;
+  const starCounts = [0, ...stops];
   const markerSize = endSize * MARKER_RATIO;
   const startX = markerSize / 2;
   const topY = endSize / 2;
   const endInset = endSize + markerSize / 4;
+  const minLastGap = markerSize / 2;
   const fitsOneRow = (width - startX - endInset) / stopCount >= MIN_LABELED_STOP_SPACING;
   const sizes = { width, endSize, markerSize };
 
@@ -57,7 +75,7 @@ export function calculateTrackLayout({
       endCenter: { x: width - topY, y: topY },
       stopSize: endSize * (fitsOneRow ? LABELED_STOP_RATIO : UNLABELED_STOP_RATIO),
       hasStopLabels: fitsOneRow,
-      nodes: distributeNodes(stopCount + 1, startX, width - endInset, topY),
+      nodes: distributeNodes(starCounts, startX, { x: width - endInset, y: topY }, minLastGap),
       turnIndex: null,
     };
   }
@@ -72,8 +90,13 @@ export function calculateTrackLayout({
     stopSize: endSize * LABELED_STOP_RATIO,
     hasStopLabels: true,
     nodes: [
-      ...distributeNodes(topCount, startX, turnX, topY),
-      ...distributeNodes(stopCount + 1 - topCount, turnX, endInset, bottomY),
+      ...distributeNodes(starCounts.slice(0, topCount), startX, { x: turnX, y: topY }, minLastGap),
+      ...distributeNodes(
+        starCounts.slice(topCount),
+        turnX,
+        { x: endInset, y: bottomY },
+        minLastGap,
+      ),
     ],
     turnIndex: topCount - 1,
   };
