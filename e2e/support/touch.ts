@@ -49,7 +49,7 @@ async function startTouch(target: Locator): Promise<Touch> {
   };
 }
 
-/** Drags one finger by `offset` from the centre of `target`. */
+/** Drags one touch point by `offset` from the centre of `target`. */
 export async function dragTouch(target: Locator, offset: Point): Promise<void> {
   const touch = await startTouch(target);
   for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
@@ -59,7 +59,7 @@ export async function dragTouch(target: Locator, offset: Point): Promise<void> {
   await touch.release();
 }
 
-/** Holds one finger on the centre of `target` until `result` is visible. */
+/** Holds one touch point on the centre of `target` until `result` is visible. */
 export async function holdTouch(target: Locator, result: Locator): Promise<void> {
   const touch = await startTouch(target);
   await result.waitFor();

@@ -26,8 +26,12 @@ export function AvatarSymbol({ person, size }: AvatarProps): ReactNode {
   );
 }
 
-/** The person's emoji, or their initial, on their colour. */
-export function Avatar({ person, size }: AvatarProps): ReactNode {
+/** The person's emoji, or their initial, on their colour. A round one marks another drawing. */
+export function Avatar({
+  person,
+  size,
+  isRound = false,
+}: AvatarProps & { isRound?: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -37,7 +41,7 @@ export function Avatar({ person, size }: AvatarProps): ReactNode {
         width: size,
         height: size,
         borderWidth: BORDER_WIDTH.medium,
-        borderRadius: RADIUS.large,
+        borderRadius: isRound ? size / 2 : RADIUS.large,
         borderColor: colors.onPerson,
         backgroundColor: colors[person.colorKey],
       }}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fireListLayoutEvent } from './device';
 import {
   getButton,
   getCard,
@@ -100,6 +101,7 @@ async function exerciseHistory() {
   await openBoard('Mia');
   await pressButton('History');
   await selectOption('90 days');
+  await fireListLayoutEvent();
   await pressButton(/^Add missed entry/);
   await selectOption('Setback');
   await pressButton('Add entry');

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Avatar } from '../../components/Avatar';
 import { HeaderContainer } from '../../components/HeaderContainer';
 import { Icon } from '../../components/Icon';
 import { BurstHop } from '../../components/motion/BurstHop';
@@ -15,7 +16,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { layoutStyles } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { BackButton } from '../common/header/ScreenHeader';
-import { RoundAvatar } from './goal/RoundAvatar';
 import { calculateHeaderLayout } from './layout/headerLayout';
 import { useBoardMetrics } from './layout/useBoardMetrics';
 
@@ -38,7 +38,7 @@ export function BoardHeader({ person, burst }: { person: Person; burst: Burst })
           {person.avatarEmoji ? (
             <Emoji emoji={person.avatarEmoji} size={28} />
           ) : (
-            <RoundAvatar person={person} size={34} />
+            <Avatar isRound person={person} size={34} />
           )}
         </BurstHop>
       )}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Avatar } from '../../components/Avatar';
 import { SpringIn } from '../../components/motion/SpringIn';
 import { StarBurst } from '../../components/motion/StarBurst';
 import type { Burst } from '../../components/motion/useBurst';
 import type { Person } from '../../domain/person';
 import type { Reward } from '../../domain/reward';
 import { RewardPicture } from './goal/RewardPicture';
-import { RoundAvatar } from './goal/RoundAvatar';
 
 interface CelebrationPictureProps {
   person: Person;
@@ -31,10 +31,10 @@ export function CelebrationPicture({
       </SpringIn>
       <View style={{ position: 'absolute', right: 0, bottom: -size * 0.04 }}>
         <StarBurst burst={burst} radius={avatarSize}>
-          <RoundAvatar
-            person={person}
+          <Avatar
+            isRound
+            person={{ ...person, colorKey: person.colorKey === 'violet' ? 'teal' : 'violet' }}
             size={avatarSize}
-            fill={person.colorKey === 'violet' ? 'teal' : 'violet'}
           />
         </StarBurst>
       </View>

@@ -6,6 +6,7 @@ import { StarBurst } from '../../components/motion/StarBurst';
 import type { Burst } from '../../components/motion/useBurst';
 import { StarCounter } from '../../components/StarCounter';
 import { Text } from '../../components/Text';
+import { clamp } from '../../domain/clamp';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { layoutStyles } from '../../theme/layout';
 
@@ -24,8 +25,8 @@ interface TodayStarProps {
 export function TodayStar({ starCount, burst }: TodayStarProps): ReactNode {
   const { t } = useTranslation();
   const [{ width, height }, handleLayout] = useMeasuredSize();
-  const maxHeight = Math.max(MIN_STAR_SIZE, Math.min(width * STAR_WIDTH_RATIO, MAX_STAR_SIZE));
-  const starSize = Math.max(MIN_STAR_SIZE, Math.min(height, maxHeight));
+  const maxHeight = clamp(width * STAR_WIDTH_RATIO, MIN_STAR_SIZE, MAX_STAR_SIZE);
+  const starSize = clamp(height, MIN_STAR_SIZE, maxHeight);
 
   return (
     <View

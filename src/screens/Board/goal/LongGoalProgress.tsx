@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
+import { Avatar } from '../../../components/Avatar';
 import { GoalProgressGroup } from '../../../components/GoalProgress';
 import { BurstHop } from '../../../components/motion/BurstHop';
 import type { Burst } from '../../../components/motion/useBurst';
@@ -14,7 +15,6 @@ import { layoutStyles } from '../../../theme/layout';
 import { SPACING } from '../../../theme/tokens';
 import type { TrackLayout } from '../layout/trackLayout';
 import { RewardPicture } from './RewardPicture';
-import { RoundAvatar } from './RoundAvatar';
 import { SegmentedProgressBar } from './SegmentedProgressBar';
 
 interface LongGoalProgressProps {
@@ -56,7 +56,7 @@ export function LongGoalProgress({
           progress={goal.progress}
           marker={
             <BurstHop burst={burst}>
-              <RoundAvatar person={person} size={track.markerSize} />
+              <Avatar isRound person={person} size={track.markerSize} />
             </BurstHop>
           }
         />

@@ -1,7 +1,7 @@
 import type { Behavior } from '../../../domain/behavior';
+import type { TextMetrics } from '../../../theme/textMetrics';
 import { SPACING } from '../../../theme/tokens';
 import type { TextVariant } from '../../../theme/typography';
-import type { TextMetrics } from './textMetrics';
 import type { BoardMetrics } from './useBoardMetrics';
 
 const EMOJI_SIZES = { compact: 22, regular: 30, expanded: 44 };

@@ -1,5 +1,5 @@
+import { createTextMetrics } from '../../../theme/textMetrics';
 import { calculateHeaderLayout } from './headerLayout';
-import { createTextMetrics } from './textMetrics';
 
 test.each([
   ['Mia', 320, 2, { nameVariant: 'headline', maxLineCount: 1, hasAvatar: true }],

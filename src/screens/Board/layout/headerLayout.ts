@@ -1,6 +1,6 @@
+import type { TextMetrics } from '../../../theme/textMetrics';
 import { MIN_TARGET_SIZE } from '../../../theme/tokens';
 import type { TextVariant } from '../../../theme/typography';
-import type { TextMetrics } from './textMetrics';
 
 /** The width that the back button, the links and the padding take. */
 const CONTROLS_WIDTH = 200;

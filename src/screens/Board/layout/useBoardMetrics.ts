@@ -1,10 +1,8 @@
-import { use } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FontScaleContext, type SizeClass, useLayout } from '../../../theme/layout';
-import { useTheme } from '../../../theme/theme';
+import { type SizeClass, useLayout } from '../../../theme/layout';
+import { type TextMetrics, useTextMetrics } from '../../../theme/textMetrics';
 import { SPACING } from '../../../theme/tokens';
-import { createTextMetrics, type TextMetrics } from './textMetrics';
 
 /** The height of `HeaderContainer` below the top inset. */
 const HEADER_HEIGHT = 62;
@@ -30,6 +28,6 @@ export function useBoardMetrics(): BoardMetrics {
     bottomPadding: Math.max(insets.bottom + SPACING.xs, SPACING.lg),
     sizeClass,
     isLandscape,
-    text: createTextMetrics(use(FontScaleContext), useTheme().font),
+    text: useTextMetrics(),
   };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, use } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,8 @@ import { ReducedMotionScope } from '../../../components/motion/ReducedMotionScop
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../theme/createStyles';
-import { FontScaleContext, layoutStyles, useLayout } from '../../../theme/layout';
+import { layoutStyles, useLayout } from '../../../theme/layout';
+import { useTextMetrics } from '../../../theme/textMetrics';
 import { BORDER_WIDTH, SPACING } from '../../../theme/tokens';
 import { PersonStarButton, STAR_BUTTON_SIZES } from '../../common/star/PersonStarButton';
 import { getNameLayout } from './nameLayout';
@@ -35,7 +36,7 @@ export const PersonCard = memo(function PersonCard({
   const isConstrained = isNarrow || isLargeText;
   const { variant, isStacked: isNameStacked } = getNameLayout(person.name, {
     width: width - FRAME_WIDTH,
-    fontScale: use(FontScaleContext),
+    text: useTextMetrics(),
     variants: ['heading', 'title'],
   });
   const areFiguresStacked = isNameStacked || isLargeText;

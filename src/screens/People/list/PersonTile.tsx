@@ -1,5 +1,5 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { memo, type ReactNode, use } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AvatarSymbol } from '../../../components/Avatar';
@@ -8,7 +8,8 @@ import { Icon } from '../../../components/Icon';
 import { ReducedMotionScope } from '../../../components/motion/ReducedMotionScope';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../theme/createStyles';
-import { FontScaleContext, layoutStyles, useLayout } from '../../../theme/layout';
+import { layoutStyles, useLayout } from '../../../theme/layout';
+import { useTextMetrics } from '../../../theme/textMetrics';
 import { useTheme } from '../../../theme/theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/tokens';
 import { PersonStarButton, STAR_BUTTON_SIZES } from '../../common/star/PersonStarButton';
@@ -28,11 +29,11 @@ const FRAME_WIDTH =
 /** A name with a long word displaces the avatar or, if that is not enough, gets its own row. */
 function useTileLayout(name: string, width: number): NameLayout & { hasSymbol: boolean } {
   const { isLargeText, isNarrow } = useLayout();
-  const fontScale = use(FontScaleContext);
+  const text = useTextMetrics();
   const getLayout = (stripWidth: number): NameLayout =>
     getNameLayout(name, {
       width: width - stripWidth - FRAME_WIDTH,
-      fontScale,
+      text,
       variants: isLargeText ? ['bodyStrong', 'control'] : ['control', 'iconLabel'],
     });
   const plainLayout = getLayout(STRIP_WIDTHS.plain);

@@ -1,3 +1,4 @@
+import { createTextMetrics } from '../../../theme/textMetrics';
 import { getNameLayout } from './nameLayout';
 
 test.each([
@@ -12,7 +13,9 @@ test.each([
 ])(
   '%s in %i pt at font scale %d has the variant %s, and isStacked is %s',
   (name, width, fontScale, variant, isStacked) => {
-    expect(getNameLayout(name, { width, fontScale, variants: ['control', 'iconLabel'] })).toEqual({
+    const text = createTextMetrics(fontScale, 'standard');
+
+    expect(getNameLayout(name, { width, text, variants: ['control', 'iconLabel'] })).toEqual({
       variant,
       isStacked,
     });

@@ -1,29 +1,46 @@
-/** Estimates of text size. An error is absorbed by a flexible section or by the scrolling body. */
-import type { FontChoice } from '../../../domain/settings';
-import { FONT_FAMILIES, MIN_LINE_HEIGHT_RATIOS } from '../../../theme/fonts';
-import { TEXT_VARIANTS, type TextVariant } from '../../../theme/typography';
+/**
+ * Estimates of text size, for layouts that must be final in their first frame: a measurement would
+ * move buttons after it.
+ */
+import { use } from 'react';
 
-/** The mean advance of a character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIOS = { display: 0.57, monospace: 0.66, regular: 0.47, strong: 0.47 };
-const FONT_WIDTH_RATIOS: Record<FontChoice, number> = { standard: 1, lexend: 1.12, atkinson: 1.05 };
+import type { FontChoice } from '../domain/settings';
+import { FONT_FAMILIES, MIN_LINE_HEIGHT_RATIOS } from './fonts';
+import { FontScaleContext } from './layout';
+import { useTheme } from './theme';
+import { TEXT_VARIANTS, type TextVariant } from './typography';
+
+/** The advances in Lexend, the widest text font, as multiples of the font size. */
+const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
+  [/[fijlrtI\s\p{P}]/u, 0.36],
+  [/[mwMW]/, 0.95],
+  // CJK scripts and emoji, which take a full em in the narrowest font too.
+  [/[\u{2E80}-\u{10FFFF}]/u, 1.12],
+  [/\p{Lu}/u, 0.74],
+];
+const DEFAULT_CHARACTER_WIDTH = 0.62;
+const MONOSPACE_CHARACTER_WIDTH = 0.74;
+const DISPLAY_FONT_WIDTH_RATIO = 1.18;
+const FONT_WIDTH_RATIOS: Record<FontChoice, number> = { standard: 0.89, lexend: 1, atkinson: 0.94 };
 /** Wrapping at spaces leaves the end of each line empty. */
 const WRAPPING_OVERHEAD = 1.12;
-/** A word or a name has few narrow spaces, so it is wider than running text of its length. */
-const LABEL_WIDTH_RATIO = 1.15;
+/** The margin for text that must not wrap. */
+const LABEL_WIDTH_RATIO = 1.07;
+/** A line can break at a space and after a hyphen. */
+const WORDS = /[^\s-]+-?/g;
 /** A longer word may break across lines. */
 const MAX_UNBROKEN_WORD_LENGTH = 18;
-/** The width of these characters beyond that of a mean one, which is 1. */
-const WIDE_CHARACTERS = [
-  { pattern: /[A-Z](?=[A-Z])/g, extraWidth: 0.6 },
-  // Chinese, Japanese and Korean
-  { pattern: /[\u2e80-\ud7a3]/g, extraWidth: 1 },
-];
 
-function countCharacterWidths(text: string): number {
-  return WIDE_CHARACTERS.reduce(
-    (sum, { pattern, extraWidth }) => sum + (text.match(pattern)?.length ?? 0) * extraWidth,
-    text.length,
-  );
+function getCharacterWidth(character: string): number {
+  const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+  return match?.[1] ?? DEFAULT_CHARACTER_WIDTH;
+}
+
+function sumCharacterWidths(text: string, variant: TextVariant): number {
+  const { fontRole } = TEXT_VARIANTS[variant];
+  if (fontRole === 'monospace') return text.length * MONOSPACE_CHARACTER_WIDTH;
+  const width = Array.from(text, getCharacterWidth).reduce((sum, value) => sum + value, 0);
+  return fontRole === 'display' ? width * DISPLAY_FONT_WIDTH_RATIO : width;
 }
 
 export interface TextMetrics {
@@ -48,9 +65,8 @@ export function createTextMetrics(fontScale: number, font: FontChoice): TextMetr
   }
 
   function estimateWidth(text: string, variant: TextVariant): number {
-    const { fontSize, fontRole } = TEXT_VARIANTS[variant];
-    const widthRatio = CHARACTER_WIDTH_RATIOS[fontRole] * FONT_WIDTH_RATIOS[font];
-    return countCharacterWidths(text) * fontSize * getScale(variant) * widthRatio;
+    const fontSize = TEXT_VARIANTS[variant].fontSize * getScale(variant);
+    return sumCharacterWidths(text, variant) * fontSize * FONT_WIDTH_RATIOS[font];
   }
 
   function estimateLabelWidth(label: string, variant: TextVariant): number {
@@ -59,7 +75,7 @@ export function createTextMetrics(fontScale: number, font: FontChoice): TextMetr
 
   function estimateWordWidth(labels: string[], variant: TextVariant): number {
     const widths = labels
-      .flatMap((label) => label.split(' '))
+      .flatMap((label) => label.match(WORDS) ?? [])
       .map((word) => estimateLabelWidth(word.slice(0, MAX_UNBROKEN_WORD_LENGTH), variant));
     return Math.max(0, ...widths);
   }
@@ -73,4 +89,8 @@ export function createTextMetrics(fontScale: number, font: FontChoice): TextMetr
   }
 
   return { getLineHeight, estimateWidth, estimateLabelWidth, estimateWordWidth, estimateHeight };
+}
+
+export function useTextMetrics(): TextMetrics {
+  return createTextMetrics(use(FontScaleContext), useTheme().font);
 }
