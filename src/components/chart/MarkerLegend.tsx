@@ -6,6 +6,7 @@ import type { ChartMarker } from '../../domain/chartMarkers';
 import type { LocalDay } from '../../domain/localDay';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { layoutStyles } from '../../theme/layout';
+import { useTextMetrics } from '../../theme/textMetrics';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { MarkerBadge } from './MarkerBadge';
@@ -23,10 +24,13 @@ function MarkerRow({ marker }: { marker: ChartMarker }): ReactNode {
   const { t } = useTranslation();
   const { number, localDay, startedGoal, dayEvents } = marker;
   const date = useDateFormats().formatShortDate(localDay);
+  const lineHeight = useTextMetrics().getLineHeight('caption');
 
   return (
     <View style={styles.row}>
-      <MarkerBadge text={String(number)} />
+      <View style={[layoutStyles.centered, { minHeight: lineHeight }]}>
+        <MarkerBadge text={String(number)} />
+      </View>
       <View style={layoutStyles.fill}>
         {dayEvents.map(({ id, text }) => (
           <Text key={id} variant="caption" color="textSecondary">

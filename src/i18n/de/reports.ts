@@ -4,7 +4,7 @@ import type { Messages } from '../messages';
 export const patterns: Messages<typeof en.patterns> = {
   title: 'Muster',
   detail: 'Tageszeit, Wochentage und Notizen',
-  detailWithBehaviors: 'Verhaltensweisen, Tageszeit und Notizen',
+  detailWithBehaviors: 'Verhalten, Tageszeit und Notizen',
   empty: {
     title: 'Keine Einträge in diesem Zeitraum',
     message:
@@ -107,6 +107,7 @@ export const summary: Messages<typeof en.summary> = {
     events: 'Ereignisse',
   },
   noEntries: 'In diesen {{total, number}} Tagen gab es keine Einträge.',
+  emptyHint: 'Geh zurück, um andere Tage zu wählen oder einen Eintrag nachzutragen.',
   totals: {
     noStars_one:
       'An {{recorded, number}} von {{total, number}} Tagen gab es Einträge: keine Sterne und {{count, number}} Ausrutscher.',

@@ -90,6 +90,7 @@ export const summary = {
     events: 'Events',
   },
   noEntries: 'No entries were recorded in these {{total, number}} days.',
+  emptyHint: 'Go back to choose other dates, or to add a missed entry.',
   // `count` is the number of stars, or of setbacks in `noStars`.
   totals: {
     noStars_one:

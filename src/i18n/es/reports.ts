@@ -17,7 +17,7 @@ export const patterns: Messages<typeof en.patterns> = {
   recordedDays: 'Días registrados',
   recordedDaysValue: '{{recorded, number}} de {{total, number}}',
   starsPerSetback: 'Estrellas por tropiezo',
-  noSetbacks: 'Sin tropiezos',
+  noSetbacks: 'No aplica',
   behaviors: {
     caption: 'Media por día registrado, frente a los {{total, number}} días anteriores.',
     unassigned: 'Sin conducta',
@@ -106,6 +106,7 @@ export const summary: Messages<typeof en.summary> = {
     events: 'Eventos',
   },
   noEntries: 'No hubo registros en estos {{total, number}} días.',
+  emptyHint: 'Vuelve atrás para elegir otras fechas o añadir un registro olvidado.',
   totals: {
     noStars_one:
       'Hubo registros en {{recorded, number}} de {{total, number}} días: ninguna estrella y {{count, number}} tropiezo.',

@@ -9,7 +9,8 @@ import { rowStyles } from '../../components/ActionRow';
 import { Icon } from '../../components/Icon';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
-import type { DailyTotal } from '../../domain/dailyTotal';
+import { type DailyTotal, getKindCount } from '../../domain/dailyTotal';
+import { ENTRY_KINDS } from '../../domain/entry';
 import { addLocalDays, type LocalDay } from '../../domain/localDay';
 import { useDateFormats } from '../../i18n/dateFormats';
 import { describeCounts, formatCounts, formatNet } from '../../i18n/phrases';
@@ -45,6 +46,15 @@ export const DayRow = memo(function DayRow({
   };
   const day = relativeNames[localDay] ?? formatMediumDate(localDay);
 
+  function getCountLines(): string[] {
+    if (!total) return [t('history.noEntries')];
+    if (!isLargeText) return [formatCounts(t, total)];
+    // A single line would wrap between a number and its noun.
+    return ENTRY_KINDS.map((kind) =>
+      t(`common.count.${kind}`, { count: getKindCount(total, kind) }),
+    );
+  }
+
   return (
     <Pressable
       label={t('history.dayLabel', { day, figures: describeCounts(t, total) })}
@@ -60,9 +70,11 @@ export const DayRow = memo(function DayRow({
           </Text>
           {eventCount > 0 && <Icon glyph={FlagIcon} color="primary" size={16} />}
         </View>
-        <Text variant="caption" color="textSecondary">
-          {total ? formatCounts(t, total) : t('history.noEntries')}
-        </Text>
+        {getCountLines().map((line) => (
+          <Text key={line} variant="caption" color="textSecondary">
+            {line}
+          </Text>
+        ))}
       </View>
       {total && (
         <Text variant="title" style={styles.net}>

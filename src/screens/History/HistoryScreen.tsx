@@ -1,8 +1,6 @@
-import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { LocalDay } from '../../domain/localDay';
@@ -13,13 +11,12 @@ import { usePerson } from '../../store/hooks/usePerson';
 import { useQuery } from '../../store/hooks/useQuery';
 import { selectToday } from '../../store/slices/device';
 import { loadHistory } from '../../store/thunks/history';
-import { useLayout } from '../../theme/layout';
 import { CelebrationBanner } from '../common/celebration/CelebrationBanner';
 import { QueryBoundary } from '../common/failure/QueryBoundary';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
-import { ScreenHeader } from '../common/header/ScreenHeader';
 import { DailyChart } from './DailyChart';
 import { HistoryBody } from './HistoryBody';
+import { HistoryHeader } from './HistoryHeader';
 import { PatternsLink } from './PatternsLink';
 import { PeriodStepper } from './PeriodStepper';
 import { Streaks } from './Streaks';
@@ -28,7 +25,6 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
   const { t } = useTranslation();
   const { personId } = route.params;
   const person = usePerson(personId);
-  const { isNarrow } = useLayout();
   const today = useAppSelector(selectToday);
   const query = useQuery(loadHistory, personId);
   const [dayCount, setDayCount] = useState<number>(PERIOD_DAY_COUNTS[0]);
@@ -46,20 +42,13 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
     setPeriodOffset(0);
   }
 
-  const summaryButton = (
-    <Button
-      title={t('summary.title')}
-      icon={isNarrow ? undefined : ArticleIcon}
-      variant="secondary"
-      size="small"
-      onPress={() => navigation.navigate('Summary', { personId, period })}
-    />
-  );
-
   return (
     <Screen
       header={
-        <ScreenHeader title={t('history.title', { name: person.name })} action={summaryButton} />
+        <HistoryHeader
+          personName={person.name}
+          onOpenSummary={() => navigation.navigate('Summary', { personId, period })}
+        />
       }
     >
       <WriteFailureBanner />

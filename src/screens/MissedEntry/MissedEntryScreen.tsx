@@ -101,6 +101,8 @@ export function MissedEntryScreen({ route }: ScreenProps<'MissedEntry'>): ReactN
         rule={NOTE_RULE}
         value={input.note}
         onChangeText={(note) => changeInput({ note })}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <RecentNotes

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
 import { useDateFormats } from '../../i18n/dateFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks/redux';
@@ -35,6 +36,11 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
               <ReportHeading title={name} period={period} />
               <SummaryText sections={createSummarySections({ ...report, ...context })} />
             </Card>
+            {report.statistics.totals.recordedDayCount === 0 && (
+              <Text color="textSecondary" isCentered>
+                {t('summary.emptyHint')}
+              </Text>
+            )}
           </ScrollBody>
         )}
       </QueryBoundary>

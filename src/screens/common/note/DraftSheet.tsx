@@ -1,7 +1,6 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';

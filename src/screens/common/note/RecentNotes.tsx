@@ -44,7 +44,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderColor: colors.outline,

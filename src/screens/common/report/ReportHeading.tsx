@@ -35,7 +35,7 @@ export function ReportHeading({
       </Text>
       <View style={layoutStyles.row}>
         {emoji ? <Emoji emoji={emoji} size={28} /> : null}
-        <Text selectable role="heading" variant="headline" style={layoutStyles.shrink}>
+        <Text selectable role="heading" variant="headline" style={layoutStyles.fill}>
           {title}
         </Text>
       </View>
