@@ -1,6 +1,6 @@
 import { buildGoal, buildPerson } from '../../dev/fixtures/builders';
 import { selectCelebration } from '../../src/store/slices/celebration';
-import { selectEntryBatch } from '../../src/store/slices/entryBatch';
+import { selectUndoableBatch } from '../../src/store/slices/entryBatch';
 import { selectWriteFailures } from '../../src/store/slices/writeFailures';
 import { createTestServices } from '../support/createTestServices';
 import { launchStore } from '../support/launchStore';
@@ -52,7 +52,7 @@ describe.each([
 
     const write = logStar(store);
 
-    expect(selectEntryBatch(store.getState())).toMatchObject({ kind: 'star' });
+    expect(selectUndoableBatch(store.getState())).toMatchObject({ kind: 'star' });
     await write;
   });
 
