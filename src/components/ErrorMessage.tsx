@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layoutStyles } from '../theme/layout';
-import { Icon } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
 import { Text } from './Text';
 
 /** An inline error, announced when it appears. */
@@ -12,7 +12,7 @@ export function ErrorMessage({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View style={layoutStyles.row}>
-      <Icon glyph={WarningCircleIcon} color="error" size={20} />
+      <CaptionIcon glyph={WarningCircleIcon} color="error" size={20} />
       <Text variant="caption" style={layoutStyles.fill}>
         {message}
       </Text>

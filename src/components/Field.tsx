@@ -17,7 +17,7 @@ interface FieldProps extends PropsWithChildren {
 export function Field({ label, counter, hint, errorMessage, children }: FieldProps): ReactNode {
   return (
     <View style={styles.field}>
-      <View style={layoutStyles.row}>
+      <View style={styles.header}>
         <Text variant="label" style={layoutStyles.fill}>
           {label}
         </Text>
@@ -38,4 +38,7 @@ export function Field({ label, counter, hint, errorMessage, children }: FieldPro
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  header: { ...layoutStyles.row, alignItems: 'flex-end' },
+});

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
-import { layoutStyles, useLayout } from '../theme/layout';
+import { layoutStyles } from '../theme/layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/tokens';
-import { Icon, type IconGlyph } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
+import type { IconGlyph } from './Icon';
 import { Text } from './Text';
 
 interface NoticeProps {
@@ -16,10 +17,9 @@ interface NoticeProps {
 
 export function Notice({ icon, message, isInGroup = false }: NoticeProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useLayout();
   return (
-    <View style={[styles.notice, isLargeText && styles.topAligned, !isInGroup && styles.outlined]}>
-      <Icon glyph={icon} />
+    <View style={[styles.notice, !isInGroup && styles.outlined]}>
+      <CaptionIcon glyph={icon} />
       <Text variant="caption" style={layoutStyles.fill}>
         {message}
       </Text>
@@ -34,7 +34,6 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.md,
     backgroundColor: colors.surfacePositive,
   },
-  topAligned: { alignItems: 'flex-start' },
   outlined: {
     borderWidth: BORDER_WIDTH.medium,
     borderRadius: RADIUS.card,

@@ -50,6 +50,10 @@ const useStyles = createStyles(({ colors }) => ({
     top: 0,
     right: 0,
     padding: 1,
+    // Separates the badge from a tile of the same color.
+    borderLeftWidth: BORDER_WIDTH.thin,
+    borderBottomWidth: BORDER_WIDTH.thin,
+    borderColor: colors.surface,
     borderBottomLeftRadius: RADIUS.control,
     backgroundColor: colors.primary,
   },

@@ -23,7 +23,7 @@ export function PictureRow({ picture, title, color, children }: PictureRowProps)
   return (
     <View style={styles.row}>
       <View style={styles.picture}>{picture}</View>
-      <Text variant="bodyStrong" color={color} style={layoutStyles.fill}>
+      <Text variant="bodyStrong" color={color} style={styles.title}>
         {title}
       </Text>
       {children}
@@ -76,4 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   picture: { alignItems: 'center', minWidth: 36 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
 });

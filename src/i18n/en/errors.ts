@@ -17,7 +17,7 @@ export const errors = {
   },
   render: {
     title: 'This screen could not be shown',
-    message: 'Everything you saved is still on this phone. Try again.',
+    message: 'Everything you saved is still on this phone. Try\u00A0again.',
   },
   startup: {
     title: 'Your data could not be opened',

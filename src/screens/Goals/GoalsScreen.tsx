@@ -38,7 +38,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<'Goals'>): ReactN
   return (
     <Screen header={<ScreenHeader title={t('goals.title', { name })} />}>
       <WriteFailureBanner />
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} hasFooter>
         {(goals) =>
           goals.length > 0 ? <GoalList personId={personId} goals={goals} /> : emptyState
         }

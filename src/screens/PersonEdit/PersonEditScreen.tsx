@@ -85,7 +85,7 @@ export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactNod
         )}
         <Button
           title={t('common.save')}
-          size={isNarrow && isLargeText ? 'small' : undefined}
+          size={!person && isNarrow && isLargeText ? 'small' : undefined}
           onPress={handleSave}
           style={styles.saveButton}
         />

@@ -26,6 +26,11 @@ export function WeekdaysField({
   const { formatWeekday, weekdays } = useDateFormats();
   const { isNarrow, isLargeText } = useLayout();
 
+  function getColumnCount(): number {
+    if (isNarrow && isLargeText) return 3;
+    return isNarrow || isLargeText ? 4 : 5;
+  }
+
   function toggleWeekday(weekday: Weekday): void {
     onChange(
       value.includes(weekday)
@@ -40,7 +45,7 @@ export function WeekdaysField({
       hint={t('personEdit.options.streakWeekdaysDetail')}
       errorMessage={isInvalid ? t('personEdit.options.streakWeekdaysRequired') : undefined}
     >
-      <Grid role="group" aria-label={label} columnCount={isNarrow || isLargeText ? 4 : 5}>
+      <Grid role="group" aria-label={label} columnCount={getColumnCount()}>
         {weekdays.map((weekday) => (
           <OptionTile
             key={weekday}

@@ -17,6 +17,8 @@ import { SPACING } from '../../../theme/tokens';
 
 interface QueryBoundaryProps<Data> {
   query: Query<Data>;
+  /** Whether the screen shows a footer in the loading and failed states. */
+  hasFooter?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -52,10 +54,14 @@ function LoadFailure({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 /** Renders a screen's body from the data of `query`, or its loading or failed state. */
-export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
+export function QueryBoundary<Data>({
+  query,
+  hasFooter,
+  children,
+}: QueryBoundaryProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   return (
-    <ScrollBody>
+    <ScrollBody hasFooter={hasFooter}>
       {query.hasFailed ? <LoadFailure onRetry={query.retryQuery} /> : <LoadingView />}
     </ScrollBody>
   );
