@@ -5,23 +5,28 @@
 import { use } from 'react';
 
 import type { FontChoice } from '../domain/settings';
-import { FONT_FAMILIES, MIN_LINE_HEIGHT_RATIOS } from './fonts';
+import { FONT_FAMILIES, type FontRole, MIN_LINE_HEIGHT_RATIOS } from './fonts';
 import { FontScaleContext } from './layout';
 import { useTheme } from './theme';
 import { TEXT_VARIANTS, type TextVariant } from './typography';
 
-/** The advances in Lexend, the widest text font, as multiples of the font size. */
+/** Character advances as multiples of the font size, before `FONT_WIDTH_RATIOS` applies. */
 const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
-  [/[fijlrtI\s\p{P}]/u, 0.36],
-  [/[mwMW]/, 0.95],
+  [/[ijlI\s\p{P}]/u, 0.27],
+  [/[frt]/, 0.45],
+  [/[cksvxyz]/, 0.58],
+  [/[mwMW]/, 1],
   // CJK scripts and emoji, which take a full em in the narrowest font too.
   [/[\u{2E80}-\u{10FFFF}]/u, 1.12],
-  [/\p{Lu}/u, 0.74],
+  [/\p{Lu}/u, 0.78],
 ];
-const DEFAULT_CHARACTER_WIDTH = 0.62;
+const DEFAULT_CHARACTER_WIDTH = 0.64;
 const MONOSPACE_CHARACTER_WIDTH = 0.74;
-const DISPLAY_FONT_WIDTH_RATIO = 1.18;
-const FONT_WIDTH_RATIOS: Record<FontChoice, number> = { standard: 0.89, lexend: 1, atkinson: 0.94 };
+const FONT_WIDTH_RATIOS: Record<FontChoice, { display: number; text: number }> = {
+  standard: { display: 1.04, text: 0.89 },
+  lexend: { display: 0.96, text: 0.98 },
+  atkinson: { display: 0.9, text: 0.92 },
+};
 /** Wrapping at spaces leaves the end of each line empty. */
 const WRAPPING_OVERHEAD = 1.12;
 /** The margin for text that must not wrap. */
@@ -36,11 +41,9 @@ function getCharacterWidth(character: string): number {
   return match?.[1] ?? DEFAULT_CHARACTER_WIDTH;
 }
 
-function sumCharacterWidths(text: string, variant: TextVariant): number {
-  const { fontRole } = TEXT_VARIANTS[variant];
+function sumCharacterWidths(text: string, fontRole: FontRole): number {
   if (fontRole === 'monospace') return text.length * MONOSPACE_CHARACTER_WIDTH;
-  const width = Array.from(text, getCharacterWidth).reduce((sum, value) => sum + value, 0);
-  return fontRole === 'display' ? width * DISPLAY_FONT_WIDTH_RATIO : width;
+  return Array.from(text, getCharacterWidth).reduce((sum, width) => sum + width, 0);
 }
 
 export interface TextMetrics {
@@ -65,8 +68,9 @@ export function createTextMetrics(fontScale: number, font: FontChoice): TextMetr
   }
 
   function estimateWidth(text: string, variant: TextVariant): number {
-    const fontSize = TEXT_VARIANTS[variant].fontSize * getScale(variant);
-    return sumCharacterWidths(text, variant) * fontSize * FONT_WIDTH_RATIOS[font];
+    const { fontSize, fontRole } = TEXT_VARIANTS[variant];
+    const widthRatio = FONT_WIDTH_RATIOS[font][fontRole === 'display' ? 'display' : 'text'];
+    return sumCharacterWidths(text, fontRole) * fontSize * getScale(variant) * widthRatio;
   }
 
   function estimateLabelWidth(label: string, variant: TextVariant): number {

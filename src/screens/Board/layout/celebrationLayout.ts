@@ -20,8 +20,6 @@ const MIN_PICTURE_SIZE = 56;
 const MIN_STACKED_PICTURE_SIZE = 96;
 const MIN_SLOT_AREA_HEIGHT = 44;
 const SLOT_HEIGHT_RATIO = 0.2;
-/** The headline has many narrow letters and spaces. */
-const HEADLINE_WIDTH_RATIO = 0.85;
 const ROW_INSET = 2 * (SPACING.sm + BORDER_WIDTH.thick);
 
 export interface CelebrationLayout {
@@ -59,10 +57,10 @@ export function calculateCelebrationLayout(
     slotArea.height + text.estimateHeight(caption, captionVariant, slotArea.width) + ROW_INSET;
   const freeHeight = goalAreaHeight - actionsHeight - rowHeight - 3 * gap;
 
-  const isHeadlineShort = text.estimateWidth(headline, 'display') * HEADLINE_WIDTH_RATIO <= width;
+  const isHeadlineShort = text.estimateWidth(headline, 'display') <= width;
   const headlineVariant = isHeadlineShort ? 'display' : 'headline';
   const textHeight =
-    text.estimateHeight(headline, headlineVariant, width / HEADLINE_WIDTH_RATIO) +
+    text.estimateHeight(headline, headlineVariant, width) +
     text.estimateHeight(goal.rewardText, 'title', width - SPACING.xxxl);
   const stackedSize = freeHeight - textHeight - 2 * gap - SPACING.sm;
 
@@ -77,7 +75,7 @@ export function calculateCelebrationLayout(
   const besideSizes = { ...sizes, pictureSize, isStacked: false };
   if (isTablet) return { ...besideSizes, headlineVariant, rewardVariant: 'title' };
 
-  const textWidth = (width - pictureSize * PICTURE_AREA_RATIO - SPACING.md) / HEADLINE_WIDTH_RATIO;
+  const textWidth = width - pictureSize * PICTURE_AREA_RATIO - SPACING.md;
   const fitsHeading =
     text.estimateHeight(headline, 'heading', textWidth) + text.getLineHeight('control') <=
     Math.max(freeHeight, pictureSize);

@@ -87,8 +87,12 @@ function calculateRewardLayout(
   }
 
   const rowWidth = area.width - SPACING.lg - MIN_TARGET_SIZE;
-  const twoLineWidth = text.estimateWidth(rewardText ?? '', stackedVariant) / 2;
-  const besideSize = Math.min(area.height, rowWidth - Math.max(twoLineWidth, MIN_TEXT_WIDTH));
+  const textWidth = Math.max(
+    text.estimateWidth(rewardText ?? '', stackedVariant) / 2,
+    text.estimateWordWidth([rewardText ?? ''], stackedVariant),
+    MIN_TEXT_WIDTH,
+  );
+  const besideSize = Math.min(area.height, rowWidth - textWidth);
   const pictureSize = clamp(besideSize, MIN_PICTURE_SIZE, maxPictureSize);
   const fitsHeight = (variant: TextVariant, minHeight: number): boolean =>
     estimateTextHeight(variant, rowWidth - pictureSize) <=

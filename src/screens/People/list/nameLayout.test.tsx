@@ -5,6 +5,7 @@ test.each([
   ['Maximilian', 88, 1, 'control', false],
   ['Maximilian', 73, 1, 'iconLabel', false],
   ['Maximilian', 88, 1.15, 'iconLabel', false],
+  ['Christopher', 85, 1, 'iconLabel', false],
   ['Mohammed', 80, 1, 'iconLabel', false],
   ['MOHAMMED', 73, 1, 'iconLabel', true],
   ['Amara Okafor-Williams', 88, 1, 'iconLabel', false],
