@@ -23,6 +23,8 @@ interface BehaviorButtonProps {
   index: number;
   emojiSize: number;
   textVariant: TextVariant;
+  /** Omits the vertical padding, so that the button fits the row of Log setback. */
+  isInline?: boolean;
   style: StyleProp<ViewStyle>;
   onPress: () => void;
 }
@@ -34,6 +36,7 @@ export function BehaviorButton({
   index,
   emojiSize,
   textVariant,
+  isInline = false,
   style,
   onPress,
 }: BehaviorButtonProps): ReactNode {
@@ -56,7 +59,7 @@ export function BehaviorButton({
         label={isNameHidden ? hiddenLabel : t(`board.behaviorLabel.${kind}`, { ...values, count })}
         isRaised={isStar}
         onPress={onPress}
-        style={[styles.button, !isStar && styles.setback]}
+        style={[styles.button, !isStar && styles.setback, isInline && styles.inline]}
       >
         {emoji !== null && <Emoji emoji={emoji} size={emojiSize} />}
         {emoji === null && isStar && (
@@ -101,7 +104,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  setback: { paddingVertical: 0, backgroundColor: colors.surfaceMuted },
+  setback: { backgroundColor: colors.surfaceMuted },
+  inline: { paddingVertical: 0 },
   name: { alignSelf: 'stretch', justifyContent: 'center' },
   count: {
     position: 'absolute',

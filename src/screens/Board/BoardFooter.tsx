@@ -77,6 +77,7 @@ export function BoardFooter({ person, counts, layout, onLog }: BoardFooterProps)
               index={index}
               emojiSize={INLINE_EMOJI_SIZES[areSetbacksHidden ? 'alone' : 'withName']}
               textVariant="iconLabel"
+              isInline
               style={{ width: layout.inlineSetbackWidth }}
               onPress={() => onLog({ kind: 'setback', behaviors: [behavior] })}
             />

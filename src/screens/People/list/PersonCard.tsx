@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
   topRow: { flexDirection: 'row', gap: SPACING.md },
   // As tall as the pill, so that achieving the goal does not move the cards below.
-  goalRow: { ...layoutStyles.wrappingRow, minHeight: SPACING.xxl },
+  goalRow: { ...layoutStyles.wrappingRow, alignContent: 'center', minHeight: SPACING.xxl },
   progress: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
   nameColumn: { flex: 1, justifyContent: 'center' },
   actionSlot: { ...layoutStyles.centered, ...STAR_BUTTON_SIZES.card, marginLeft: -SPACING.xs },
