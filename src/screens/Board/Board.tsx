@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { FlightOverlay } from '../../components/motion/FlightOverlay';
 import type { Burst } from '../../components/motion/useBurst';
 import { useFlight } from '../../components/motion/useFlight';
 import { isKindHidden } from '../../domain/entry';
+import type { RewardRole } from '../../domain/goal';
 import { getTokenSlotRange } from '../../domain/goalSegments';
 import type { Person } from '../../domain/person';
 import { useAppSelector } from '../../store/hooks/redux';
@@ -14,6 +15,7 @@ import { selectBehaviors } from '../../store/slices/boardSetups';
 import { layoutStyles, useLayout } from '../../theme/layout';
 import { useCelebration } from '../common/celebration/useCelebration';
 import { WriteFailureBanner } from '../common/failure/WriteFailureBanner';
+import { RewardSheet } from '../Rewards/RewardSheet';
 import { BehaviorButtonGrid } from './BehaviorButtonGrid';
 import { BoardBody } from './BoardBody';
 import { BoardFooter } from './BoardFooter';
@@ -47,6 +49,8 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
   const [celebratedGoal] = goals;
   const hasCelebration = isPending || celebratedGoal !== undefined;
   const goalView = useGoalView({ personId, hasCelebration, boardLayout, metrics });
+  // `BoardBody` can remount its children when the window or the text size changes.
+  const [rewardSheet, setRewardSheet] = useState<{ goalId: string; role: RewardRole } | null>(null);
   const flight = useFlight();
   const handleLog = useLogHandler({ personId, goalView, burst, flight });
   const tokenSize = goalView
@@ -95,6 +99,7 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
                   view={goalView}
                   burst={burst}
                   flight={flight}
+                  onRewardPress={(role) => setRewardSheet({ goalId: goalView.goal.id, role })}
                 />
               </>
             ) : (
@@ -110,6 +115,13 @@ export function Board({ person, burst }: { person: Person; burst: Burst }): Reac
         <FlightOverlay flight={flight} size={tokenSize}>
           <Token emoji={person.tokenEmoji} size={tokenSize} />
         </FlightOverlay>
+      )}
+      {goalView?.goal.status === 'active' && goalView.goal.id === rewardSheet?.goalId && (
+        <RewardSheet
+          goal={goalView.goal}
+          role={rewardSheet.role}
+          onClose={() => setRewardSheet(null)}
+        />
       )}
     </View>
   );

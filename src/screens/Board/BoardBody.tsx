@@ -28,8 +28,6 @@ function BodyScrollView({ shouldShowTop = false, children }: BodyScrollViewProps
       {...dividerProps}
       ref={scrollRef}
       alwaysBounceVertical={false}
-      // The reward sheet is a descendant, and a scroll view would otherwise take its first tap.
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         layoutStyles.grow,
         { paddingBottom: isLandscapePhone ? bottomPadding : BODY_GAPS[sizeClass] },

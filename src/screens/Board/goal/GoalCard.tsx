@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import { useAppSelector } from '../../../store/hooks/redux';
 import { selectRewardList } from '../../../store/slices/boardSetups';
 import { layoutStyles, useLayout } from '../../../theme/layout';
 import { SPACING } from '../../../theme/tokens';
-import { RewardSheet } from '../../Rewards/RewardSheet';
 import { RestartActions } from '../RestartActions';
 import { GoalTitle } from './GoalTitle';
 import { LongGoalProgress } from './LongGoalProgress';
@@ -30,13 +29,13 @@ interface GoalCardProps {
   view: GoalView;
   burst: Burst;
   flight: Flight;
+  onRewardPress: (role: RewardRole) => void;
 }
 
-export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactNode {
+export function GoalCard({ person, view, burst, flight, onRewardPress }: GoalCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rewardList = useAppSelector((state) => selectRewardList(state, person.id));
-  const [sheetRole, setSheetRole] = useState<RewardRole | null>(null);
   const { goal, featured, layout, isAchievementShown } = view;
   const { destinationRef } = flight;
   const isActive = goal.status === 'active';
@@ -62,7 +61,7 @@ export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactN
           layout={layout}
           flight={flight}
           hasAlternatives={listOfferedRewards(rewardList, featured.reward).length > 1}
-          onPress={isActive ? () => setSheetRole(featured.role) : undefined}
+          onPress={isActive ? () => onRewardPress(featured.role) : undefined}
           onDismiss={view.dismissMilestone}
         />
       )}
@@ -92,16 +91,13 @@ export function GoalCard({ person, view, burst, flight }: GoalCardProps): ReactN
             person={person}
             track={layout.track}
             burst={burst}
-            onRewardPress={isActive ? () => setSheetRole('main') : undefined}
+            onRewardPress={isActive ? () => onRewardPress('main') : undefined}
           />
         ) : (
           <GoalProgress goal={goal} barHeight={BAR_HEIGHT} />
         )}
         {!isCompact && restartActions}
       </View>
-      {isActive && sheetRole !== null && (
-        <RewardSheet goal={goal} role={sheetRole} onClose={() => setSheetRole(null)} />
-      )}
     </Card>
   );
 }
