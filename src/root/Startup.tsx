@@ -15,8 +15,8 @@ import { selectStartup } from '../store/slices/startup';
 import { FONT_ASSETS } from '../theme/fonts';
 import { DatabaseMaintenance } from './DatabaseMaintenance';
 import { DeviceListener } from './DeviceListener';
-import { FeedbackTimers } from './FeedbackTimers';
 import { StoreAnnouncer } from './StoreAnnouncer';
+import { UndoTimer } from './UndoTimer';
 
 const OVERLAY_BANNER = <WriteFailureBanner />;
 
@@ -42,7 +42,7 @@ export function Startup(): ReactNode {
     <RenderErrorBoundary>
       <DatabaseMaintenance />
       <DeviceListener />
-      <FeedbackTimers />
+      <UndoTimer />
       <StoreAnnouncer />
       <OverlayBannerContext value={OVERLAY_BANNER}>
         <RootNavigator />

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks/redux';
 import { selectUndoableBatch, undoExpired } from '../store/slices/entryBatch';
 
 /** Closes the undo window `UNDO_TIMEOUT_MS` after the latest tap. */
-export function FeedbackTimers(): null {
+export function UndoTimer(): null {
   const dispatch = useAppDispatch();
   const batchId = useAppSelector((state) => selectUndoableBatch(state)?.id);
 
