@@ -5,19 +5,19 @@ import { test } from '../support/test';
 import { startBoardBurst, startBoardCelebration } from './animations';
 
 const OUTPUT_DIRECTORY = 'docs/images';
-const BURST_FRAME_MS = 550;
+const FLIGHT_FRAME_MS = 330;
 const CELEBRATION_FRAME_MS = 1400;
 
 test.use({ deviceScaleFactor: 2 });
 
 test('people', async ({ page }) => {
-  await openState(page, STATES['people-typical']);
+  await openState(page, STATES['people-crowded']);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/people.png` });
 });
 
 test('board', async ({ page }) => {
   await startBoardBurst(page);
-  await page.clock.runFor(BURST_FRAME_MS);
+  await page.clock.runFor(FLIGHT_FRAME_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/board.png` });
 });
 
