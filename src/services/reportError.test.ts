@@ -3,7 +3,7 @@ import { FakeServices } from '../../dev/fakes/FakeServices';
 import { DEFAULT_TIME } from '../../dev/fixtures/builders';
 import { reportError } from './reportError';
 
-function report(error) {
+function reportTestError(error) {
   const services = new FakeServices(new FakeClock(DEFAULT_TIME));
   const reason = reportError(services, 'saveNote', error);
   return { reason, message: services.loggedErrors.join() };
@@ -22,11 +22,11 @@ test.each([
   ['FOREIGN KEY constraint failed', 'unknown'],
   ['undefined is not a function', 'unknown'],
 ])('classifies "%s" as %s', (message, expectedReason) => {
-  expect(report(new Error(message)).reason).toBe(expectedReason);
+  expect(reportTestError(new Error(message)).reason).toBe(expectedReason);
 });
 
 test('logs the operation, the error and where it was thrown', () => {
-  expect(report(new TypeError('undefined is not a function')).message).toMatch(
+  expect(reportTestError(new TypeError('undefined is not a function')).message).toMatch(
     /^saveNote failed: TypeError: undefined is not a function\n.*reportError\.test\.ts/,
   );
 });
@@ -35,5 +35,5 @@ test.each([
   "Cannot create property 'id' on string 'Mia O'Neil'",
   'Unexpected token, "Shouted\nat Mia" is not valid JSON',
 ])('omits the value that is quoted in: %s', (message) => {
-  expect(report(new Error(message)).message).not.toMatch(/Mia|Neil|Shouted/);
+  expect(reportTestError(new Error(message)).message).not.toMatch(/Mia|Neil|Shouted/);
 });
